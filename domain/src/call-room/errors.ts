@@ -1,0 +1,1 @@
+export const callRoomErrors = {} as const;

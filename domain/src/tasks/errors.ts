@@ -1,0 +1,1 @@
+export const taskErrors = { assignee_not_staff: 409 } as const;

@@ -1,0 +1,15 @@
+import { createEditSchema } from '../core/edit';
+import { taskSchema } from './records';
+
+export const taskFieldsSchema = taskSchema.pick({
+  title: true,
+  dueDate: true,
+  assigneeId: true,
+  done: true,
+});
+
+export const createTaskSchema = taskSchema
+  .omit({ doneAt: true, createdAt: true })
+  .partial({ dueDate: true, assigneeId: true, done: true });
+
+export const updateTaskSchema = createEditSchema(taskFieldsSchema);

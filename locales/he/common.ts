@@ -1,0 +1,4 @@
+import type { commonTexts as english } from '../en/common';
+import type { Translation } from '../translation';
+
+export const commonTexts: Translation<typeof english> = { errors: {} };

@@ -1,0 +1,4 @@
+import type { portalTexts as english } from '../en/portal';
+import type { Translation } from '../translation';
+
+export const portalTexts: Translation<typeof english> = {};
