@@ -1,1 +1,1 @@
-export const messageErrors = {} as const;
+export const messageErrors = { message_too_old: 409 } as const;

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { createIdListSchema, createTextSchema, idSchema, instantSchema } from '../core/fields';
 
 export const THREAD_KINDS = ['team', 'client'] as const;
+export const MAX_MESSAGE_LENGTH = 4_000;
+export const MAX_MESSAGE_PHOTOS = 10;
 
 export const threadSchema = z.object({
   id: idSchema,
@@ -17,8 +19,8 @@ export const messageSchema = z.object({
   id: idSchema,
   threadId: idSchema,
   senderId: idSchema,
-  body: createTextSchema(4_000),
-  fileIds: createIdListSchema(10),
+  body: createTextSchema(MAX_MESSAGE_LENGTH),
+  fileIds: createIdListSchema(MAX_MESSAGE_PHOTOS),
   sentAt: instantSchema,
 });
 export type Message = z.infer<typeof messageSchema>;
