@@ -1,0 +1,25 @@
+import type { ErrorBody } from './core/error-body';
+import type { ItemStatus } from './items/records';
+import type { Call } from './calls/records';
+import type { Message, ReadMarker } from './messages/records';
+import type { WriteReply } from './records';
+
+/** The acknowledgement of a client event: its result, or the same error body as over HTTP. */
+export type Acknowledge<Result> = (reply: Result | ErrorBody) => void;
+
+export interface ServerToClientEvents {
+  /** Something changed: pull. */
+  sync(): void;
+  'message:new'(message: Message): void;
+  'message:read'(readMarker: ReadMarker): void;
+  'item:stage'(event: { itemId: string; status: ItemStatus }): void;
+  'call:updated'(call: Call): void;
+}
+
+/** Each event takes one payload and an acknowledgement. */
+export interface ClientToServerEvents {
+  'message:send'(
+    input: { id: string; threadId: string; body: string; idempotencyKey?: string },
+    acknowledge: Acknowledge<WriteReply>,
+  ): void;
+}
