@@ -8,13 +8,28 @@ import {
   instantSchema,
   nameSchema,
   noteSchema,
+  timeZoneSchema,
 } from '../core/fields';
 
-const callReplySchema = z.object({
+export const MAX_PARTICIPANT_COUNT = 30;
+export const MAX_VIDEO_PARTICIPANT_COUNT = 6;
+export const MAX_DURATION_MIN = 480;
+export const MAX_OCCURRENCE_COUNT = 26;
+
+export const callReplySchema = z.object({
   userId: idSchema,
   status: z.enum(['accepted', 'declined']),
   proposedStartsAt: instantSchema.nullable(),
 });
+export type CallReply = z.infer<typeof callReplySchema>;
+
+export const repeatSchema = z.object({
+  intervalWeeks: z.int().min(1).max(2),
+  occurrenceCount: z.int().min(2).max(MAX_OCCURRENCE_COUNT),
+  /** The zone in which every occurrence has the same wall-clock time. */
+  timeZone: timeZoneSchema,
+});
+export type Repeat = z.infer<typeof repeatSchema>;
 
 export const callSchema = z.object({
   id: idSchema,
@@ -23,17 +38,23 @@ export const callSchema = z.object({
   agenda: noteSchema,
   medium: z.enum(['video', 'phone']),
   startsAt: instantSchema,
-  durationMin: z.int().min(5).max(480),
+  durationMin: z.int().min(5).max(MAX_DURATION_MIN),
   organizerId: idSchema,
-  participantIds: createIdListSchema(30),
+  /** Always includes `organizerId`. */
+  participantIds: createIdListSchema(MAX_PARTICIPANT_COUNT),
   replies: z.array(callReplySchema),
   status: z.enum(['scheduled', 'cancelled', 'done']),
   cancelReason: createTextSchema(500),
   roomId: idSchema,
   /** Shared by the occurrences of a repeating call. */
   seriesId: idSchema.nullable(),
+  repeat: repeatSchema.nullable(),
   /** The iCalendar SEQUENCE. */
   sequence: z.int().min(0),
+  /** When `startsAt` was last set. A reminder that was due before then is not sent. */
+  scheduledAt: instantSchema,
+  /** False for a later occurrence of a series until its calendar invitation has been mailed. */
+  invitationSent: z.boolean(),
   /** Empty in a client's view. */
   notes: createTextSchema(10_000),
 });

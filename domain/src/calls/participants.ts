@@ -1,0 +1,73 @@
+import type { User } from '../account/records';
+import { DomainError } from '../core/domain-error';
+import { isStaff, type Actor } from '../core/roles';
+import type { ErrorCode } from '../error-codes';
+import type { Project } from '../projects/records';
+import { MAX_VIDEO_PARTICIPANT_COUNT, type Call, type CallReply } from './records';
+
+export function getReply(call: Call, userId: string): CallReply | undefined {
+  return call.replies.find((reply) => reply.userId === userId);
+}
+
+export function hasDeclined(call: Pick<Call, 'replies'>, userId: string): boolean {
+  return call.replies.some((reply) => reply.userId === userId && reply.status === 'declined');
+}
+
+/** Staff in the call and its organiser may edit, reschedule and cancel it. */
+export function canManageCall(call: Call, user: Pick<Actor, 'id' | 'role'>): boolean {
+  return call.participantIds.includes(user.id) && (isStaff(user) || call.organizerId === user.id);
+}
+
+/** An invited user can be booked before they have set a password. */
+export function isBookableUser(user: User): boolean {
+  return user.status === 'active' || user.status === 'invited';
+}
+
+/** Staff invite any colleague and the project's clients; a client invites the project's team. */
+export function canInviteUser(
+  inviter: Pick<Actor, 'id' | 'role'>,
+  user: User,
+  project: Project | undefined,
+): boolean {
+  if (user.id === inviter.id) return true;
+  if (!isStaff(inviter)) return project?.memberIds.includes(user.id) ?? false;
+  return isStaff(user) || !project || project.clientUserIds.includes(user.id);
+}
+
+function createParticipantsError(code: ErrorCode, message: string, user?: User): DomainError {
+  return new DomainError(code, message, {
+    fields: { participantIds: code },
+    details: user && { userId: user.id },
+  });
+}
+
+interface ParticipantsCheck {
+  actor: Actor;
+  medium: Call['medium'];
+  project: Project | undefined;
+  participants: User[];
+  /** The participants whose invitation is new, or all of them when the project has changed. */
+  invitees: User[];
+}
+
+export function assertParticipants(check: ParticipantsCheck): void {
+  const { actor, medium, project, participants, invitees } = check;
+  for (const user of invitees) {
+    if (!canInviteUser(actor, user, project)) {
+      const message = `User ${user.id} does not belong to project ${project?.id ?? null}`;
+      throw createParticipantsError('participant_not_on_project', message, user);
+    }
+    if (!isBookableUser(user)) {
+      const message = `User ${user.id} has status ${user.status}`;
+      throw createParticipantsError('participant_inactive', message, user);
+    }
+  }
+  if (!participants.some(isStaff)) {
+    const message = 'participantIds contains no admin or member';
+    throw createParticipantsError('staff_participant_required', message);
+  }
+  if (medium === 'video' && participants.length > MAX_VIDEO_PARTICIPANT_COUNT) {
+    const message = `A video call takes ${MAX_VIDEO_PARTICIPANT_COUNT} participants, got ${participants.length}`;
+    throw createParticipantsError('too_many_video_participants', message);
+  }
+}
