@@ -1,0 +1,6 @@
+import type { CrashReporter } from '@/lib/device/crash-reporter';
+
+export const consoleCrashReporter: CrashReporter = {
+  setUser() {},
+  captureError: (error) => console.error(error),
+};
