@@ -1,4 +1,61 @@
 import type { timeTexts as english } from '../en/time';
 import type { Translation } from '../translation';
 
-export const timeTexts: Translation<typeof english> = { errors: {} };
+export const timeTexts: Translation<typeof english> = {
+  title: 'שעות',
+  timer: {
+    title: 'טיימר',
+    running: 'הטיימר פועל',
+    start: 'הפעלת טיימר',
+    stop: 'עצירת הטיימר',
+    edit: 'עריכת הטיימר',
+    open: 'טיימר פועל בפרויקט {{project}}',
+    startedAt: 'הופעל בשעה {{time}}',
+    startedOn: 'הופעל: {{date}}, בשעה {{time}}',
+    replacesRunning: 'הפעלת הטיימר תעצור את הטיימר שפועל בפרויקט {{project}}.',
+    logged: 'נוסף לדוח השעות: {{duration}}',
+  },
+  realEnd: {
+    title: 'מתי סיימת לעבוד?',
+    message:
+      'הטיימר בפרויקט {{project}} ({{date}}, {{time}}) פעל יותר מ־16 שעות. יש להזין את שעת הסיום בפועל.',
+    action: 'הזנת שעת סיום',
+    label: 'חסרה שעת סיום',
+  },
+  entry: {
+    add: 'הוספת שעות',
+    edit: 'עריכת דיווח',
+    project: 'פרויקט',
+    note: 'הערה',
+    notePlaceholder: 'על מה עובדים?',
+    date: 'תאריך',
+    start: 'התחלה',
+    end: 'סיום',
+    length: 'משך',
+    endsNextDay: 'מסתיים למחרת',
+    running: 'פועל',
+    since: 'מהשעה {{time}}',
+    overlaps: 'יש חפיפה עם {{project}}, {{times}}. יש לשנות את ההתחלה או את הסיום.',
+    delete: 'מחיקת הדיווח',
+    deleteTitle: 'למחוק את הדיווח?',
+    deleteMessage: 'הזמן שלו יירד מדוח השעות.',
+  },
+  timesheet: {
+    title: 'דוח שעות',
+    person: 'דוח השעות של',
+    thisWeek: 'השבוע',
+    lastWeek: 'השבוע שעבר',
+    backToThisWeek: 'חזרה לשבוע הנוכחי',
+    previousWeek: 'השבוע הקודם',
+    nextWeek: 'השבוע הבא',
+    weekTotal: 'סה״כ שבועי',
+    byProject: 'לפי פרויקט',
+    emptyWeek: 'אין שעות בשבוע הזה',
+    emptyDay: 'אין שעות ביום הזה',
+    emptyHint: 'אפשר להפעיל טיימר או להוסיף שעות שכבר עבדת.',
+  },
+  errors: {
+    time_entry_overlap: 'השעות חופפות לדיווח אחר. יש לשנות את ההתחלה או את הסיום.',
+    time_entry_too_long: 'דיווח יכול להימשך עד 16 שעות.',
+  },
+};

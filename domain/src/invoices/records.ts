@@ -22,6 +22,13 @@ export const INVOICE_STATUSES = [
 ] as const;
 export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
 
+export const MAX_INVOICE_LINE_COUNT = 500;
+
+/** The payer reports the transfer and an admin confirms it. Every server offers this method. */
+export const BANK_TRANSFER_METHOD = 'bank_transfer';
+/** The method of a payment that an admin recorded as received. */
+export const RECORDED_METHOD = 'recorded';
+
 export const invoiceLineSchema = z.object({
   description: createTextSchema(500).min(1),
   amountMinor: signedAmountSchema,
@@ -49,7 +56,7 @@ export const invoiceSchema = z.object({
   number: z.string(),
   issueDate: dateSchema,
   dueDate: dateSchema,
-  lines: z.array(invoiceLineSchema).max(500),
+  lines: z.array(invoiceLineSchema).max(MAX_INVOICE_LINE_COUNT),
   taxRateBps: taxRateSchema.nullable(),
   /** Includes tax. */
   totalMinor: amountSchema,
@@ -72,3 +79,13 @@ export const paymentSchema = z.object({
   byUserId: idSchema,
 });
 export type Payment = z.infer<typeof paymentSchema>;
+
+const localizedTextSchema = z.object({ en: z.string(), he: z.string() });
+
+/** A method that a payment provider confirms. The server supplies its texts. */
+export const paymentMethodSchema = z.object({
+  id: paymentSchema.shape.method,
+  label: localizedTextSchema,
+  description: localizedTextSchema,
+});
+export type PaymentMethod = z.infer<typeof paymentMethodSchema>;

@@ -1,1 +1,1 @@
-export const timeOffErrors = {} as const;
+export const timeOffErrors = { time_off_not_pending: 409 } as const;
