@@ -1,0 +1,31 @@
+import type { ServerToClientEvents } from '@traklin/domain/socket-events';
+import { useEffect, useEffectEvent } from 'react';
+import type { Socket } from 'socket.io-client';
+
+import type { EmitEvent } from '@/lib/api/socket';
+
+import { useAppClient } from './use-app-client';
+import { useStoreSelector } from './use-store-selector';
+
+export function useSocketEvent<Event extends keyof ServerToClientEvents>(
+  event: Event,
+  handler: (...payload: Parameters<ServerToClientEvents[Event]>) => void,
+): void {
+  // Socket.IO's listener types do not resolve for a generic event name.
+  const socket: Socket = useAppClient().socket;
+  const handleEvent = useEffectEvent(handler);
+
+  useEffect(() => {
+    const listener: typeof handler = (...payload) => handleEvent(...payload);
+    socket.on<string>(event, listener);
+    return () => void socket.off<string>(event, listener);
+  }, [socket, event]);
+}
+
+export function useIsSocketConnected(): boolean {
+  return useStoreSelector((state) => state.sync.isSocketConnected);
+}
+
+export function useEmit(): EmitEvent {
+  return useAppClient().emitEvent;
+}

@@ -1,0 +1,34 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+/** Settings of this device. They outlast a sign-out. */
+export interface Preferences {
+  language: 'system' | 'en' | 'he';
+  appearance: 'system' | 'light' | 'dark';
+  isAppLockEnabled: boolean;
+  /** The options last used in the export sheet. */
+  exportSettings: {
+    format?: 'pdf' | 'xlsx' | 'csv';
+    language?: 'en' | 'he';
+    paper?: 'a4' | 'letter';
+  };
+}
+
+const initialState: Preferences = {
+  language: 'system',
+  appearance: 'system',
+  isAppLockEnabled: false,
+  exportSettings: {},
+};
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    updatePreferences: (state, action: PayloadAction<Partial<Preferences>>) => ({
+      ...state,
+      ...action.payload,
+    }),
+  },
+});
+
+export const { updatePreferences } = preferencesSlice.actions;

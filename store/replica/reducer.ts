@@ -1,0 +1,48 @@
+import { createAction, type Action } from '@reduxjs/toolkit';
+import type { RecordKind } from '@traklin/domain/records';
+
+import type { Table, Tables } from '@/store/records/table';
+
+/** The server's records as of `cursor`. Its fields change, and are stored, together. */
+export interface ReplicaSnapshot {
+  userId: string | null;
+  /** Null until the first sync has finished. */
+  cursor: string | null;
+  syncedAt: string | null;
+  tables: Tables;
+  /** Kinds that are in storage but not yet in `tables`. */
+  unloadedKinds: readonly RecordKind[];
+}
+
+export interface ReplicaState {
+  snapshot: ReplicaSnapshot;
+}
+
+const initialState: ReplicaState = {
+  snapshot: { userId: null, cursor: null, syncedAt: null, tables: {}, unloadedKinds: [] },
+};
+
+export const commitPull =
+  createAction<Omit<ReplicaSnapshot, 'unloadedKinds'>>('replica/commitPull');
+export const addLoadedTable = createAction<{ kind: RecordKind; table: Table }>(
+  'replica/addLoadedTable',
+);
+export const clearReplica = createAction('replica/clear');
+
+/** Written without createSlice, whose Immer would traverse and freeze every record. */
+export function reduceReplica(state = initialState, action: Action): ReplicaState {
+  if (commitPull.match(action)) return { snapshot: { ...state.snapshot, ...action.payload } };
+  if (clearReplica.match(action)) return initialState;
+  if (addLoadedTable.match(action)) {
+    const { kind, table } = action.payload;
+    const { tables, unloadedKinds } = state.snapshot;
+    return {
+      snapshot: {
+        ...state.snapshot,
+        tables: { ...tables, [kind]: table },
+        unloadedKinds: unloadedKinds.filter((unloadedKind) => unloadedKind !== kind),
+      },
+    };
+  }
+  return state;
+}
