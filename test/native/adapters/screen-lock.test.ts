@@ -1,0 +1,43 @@
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import * as ScreenCapture from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+import { screenLock } from '@/lib/device/native/screen-lock';
+
+jest.mock('expo-local-authentication', () => ({
+  ...jest.requireActual('expo-local-authentication'),
+  authenticateAsync: jest.fn(),
+  getEnrolledLevelAsync: jest.fn(),
+}));
+jest.mock('expo-screen-capture', () => ({
+  enableAppSwitcherProtectionAsync: jest.fn(),
+  preventScreenCaptureAsync: jest.fn(),
+}));
+
+test('a phone with only a passcode has a screen lock', async () => {
+  getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.SECRET);
+
+  expect(await screenLock.isSetUp()).toBe(true);
+});
+
+test.each([
+  [{ success: true }, 'BIOMETRIC_STRONG', 'unlocked'],
+  [{ success: false, error: 'user_cancel' }, 'BIOMETRIC_STRONG', 'failed'],
+  [{ success: false, error: 'not_available' }, 'SECRET', 'failed'],
+  [{ success: false, error: 'passcode_not_set' }, 'NONE', 'not_set_up'],
+])('result %j at security level %s is reported as %s', async (result, level, expected) => {
+  authenticateAsync.mockResolvedValue(result);
+  getEnrolledLevelAsync.mockResolvedValue(SecurityLevel[level]);
+
+  expect(await screenLock.requestUnlock({ message: 'Unlock', cancelLabel: 'Cancel' })).toBe(
+    expected,
+  );
+});
+
+test('app switcher privacy blurs on iOS and secures the window on Android', async () => {
+  await screenLock.setAppSwitcherPrivacy(true);
+
+  const isIos = Platform.OS === 'ios';
+  expect(ScreenCapture.enableAppSwitcherProtectionAsync).toHaveBeenCalledTimes(isIos ? 1 : 0);
+  expect(ScreenCapture.preventScreenCaptureAsync).toHaveBeenCalledTimes(isIos ? 0 : 1);
+});
