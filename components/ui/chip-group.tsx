@@ -1,0 +1,53 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SCREEN_PADDING, SPACING } from '@/constants/layout';
+
+import { Chip } from './chip';
+import type { ChoiceProps, OptionValue } from './option';
+
+/** A single choice among chips that wrap onto further lines. */
+export function ChipGroup<Value extends OptionValue>({
+  label,
+  options,
+  value,
+  onChange,
+  disabled,
+}: ChoiceProps<Value> & { disabled?: boolean }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          icon={option.icon}
+          count={option.count}
+          isSelected={option.value === value}
+          disabled={disabled}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** A ChipGroup on one line that scrolls to the edges of the screen. */
+export function FilterChips<Value extends OptionValue>(props: ChoiceProps<Value>) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      <ChipGroup {...props} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_PADDING },
+  scrollerContent: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING },
+});

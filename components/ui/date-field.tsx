@@ -1,0 +1,62 @@
+import dayjs from 'dayjs';
+import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { useField, type FieldProps } from '@/hooks/use-field';
+import { useFormat } from '@/hooks/use-format';
+
+import { DateTimeSheet } from './date-time-sheet';
+import { PickerButton } from './picker-button';
+
+interface DateFieldProps<Values extends FieldValues> extends FieldProps<Values> {
+  minimumDate?: string;
+  maximumDate?: string;
+  placeholder?: string;
+  /** Adds a button that stores null. */
+  isClearable?: boolean;
+}
+
+/** Returns the phone's date, moved into the allowed range. */
+function getDefaultDate(minimumDate?: string, maximumDate?: string): string {
+  const today = dayjs().format('YYYY-MM-DD');
+  if (minimumDate && today < minimumDate) return minimumDate;
+  return maximumDate && today > maximumDate ? maximumDate : today;
+}
+
+/** Stores `YYYY-MM-DD`. */
+export function DateField<Values extends FieldValues>({
+  control,
+  name,
+  minimumDate,
+  maximumDate,
+  isClearable,
+  ...pickerProps
+}: DateFieldProps<Values>) {
+  const { formatDate } = useFormat();
+  const { value, onChange, error } = useField(control, name);
+  const [pickerDate, setPickerDate] = useState<string | null>(null);
+
+  return (
+    <>
+      <PickerButton
+        {...pickerProps}
+        error={error}
+        icon="calendar-outline"
+        valueText={value && formatDate(value)}
+        onPress={() => setPickerDate(value || getDefaultDate(minimumDate, maximumDate))}
+        onClear={isClearable ? () => onChange(null) : undefined}
+      />
+      {pickerDate && (
+        <DateTimeSheet
+          mode="date"
+          title={pickerProps.label}
+          initialValue={pickerDate}
+          minimumDate={minimumDate}
+          maximumDate={maximumDate}
+          onSelect={onChange}
+          onClose={() => setPickerDate(null)}
+        />
+      )}
+    </>
+  );
+}

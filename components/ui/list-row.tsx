@@ -1,0 +1,122 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import { SPACING } from '@/constants/layout';
+
+import { ColorRail } from './color-rail';
+import { Icon } from './icon';
+import { IconTile } from './icon-tile';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string | null;
+  /** Muted text at the end of the row. */
+  value?: string;
+  icon?: IconName;
+  /** A picture or avatar before the title. */
+  leading?: ReactNode;
+  /** Static content at the end, such as a chip or an amount. */
+  trailing?: ReactNode;
+  /** Controls. They sit outside the row's press target, so screen readers can reach them. */
+  leadingAction?: ReactNode;
+  trailingAction?: ReactNode;
+  /** Further lines under the subtitle. */
+  children?: ReactNode;
+  railColor?: string;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  isDone?: boolean;
+  onPress?: () => void;
+  onLongPress?: () => void;
+  accessibilityLabel?: string;
+}
+
+export function ListRow(props: ListRowProps) {
+  const { leadingAction, trailingAction, railColor, onPress, onLongPress } = props;
+  const bodyStyle = [
+    styles.body,
+    Boolean(leadingAction) && styles.afterAction,
+    Boolean(trailingAction) && styles.beforeAction,
+  ];
+
+  return (
+    <View style={styles.row}>
+      {railColor && <ColorRail color={railColor} />}
+      {leadingAction && <View style={styles.leadingAction}>{leadingAction}</View>}
+      {onPress ? (
+        <Touchable
+          aria-label={props.accessibilityLabel}
+          onPress={() => onPress()}
+          onLongPress={onLongPress}
+          style={bodyStyle}
+        >
+          <RowContent {...props} />
+        </Touchable>
+      ) : (
+        <View style={bodyStyle}>
+          <RowContent {...props} />
+        </View>
+      )}
+      {trailingAction && <View style={styles.trailingAction}>{trailingAction}</View>}
+    </View>
+  );
+}
+
+function RowContent(props: ListRowProps) {
+  const { title, subtitle, value, icon, leading, trailing, isDestructive, isDone } = props;
+  const titleTone = isDestructive ? 'danger' : 'text';
+
+  return (
+    <>
+      {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} />}
+      {leading}
+      <View style={styles.texts}>
+        <Text
+          variant="bodyStrong"
+          tone={isDone ? 'muted' : titleTone}
+          isStruck={isDone}
+          numberOfLines={2}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone="muted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {props.children}
+      </View>
+      {value ? (
+        <Text tone="muted" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {props.hasChevron && <Icon name="chevron-forward" size={18} tone="muted" />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 56,
+    paddingStart: SPACING.lg,
+    paddingEnd: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  afterAction: { paddingStart: SPACING.xs },
+  beforeAction: { paddingEnd: SPACING.sm },
+  leadingAction: { paddingStart: SPACING.sm },
+  trailingAction: { flexDirection: 'row', alignItems: 'center', paddingEnd: SPACING.md },
+  texts: { flex: 1, gap: 2 },
+  value: { maxWidth: '45%' },
+  trailing: { maxWidth: '45%', alignItems: 'flex-end', gap: SPACING.xs },
+});

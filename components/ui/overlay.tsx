@@ -1,0 +1,44 @@
+import { NavigationContext, NavigationRouteContext, useIsFocused } from '@react-navigation/native';
+import { use, useId, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { OverlayHostContext } from './overlay-host';
+
+/**
+ * Renders `children` in the OverlayHost. They keep their screen's navigation contexts; any other
+ * context must be provided above the host or inside `children`.
+ */
+export function Overlay({ children }: { children: ReactNode }) {
+  const id = useId();
+  const updateLayers = use(OverlayHostContext);
+  const navigation = use(NavigationContext);
+  const route = use(NavigationRouteContext);
+  const isScreenFocused = useIsFocused();
+  if (!updateLayers) throw new Error('Overlay requires an OverlayHost ancestor');
+
+  useLayoutEffect(() => {
+    const content = (
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>{children}</NavigationRouteContext>
+      </NavigationContext>
+    );
+    const nextLayer = { id, content, status: isScreenFocused ? 'open' : 'hidden' } as const;
+    updateLayers((layers) =>
+      layers.some((layer) => layer.id === id)
+        ? layers.map((layer) => (layer.id === id ? nextLayer : layer))
+        : [...layers, nextLayer],
+    );
+  }, [id, children, navigation, route, isScreenFocused, updateLayers]);
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => {
+      Keyboard.dismiss();
+      updateLayers((layers) =>
+        layers.map((layer) => (layer.id === id ? { ...layer, status: 'closing' } : layer)),
+      );
+    };
+  }, [id, updateLayers]);
+
+  return null;
+}

@@ -1,0 +1,68 @@
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { TextTone } from '@/constants/colors';
+import { TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
+import { useLanguage } from '@/hooks/use-language';
+import { useTheme } from '@/hooks/use-theme';
+import { isolateForeignText, isolateText } from '@/lib/i18n/bidi';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: TextTone;
+  align?: 'center' | 'end';
+  /** Takes the direction from the text's first letter. For messages, notes and comments. */
+  isUserText?: boolean;
+  /** Uses digits of equal width, for amounts and clocks. */
+  isTabular?: boolean;
+  isStruck?: boolean;
+  /** Takes the free width of a Row. */
+  fill?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  align,
+  isUserText,
+  isTabular,
+  isStruck,
+  fill,
+  style,
+  children,
+  ...textProps
+}: TextProps) {
+  const { colors } = useTheme();
+  const { direction } = useLanguage();
+  const isolateContent = isUserText ? isolateText : isolateForeignText;
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...textProps}
+      style={[
+        styles.base,
+        variantStyles[variant],
+        { color: colors[tone], writingDirection: direction },
+        align && styles[align],
+        isTabular && styles.tabular,
+        isStruck && styles.struck,
+        fill && styles.fill,
+        style,
+      ]}
+    >
+      {typeof children === 'string' ? isolateContent(children, direction) : children}
+    </NativeText>
+  );
+}
+
+const variantStyles = StyleSheet.create(TEXT_VARIANTS);
+
+const styles = StyleSheet.create({
+  base: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+  // `textAlign` has no logical end value; an automatic margin follows the layout direction.
+  end: { marginStart: 'auto' },
+  tabular: { fontVariant: ['tabular-nums'] },
+  struck: { textDecorationLine: 'line-through' },
+  fill: { flex: 1 },
+});

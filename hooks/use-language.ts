@@ -1,0 +1,14 @@
+import { createContext, use } from 'react';
+
+import { LANGUAGES, type Language } from '@/lib/i18n/languages';
+
+export const LanguageContext = createContext<{ language: Language; locale: string }>({
+  language: 'en',
+  locale: LANGUAGES.en.defaultLocale,
+});
+
+export function useLanguage() {
+  const { language, locale } = use(LanguageContext);
+  const { direction, weekStart } = LANGUAGES[language];
+  return { language, locale, direction, weekStart, isRtl: direction === 'rtl' };
+}
