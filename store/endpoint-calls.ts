@@ -26,10 +26,14 @@ type Input = Record<string, unknown>;
 /** The server has changed nothing yet. The queued result is read from the store. */
 const QUEUED_REPLY: WriteReply = { records: {}, removed: {} };
 
-function addValidation(call: (name: EndpointName, input: Input) => Promise<unknown>): CallEndpoint {
+/** The server parses `input` itself, and a schema with a transform would refuse `parsedInput`. */
+function addValidation(
+  call: (endpointName: EndpointName, input: Input, parsedInput: Input) => Promise<unknown>,
+): CallEndpoint {
   return async <Name extends EndpointName>(endpointName: Name, input: EndpointInput<Name>) => {
     const endpoint: Endpoint = endpoints[endpointName];
-    return (await call(endpointName, parseInput(endpoint.input, input))) as EndpointOutput<Name>;
+    const parsedInput = parseInput(endpoint.input, input);
+    return (await call(endpointName, input, parsedInput)) as EndpointOutput<Name>;
   };
 }
 
@@ -88,12 +92,12 @@ export function createWriteSubmitter(
     }
   }
 
-  return addValidation(async (endpointName, input) => {
+  return addValidation(async (endpointName, input, parsedInput) => {
     const session = requireSession();
     if (!endpoints[endpointName].worksOffline) return sendOnlineWrite(session, endpointName, input);
 
     await session.recordsLoaded;
-    await session.outbox.addWrite({ endpointName, input });
+    await session.outbox.addWrite({ endpointName, input: parsedInput });
     void session.syncLoop.syncNow();
     return QUEUED_REPLY;
   });

@@ -18,11 +18,10 @@ export type SendRequest = (
   options?: RequestOptions,
 ) => Promise<unknown>;
 
-/** An array becomes a repeated parameter. */
 function buildQuery(fields: Record<string, unknown>): string {
   const query = new URLSearchParams();
   for (const [name, value] of Object.entries(fields)) {
-    for (const element of [value ?? []].flat()) query.append(name, String(element));
+    if (value !== undefined && value !== null) query.append(name, String(value));
   }
   return query.toString();
 }

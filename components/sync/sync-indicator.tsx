@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { StatusChip } from '@/components/ui/status-chip';
+import { Touchable } from '@/components/ui/touchable';
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { useDelayedFlag } from '@/hooks/use-delayed-flag';
+import { useFormat } from '@/hooks/use-format';
+import { useStoreSelector } from '@/hooks/use-store-selector';
+import { selectPendingEntries, selectRejectedEntries } from '@/store/outbox/selectors';
+import { selectSyncSummary } from '@/store/sync/selectors';
+
+import { SYNC_APPEARANCES, SYNC_INDICATOR_DELAY_MS } from './sync-appearance';
+
+/** A chip that opens the Sync screen. It renders nothing while everything is synced. */
+export function SyncIndicator() {
+  const { t } = useTranslation();
+  const { joinParts } = useFormat();
+  const summary = useStoreSelector(selectSyncSummary);
+  const pendingCount = useStoreSelector((state) => selectPendingEntries(state).length);
+  const rejectedCount = useStoreSelector((state) => selectRejectedEntries(state).length);
+  const isInProgress = summary === 'syncing' || summary === 'pending';
+  const hasDelayElapsed = useDelayedFlag(isInProgress, SYNC_INDICATOR_DELAY_MS);
+  if (summary === 'synced' || (isInProgress && !hasDelayElapsed)) return null;
+
+  const label =
+    summary === 'rejected'
+      ? t('sync.indicator.rejected', { count: rejectedCount })
+      : joinParts(
+          summary !== 'pending' && t(`sync.indicator.${summary}`),
+          pendingCount > 0 && t('sync.indicator.pending', { count: pendingCount }),
+        );
+  return (
+    <Touchable
+      aria-label={t('sync.indicator.label', { status: label })}
+      onPress={() => router.navigate('/sync')}
+      style={styles.target}
+    >
+      <StatusChip label={label} {...SYNC_APPEARANCES[summary]} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+});
