@@ -1,1 +1,9 @@
-export const portalTexts = {};
+export const portalTexts = {
+  itemsTitle: 'Items',
+  noProject: 'Your project isn’t here yet',
+  noProjectHint: 'It will appear as soon as {{studio}} adds you to it.',
+  progressPending: 'Progress will show once the work is planned.',
+  awaiting: 'Awaiting your approval',
+  nothingAwaiting: 'Nothing is waiting for your approval.',
+  noItemsHint: 'Items appear here when the studio shares them with you.',
+};

@@ -1,1 +1,23 @@
-export const roomsTexts = { errors: {} };
+export const roomsTexts = {
+  title: 'Rooms',
+  room: 'Room',
+  add: 'Add room',
+  new: 'New room',
+  edit: 'Edit room',
+  name: 'Room name',
+  delete: 'Delete room',
+  deleteQuestion: 'Delete this room?',
+  emptyHint: 'Rooms group the item schedule. Start with the first one, such as the kitchen.',
+  moveUp: 'Move {{name}} up',
+  moveDown: 'Move {{name}} down',
+  moveItemsTo: 'Move its items to',
+  moveAndDelete: 'Move items and delete',
+  addFirstItem: 'Add the first item',
+  submitDrafts_one: 'Send {{count}} draft for approval',
+  submitDrafts_other: 'Send {{count}} drafts for approval',
+  submitHint: 'The client will see the drafts in {{name}} and be asked to decide.',
+  errors: {
+    room_not_empty: 'This room still has items. Move them to another room first.',
+    room_in_other_project: 'Choose one of this project’s rooms.',
+  },
+};

@@ -1,1 +1,19 @@
-export const trackerTexts = {};
+export const trackerTexts = {
+  title: 'Tracker',
+  search: 'Search orders',
+  filter: 'Stage',
+  late: 'Late',
+  empty: 'Nothing ordered yet',
+  emptyHint: 'Mark an approved item as ordered and follow it here, from vendor to delivery.',
+  openProjects: 'Go to projects',
+  noMatches: 'No matching orders',
+  showAll: 'Show all orders',
+  expected: 'Expected: {{date}}',
+  noExpectedDate: 'No expected date',
+  leadTime_one: '{{count}}-day lead time',
+  leadTime_other: '{{count}}-day lead time',
+  daysLate_one: '{{count}} day late',
+  daysLate_other: '{{count}} days late',
+  advanceLabel: '{{name}}: {{status}}. {{action}}',
+  undoLabel: 'Undo the last move of {{name}}',
+};

@@ -1,4 +1,12 @@
 import type { portalTexts as english } from '../en/portal';
 import type { Translation } from '../translation';
 
-export const portalTexts: Translation<typeof english> = {};
+export const portalTexts: Translation<typeof english> = {
+  itemsTitle: 'פריטים',
+  noProject: 'הפרויקט שלך עדיין לא כאן',
+  noProjectHint: 'הוא יופיע ברגע שהצוות של {{studio}} יצרף אותך אליו.',
+  progressPending: 'ההתקדמות תוצג אחרי תכנון העבודה.',
+  awaiting: 'ממתינים לאישורך',
+  nothingAwaiting: 'אין כרגע פריטים שממתינים לאישורך.',
+  noItemsHint: 'פריטים יופיעו כאן כשהסטודיו ישתף אותם איתך.',
+};
