@@ -11,6 +11,7 @@ import type { WriteReply } from '@traklin/domain/records';
 
 import { hasErrorCode, isTransientError } from '@/lib/api/errors';
 
+import { isOfflineEndpoint } from './outbox/entry';
 import { selectPendingEntries, selectRecordSyncState } from './outbox/selectors';
 import type { Services } from './services';
 import type { ActiveSession } from './session/active-session';
@@ -94,7 +95,7 @@ export function createWriteSubmitter(
 
   return addValidation(async (endpointName, input, parsedInput) => {
     const session = requireSession();
-    if (!endpoints[endpointName].worksOffline) return sendOnlineWrite(session, endpointName, input);
+    if (!isOfflineEndpoint(endpointName)) return sendOnlineWrite(session, endpointName, input);
 
     await session.recordsLoaded;
     await session.outbox.addWrite({ endpointName, input: parsedInput });

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -22,7 +23,8 @@ export function SyncIndicator() {
   const rejectedCount = useStoreSelector((state) => selectRejectedEntries(state).length);
   const isInProgress = summary === 'syncing' || summary === 'pending';
   const hasDelayElapsed = useDelayedFlag(isInProgress, SYNC_INDICATOR_DELAY_MS);
-  if (summary === 'synced' || (isInProgress && !hasDelayElapsed)) return null;
+  const isOnSyncScreen = useRoute().name === 'sync';
+  if (isOnSyncScreen || summary === 'synced' || (isInProgress && !hasDelayElapsed)) return null;
 
   const label =
     summary === 'rejected'

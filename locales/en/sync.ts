@@ -40,6 +40,8 @@ export const syncTexts = {
   edit: 'Edit',
   discard: 'Discard',
   saveAndSend: 'Save and send',
+  timeOfDay: 'Time',
+  lineAmount: 'Amount',
   discardTitle: 'Discard this change?',
   discardMessage: 'It exists only on this phone, and can’t be brought back.',
   conflict: {
@@ -58,7 +60,13 @@ export const syncTexts = {
     unsentWarning_one: '{{count}} change hasn’t been sent, and will be lost.',
     unsentWarning_other: '{{count}} changes haven’t been sent, and will be lost.',
   },
-  values: { empty: 'None', yes: 'Yes', no: 'No', systemLanguage: 'Same as the phone' },
+  values: {
+    empty: 'None',
+    deleted: 'Deleted',
+    yes: 'Yes',
+    no: 'No',
+    systemLanguage: 'Same as the phone',
+  },
   writes: {
     updateMe: 'Profile updated',
     createProject: 'New project',

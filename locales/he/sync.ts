@@ -45,6 +45,8 @@ export const syncTexts: Translation<typeof english> = {
   edit: 'עריכה',
   discard: 'מחיקה',
   saveAndSend: 'שמירה ושליחה',
+  timeOfDay: 'שעה',
+  lineAmount: 'סכום',
   discardTitle: 'למחוק את השינוי?',
   discardMessage: 'הוא קיים רק בטלפון הזה, ולא יהיה אפשר לשחזר אותו.',
   conflict: {
@@ -64,7 +66,7 @@ export const syncTexts: Translation<typeof english> = {
     unsentWarning_two: 'שני שינויים טרם נשלחו, והם יימחקו.',
     unsentWarning_other: '{{count}} שינויים טרם נשלחו, והם יימחקו.',
   },
-  values: { empty: 'ללא', yes: 'כן', no: 'לא', systemLanguage: 'לפי הטלפון' },
+  values: { empty: 'ללא', deleted: 'נמחק', yes: 'כן', no: 'לא', systemLanguage: 'לפי הטלפון' },
   writes: {
     updateMe: 'עדכון הפרופיל',
     createProject: 'פרויקט חדש',

@@ -4,6 +4,20 @@ import { z } from 'zod';
 
 import type { LocalPath } from '@/lib/device/local-files';
 
+type OfflineEndpointName = {
+  [Name in EndpointName]: true extends (typeof endpoints)[Name]['worksOffline'] ? Name : never;
+}[EndpointName];
+
+export function isOfflineEndpoint(name: string): name is OfflineEndpointName {
+  return endpoints[name as EndpointName].worksOffline === true;
+}
+
+/** The endpoints that the outbox can hold. The Sync screen needs a text in `sync.writes` for each. */
+export const QUEUED_ENDPOINT_NAMES = [
+  'uploadFile',
+  ...Object.keys(endpoints).filter(isOfflineEndpoint),
+] as const;
+
 const isString = (value: unknown) => typeof value === 'string';
 
 export const outboxEntrySchema = z.object({
@@ -11,7 +25,7 @@ export const outboxEntrySchema = z.object({
   sequence: z.number(),
   /** The idempotency key. */
   key: z.string(),
-  endpointName: z.enum(Object.keys(endpoints) as EndpointName[]),
+  endpointName: z.enum(QUEUED_ENDPOINT_NAMES),
   input: z.record(z.string(), z.unknown()),
   queuedAt: z.string(),
   /** The name of the record concerned, kept because a deleted record cannot be looked up. */

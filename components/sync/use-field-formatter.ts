@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { useStudio } from '@/hooks/use-account';
+import { useFormat } from '@/hooks/use-format';
+import { useStoreSelector } from '@/hooks/use-store-selector';
+import { selectRecordReader } from '@/store/records/selectors';
+
+import type { FieldName } from './entry-fields';
+import { formatFieldValue } from './format-field-value';
+
+/** Returns a function that formats one field of `values`, an amount in `values.currency`. */
+export function useFieldFormatter() {
+  const { t } = useTranslation();
+  const formats = useFormat();
+  const records = useStoreSelector(selectRecordReader);
+  const { defaultCurrency } = useStudio();
+
+  return (field: FieldName, values: Record<string, unknown>): string => {
+    const currency = String(values.currency ?? defaultCurrency);
+    return formatFieldValue(field, values[field], { t, formats, records, currency });
+  };
+}
