@@ -1,0 +1,66 @@
+import type { InvoiceStatus } from '@traklin/domain/invoices/records';
+import type { ItemStatus } from '@traklin/domain/items/records';
+import type { Money } from '@traklin/domain/money/totals';
+import type { TFunction } from 'i18next';
+
+import { INVOICE_STATUS_TONES, ITEM_STATUS_TONES } from '@/constants/status-tones';
+import type { Formats } from '@/lib/format/formats';
+
+import type { Fact, Value } from '../model';
+
+export function createText(text: string | null | undefined): Value | null {
+  return text ? { type: 'text', text } : null;
+}
+
+/** Unlike plain text, a paragraph keeps its line breaks on a page. */
+export function createParagraph(text: string | null | undefined): Value | null {
+  return text ? { type: 'paragraph', text } : null;
+}
+
+/** A page shows only the host of `url`. */
+export function createLink(url: string | null): Value | null {
+  const host = url && /^https?:\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#]+)/i.exec(url)?.[1];
+  return host ? { type: 'link', text: host, url } : null;
+}
+
+export function createDuration(minutes: number): Value {
+  const text = `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+  return { type: 'duration', text, minutes };
+}
+
+/** Returns a list of one fact, or an empty list when no value is present. */
+export function createFact(label: string, optionalValues: (Value | null)[], grow?: number): Fact[] {
+  const values = optionalValues.filter((value) => value !== null);
+  return values.length > 0 ? [{ label, values, grow }] : [];
+}
+
+/** Returns the constructors of values whose text depends on the document's language. */
+export function createLocalizedValues(t: TFunction, formats: Formats) {
+  return {
+    createNumber: (number: number) =>
+      ({ type: 'number', text: formats.formatNumber(number), number }) satisfies Value,
+    createDayCount: (count: number | null): Value | null =>
+      count === null
+        ? null
+        : { type: 'number', text: t('exports.dayCount', { count }), number: count },
+    createMoney: (money: Money | null): Value | null =>
+      money && {
+        type: 'money',
+        text: formats.formatMoney(money.amountMinor, money.currency),
+        ...money,
+      },
+    createDate: (date: string | null): Value | null =>
+      date === null ? null : { type: 'date', text: formats.formatDate(date), date },
+    createItemStatus: (status: ItemStatus): Value => ({
+      type: 'status',
+      text: t(`items.statuses.${status}`),
+      tone: ITEM_STATUS_TONES[status],
+    }),
+    createInvoiceStatus: (status: InvoiceStatus) =>
+      ({
+        type: 'status',
+        text: t(`invoices.status.${status}`),
+        tone: INVOICE_STATUS_TONES[status],
+      }) satisfies Value,
+  };
+}

@@ -1,0 +1,83 @@
+import type { Pictures, Row, TotalRow, Value } from '../model';
+import { BOX_STYLES, COLUMN_GAP } from './box-styles';
+import { layoutBox, type Fragment } from './fragment';
+import { layoutPicture, THUMBNAIL_SIZE } from './layout-picture';
+import { estimateValueWidth, layoutParts, layoutText, layoutValue } from './layout-text';
+import { MAX_ENGINE_SCALE } from './page-geometry';
+import { getColumnCss, type TableColumn } from './table-columns';
+import type { TextStyleName } from './text-styles';
+
+const NOTE_INSET = 2 * BOX_STYLES.rowNote.paddingInline + 2;
+
+export interface TableLayout {
+  columns: TableColumn[];
+  width: number;
+  noteKey: string | undefined;
+  pictures: Pictures;
+}
+
+export function layoutColumnHeadings({ columns }: TableLayout): Fragment {
+  const cells = columns.map((column) => {
+    const label = column.content === 'picture' ? '' : column.mainField.label;
+    return layoutBox('cell', [layoutText(label, 'label', column.width)], getColumnCss(column));
+  });
+  return layoutBox('columnHeadings', cells);
+}
+
+function getMainStyle(value: Value, column: TableColumn): TextStyleName {
+  if (value.type === 'status') return 'status';
+  return column.mainField.isEmphasized ? 'strong' : 'body';
+}
+
+function layoutCell(row: Row, column: TableColumn, pictures: Pictures): Fragment {
+  const value = row[column.mainField.key];
+  const mainLine =
+    value?.type === 'picture'
+      ? layoutPicture(value.fileId, pictures, { variant: 'thumbnail', height: THUMBNAIL_SIZE })
+      : value && layoutValue(value, getMainStyle(value, column), column.width);
+  const detailLines = column.detailFields.map(({ key, label, isUnlabeled }) => {
+    const text = row[key]?.text;
+    if (!text) return null;
+    return layoutParts(isUnlabeled ? [text] : [label, text], ': ', 'detail', column.width);
+  });
+  return layoutBox('cell', [mainLine ?? null, ...detailLines], getColumnCss(column));
+}
+
+export function layoutRow(row: Row, { columns, width, noteKey, pictures }: TableLayout): Fragment {
+  const cells = columns.map((column) => layoutCell(row, column, pictures));
+  const note = noteKey === undefined ? null : row[noteKey];
+  return layoutBox('row', [
+    layoutBox('cells', cells),
+    note ? layoutBox('rowNote', [layoutValue(note, 'body', width - NOTE_INSET)]) : null,
+  ]);
+}
+
+/** The label spans the columns before the first one that has a total. */
+export function layoutTotal(total: TotalRow, layout: TableLayout, hasRule: boolean): Fragment {
+  const firstIndex = layout.columns.findIndex((column) => column.mainField.key in total.values);
+  const isSingleAmount = Object.keys(total.values).length === 1;
+  const styleName = total.isPrimary && isSingleAmount ? 'primaryTotal' : 'strong';
+
+  const cells = layout.columns.slice(firstIndex).map((column) => {
+    const value = total.values[column.mainField.key];
+    const valueWidth = value ? estimateValueWidth(value, styleName) * MAX_ENGINE_SCALE : 0;
+    return { value, column: { ...column, width: Math.max(column.width, Math.ceil(valueWidth)) } };
+  });
+  const labelWidth = cells.reduce(
+    (freeWidth, { column }) => freeWidth - column.width - COLUMN_GAP,
+    layout.width,
+  );
+  const labelCss = isSingleAmount ? 'flex:1;text-align:end' : 'flex:1';
+  const label = layoutText(total.label, total.isPrimary ? styleName : 'totalLabel', labelWidth);
+
+  return layoutBox(hasRule ? 'primaryTotal' : 'total', [
+    layoutBox('cell', [label], labelCss),
+    ...cells.map(({ value, column }) =>
+      layoutBox(
+        'cell',
+        [value ? layoutValue(value, styleName, column.width) : null],
+        getColumnCss(column),
+      ),
+    ),
+  ]);
+}

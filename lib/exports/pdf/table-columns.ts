@@ -1,0 +1,94 @@
+import type { Field, Row, Table, TotalRow, Value } from '../model';
+import { COLUMN_GAP } from './box-styles';
+import { THUMBNAIL_SIZE } from './layout-picture';
+import { estimateValueWidth } from './layout-text';
+import { MAX_ENGINE_SCALE } from './page-geometry';
+import { estimateTextWidth } from './text-metrics';
+import { TEXT_STYLES } from './text-styles';
+
+/** Content wider than this share of the table wraps, so that the text columns keep their room. */
+const MAX_FITTED_WIDTH_RATIO = 0.2;
+const MIN_FITTED_WIDTH = 28;
+const NUMERIC_TYPES: Value['type'][] = ['number', 'money', 'duration'];
+
+export interface TableColumn {
+  mainField: Field;
+  detailFields: Field[];
+  content: 'picture' | 'numeric' | 'text';
+  /** Zero for a column that fits its content. */
+  grow: number;
+  width: number;
+}
+
+function getContentType(values: Value[]): TableColumn['content'] {
+  const type = values[0]?.type ?? 'text';
+  if (type === 'picture') return 'picture';
+  return NUMERIC_TYPES.includes(type) ? 'numeric' : 'text';
+}
+
+function estimateCellWidth(row: Row, mainField: Field, detailFields: Field[]): number {
+  const value = row[mainField.key];
+  const mainWidth = value
+    ? estimateValueWidth(value, value.type === 'status' ? 'status' : 'strong')
+    : 0;
+  const detailWidths = detailFields.map(({ key, label }) =>
+    row[key] ? estimateTextWidth(`${label}: ${row[key].text}`, TEXT_STYLES.detail) : 0,
+  );
+  return Math.max(mainWidth, ...detailWidths);
+}
+
+function estimateFittedWidth(rows: Row[], mainField: Field, detailFields: Field[]): number {
+  const maxCellWidth = rows.reduce(
+    (maxWidth, row) => Math.max(maxWidth, estimateCellWidth(row, mainField, detailFields)),
+    estimateTextWidth(mainField.label, TEXT_STYLES.label),
+  );
+  return Math.max(Math.ceil(maxCellWidth * MAX_ENGINE_SCALE), MIN_FITTED_WIDTH);
+}
+
+/** A primary total is set in larger type and extends past its column instead of widening it. */
+function listMeasuredRows(table: Table): Row[] {
+  const listTotalValues = (totals: TotalRow[] = []) =>
+    totals
+      .filter((total) => !total.isPrimary || Object.keys(total.values).length > 1)
+      .map((total) => total.values);
+  return [
+    ...table.groups.flatMap((group) => [...group.rows, ...listTotalValues(group.totals)]),
+    ...listTotalValues(table.totals),
+  ];
+}
+
+/** Drops the columns whose fields the document leaves out, and gives each of the rest a width. */
+export function resolveColumns(table: Table, tableWidth: number): TableColumn[] {
+  const rows = listMeasuredRows(table);
+  const maxFittedWidth = Math.floor(tableWidth * MAX_FITTED_WIDTH_RATIO);
+
+  const columns = (table.printColumns ?? []).flatMap(({ keys, grow = 0 }): TableColumn[] => {
+    const [mainField, ...detailFields] = keys.flatMap((key) =>
+      table.fields.filter((field) => field.key === key),
+    );
+    if (!mainField) return [];
+    const values = rows.flatMap((row) => row[mainField.key] ?? []);
+    const column = { mainField, detailFields, grow, content: getContentType(values) };
+    if (grow > 0) return [{ ...column, width: 0 }];
+    if (column.content === 'picture') return [{ ...column, width: THUMBNAIL_SIZE }];
+    return [
+      {
+        ...column,
+        width: Math.min(estimateFittedWidth(rows, mainField, detailFields), maxFittedWidth),
+      },
+    ];
+  });
+
+  const usedWidth = columns.reduce((sum, column) => sum + column.width + COLUMN_GAP, -COLUMN_GAP);
+  const totalGrow = columns.reduce((sum, column) => sum + column.grow, 0);
+  return columns.map((column) =>
+    column.grow > 0
+      ? { ...column, width: ((tableWidth - usedWidth) * column.grow) / totalGrow }
+      : column,
+  );
+}
+
+export function getColumnCss({ grow, width, content }: TableColumn): string {
+  const sizeCss = grow > 0 ? `flex:${grow}` : `flex:0 0 ${width}pt`;
+  return content === 'numeric' ? `${sizeCss};text-align:end` : sizeCss;
+}
