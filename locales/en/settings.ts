@@ -1,1 +1,12 @@
-export const settingsTexts = {};
+export const settingsTexts = {
+  title: 'Settings',
+  preferences: 'Preferences',
+  security: 'Security',
+  account: 'Account',
+  language: 'Language',
+  appearance: 'Appearance',
+  followDevice: 'Follow the device',
+  light: 'Light',
+  dark: 'Dark',
+  version: 'Version {{version}}',
+};

@@ -1,0 +1,38 @@
+import { isStaff } from '@traklin/domain/core/roles';
+import { Stack } from 'expo-router';
+
+import { ScreenFrame } from '@/components/navigation/screen-frame';
+import { SignedInServices } from '@/components/navigation/signed-in-services';
+import { useCurrentUser } from '@/hooks/use-account';
+import { useAppClient } from '@/hooks/use-app-client';
+import { PageSyncContext } from '@/hooks/use-page-layout';
+
+/** A screen opened by a link has the tabs behind it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+const STAFF_ROUTES = ['people', 'projects/[id]/team'];
+
+export default function SignedInLayout() {
+  const user = useCurrentUser();
+  const { syncNow } = useAppClient();
+
+  return (
+    <PageSyncContext value={{ refresh: syncNow }}>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+      >
+        <Stack.Screen name="(tabs)" />
+        <Stack.Protected guard={isStaff(user)}>
+          {STAFF_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+        </Stack.Protected>
+        <Stack.Protected guard={user.role === 'admin'}>
+          <Stack.Screen name="settings/studio" />
+        </Stack.Protected>
+      </Stack>
+      <SignedInServices />
+    </PageSyncContext>
+  );
+}

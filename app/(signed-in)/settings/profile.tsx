@@ -1,0 +1,5 @@
+import { ProfileForm } from '@/components/account/profile-form';
+
+export default function ProfileScreen() {
+  return <ProfileForm />;
+}

@@ -1,0 +1,5 @@
+import { StudioForm } from '@/components/account/studio-form';
+
+export default function StudioScreen() {
+  return <StudioForm />;
+}

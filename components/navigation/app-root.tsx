@@ -1,0 +1,49 @@
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+
+import { AppLockGate } from '@/components/app-lock/app-lock-gate';
+import { UiProvider } from '@/components/ui/ui-provider';
+import { useLinkAfterSignIn } from '@/hooks/navigation/use-link-after-sign-in';
+import { useAppFonts } from '@/hooks/use-app-fonts';
+import { usePreferences } from '@/hooks/use-preferences';
+import { useSession } from '@/hooks/use-session';
+
+import { AppearanceProvider } from './appearance-provider';
+
+/** Renders nothing, which keeps the splash screen up, until fonts and the session have loaded. */
+export function AppRoot() {
+  const areFontsReady = useAppFonts();
+  const { status, isSignedIn } = useSession();
+  const { preferences } = usePreferences();
+  if (!areFontsReady || status === 'starting') return null;
+
+  return (
+    <AppearanceProvider preferences={preferences}>
+      <AppLockGate>
+        <UiProvider>
+          <RootStack isSignedIn={isSignedIn} />
+        </UiProvider>
+      </AppLockGate>
+    </AppearanceProvider>
+  );
+}
+
+function RootStack({ isSignedIn }: { isSignedIn: boolean }) {
+  useLinkAfterSignIn(isSignedIn);
+
+  useEffect(() => {
+    void SplashScreen.hideAsync();
+  }, []);
+
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+      <Stack.Protected guard={isSignedIn}>
+        <Stack.Screen name="(signed-in)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="(auth)" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

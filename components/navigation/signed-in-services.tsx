@@ -1,0 +1,4 @@
+/** Listeners and overlays that stay mounted for as long as someone is signed in. */
+export function SignedInServices() {
+  return <></>;
+}

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DeleteAccountSheet } from '@/components/account/delete-account-sheet';
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
+import { useSignOut } from '@/hooks/account/use-sign-out';
+
+export function SignOutRows() {
+  const { t } = useTranslation();
+  const requestSignOut = useSignOut();
+  const [isDeletingAccount, setIsDeletingAccount] = useState(false);
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="log-out-outline"
+          title={t('account.signOut.action')}
+          onPress={requestSignOut}
+        />
+        <ListRow
+          icon="trash-outline"
+          title={t('account.deleteAccount.title')}
+          isDestructive
+          onPress={() => setIsDeletingAccount(true)}
+        />
+      </RowGroup>
+      {isDeletingAccount && <DeleteAccountSheet onClose={() => setIsDeletingAccount(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import type { User } from '@traklin/domain/account/records';
+import { isStaff } from '@traklin/domain/core/roles';
+
+import { matchesSearch } from '@/lib/format/search';
+
+/** An invited person counts, so that they can be put on a project before their first sign-in. */
+export function hasAccess(user: User): boolean {
+  return user.status === 'active' || user.status === 'invited';
+}
+
+export function sortPeople(users: readonly User[]): User[] {
+  const collator = new Intl.Collator();
+  return [...users].sort((first, second) =>
+    collator.compare(first.displayName, second.displayName),
+  );
+}
+
+/** Returns the non-empty sections of the People screen. Deleted accounts are left out. */
+export function groupPeople(users: readonly User[], query: string) {
+  const people = sortPeople(users).filter((user) =>
+    matchesSearch(query, user.displayName, user.email, user.phone),
+  );
+  const groups = [
+    { key: 'staff', items: people.filter((user) => hasAccess(user) && isStaff(user)) },
+    { key: 'clients', items: people.filter((user) => hasAccess(user) && !isStaff(user)) },
+    { key: 'deactivated', items: people.filter((user) => user.status === 'deactivated') },
+  ] as const;
+  return groups.filter((group) => group.items.length > 0);
+}
