@@ -10,9 +10,9 @@ export function buildUser(fields: Pick<User, RequiredFields> & Partial<User>): U
     locale: 'system',
     appLock: false,
     workingHours: null,
-    callBufferMin: 0,
-    callNoticeHours: 4,
-    callReminderMin: 60,
+    callBufferMin: 15,
+    callNoticeHours: 24,
+    callReminderMin: 15,
     mutedNotifications: [],
     ...fields,
   };

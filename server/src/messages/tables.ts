@@ -1,0 +1,46 @@
+import type { Thread } from '@traklin/domain/messages/records';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { instant } from '../database/columns';
+import {
+  createOwnerColumn,
+  createRecordColumns,
+  createStudioIndex,
+  createUserColumn,
+} from '../database/record-columns';
+import { projects } from '../projects/tables';
+
+export const threads = pgTable(
+  'threads',
+  {
+    ...createRecordColumns(),
+    projectId: createOwnerColumn(() => projects.id),
+    kind: text().$type<Thread['kind']>().notNull(),
+    memberIds: uuid().array().notNull(),
+  },
+  (table) => [createStudioIndex(table), index().on(table.projectId)],
+);
+
+export const messages = pgTable(
+  'messages',
+  {
+    ...createRecordColumns(),
+    threadId: createOwnerColumn(() => threads.id),
+    senderId: createUserColumn().notNull(),
+    body: text().notNull(),
+    fileIds: uuid().array().notNull(),
+    sentAt: instant().notNull(),
+  },
+  (table) => [createStudioIndex(table), index().on(table.threadId, table.sentAt)],
+);
+
+export const readMarkers = pgTable(
+  'read_markers',
+  {
+    ...createRecordColumns(),
+    threadId: createOwnerColumn(() => threads.id),
+    userId: createUserColumn().notNull(),
+    readUpTo: instant().notNull(),
+  },
+  (table) => [createStudioIndex(table), index().on(table.threadId)],
+);

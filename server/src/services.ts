@@ -1,0 +1,26 @@
+import type { RequestHandler } from 'express';
+import type { SendMailOptions } from 'nodemailer';
+import type { Logger } from 'pino';
+
+import type { AccessTokens } from './account/access-tokens';
+import type { PooledDatabase } from './database/connection';
+import type { Feature } from './feature';
+import type { Settings } from './settings';
+import type { SocketServer } from './sockets/rooms';
+
+/** What an entry point hands to the server. */
+export interface ServerAdapters {
+  logger: Logger;
+  mailer: { sendMail(message: SendMailOptions): Promise<unknown> };
+  /** Runs before the security headers and every route. */
+  middleware?: RequestHandler[];
+}
+
+/** What one running server shares between its handlers and jobs. */
+export interface Services extends ServerAdapters {
+  settings: Settings & { publicUrl: string };
+  db: PooledDatabase;
+  io: SocketServer;
+  accessTokens: AccessTokens;
+  features: readonly Feature[];
+}

@@ -1,0 +1,10 @@
+import { bigserial, pgTable, timestamp } from 'drizzle-orm/pg-core';
+
+import { bytes } from '../database/columns';
+
+/** Read and written by Socket.IO's PostgreSQL adapter, for events too large for NOTIFY. */
+export const socketAttachments = pgTable('socket_io_attachments', {
+  id: bigserial({ mode: 'number' }).primaryKey(),
+  createdAt: timestamp({ withTimezone: true }).defaultNow(),
+  payload: bytes(),
+});
