@@ -3,6 +3,8 @@ import { Stack } from 'expo-router';
 
 import { ScreenFrame } from '@/components/navigation/screen-frame';
 import { SignedInServices } from '@/components/navigation/signed-in-services';
+import { FirstSyncGate, RecordsGate } from '@/components/sync/replica-gates';
+import { SyncIndicator } from '@/components/sync/sync-indicator';
 import { useCurrentUser } from '@/hooks/use-account';
 import { useAppClient } from '@/hooks/use-app-client';
 import { PageSyncContext } from '@/hooks/use-page-layout';
@@ -17,10 +19,16 @@ export default function SignedInLayout() {
   const { syncNow } = useAppClient();
 
   return (
-    <PageSyncContext value={{ refresh: syncNow }}>
+    <PageSyncContext value={{ indicator: <SyncIndicator />, refresh: syncNow }}>
       <Stack
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+        screenLayout={({ route, children }) => (
+          <ScreenFrame>
+            <FirstSyncGate>
+              {route.name === '(tabs)' ? children : <RecordsGate>{children}</RecordsGate>}
+            </FirstSyncGate>
+          </ScreenFrame>
+        )}
       >
         <Stack.Screen name="(tabs)" />
         <Stack.Protected guard={isStaff(user)}>

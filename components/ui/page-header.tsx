@@ -32,25 +32,25 @@ export function PageHeader({
   return (
     <Row gap="md" style={[styles.header, isTab && styles.tabHeader]}>
       {!isTab && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
-      <Column fill gap="none">
-        <Text
-          role="heading"
-          variant={isTab ? 'title' : 'heading'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-            {subtitle}
+      <Row fill wrap gap="none">
+        <Column gap="none" style={styles.titles}>
+          <Text
+            role="heading"
+            variant={isTab ? 'title' : 'heading'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
           </Text>
-        ) : null}
-      </Column>
-      <Row>
+          {subtitle ? (
+            <Text variant="caption" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
         {indicator}
-        {actions}
       </Row>
+      {actions && <Row>{actions}</Row>}
     </Row>
   );
 }
@@ -62,5 +62,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_PADDING,
     paddingVertical: SPACING.sm,
   },
+  // The sync indicator wraps under a long title instead of narrowing it.
+  titles: { flexGrow: 1, maxWidth: '100%' },
   tabHeader: { minHeight: 68, paddingTop: SPACING.lg },
 });

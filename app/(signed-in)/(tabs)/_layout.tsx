@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { QuickAdd } from '@/components/navigation/quick-add';
 import { ScreenFrame } from '@/components/navigation/screen-frame';
 import { TabBar } from '@/components/navigation/tab-bar';
+import { RecordsGate } from '@/components/sync/replica-gates';
 import { useCurrentUser } from '@/hooks/use-account';
 
 export default function TabsLayout() {
@@ -15,7 +16,15 @@ export default function TabsLayout() {
     <>
       <Tabs
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+        screenLayout={({ route, children }) => (
+          <ScreenFrame>
+            {isStaffUser && route.name === 'index' ? (
+              children
+            ) : (
+              <RecordsGate>{children}</RecordsGate>
+            )}
+          </ScreenFrame>
+        )}
         tabBar={(props) => <TabBar {...props} onHeightChange={setTabBarHeight} />}
       >
         <Tabs.Screen name="index" />

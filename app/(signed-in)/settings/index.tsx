@@ -2,9 +2,9 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { AccountRows } from '@/components/settings/account-rows';
 import { PreferenceRows } from '@/components/settings/preference-rows';
 import { SecurityRows } from '@/components/settings/security-rows';
-import { SignOutRows } from '@/components/settings/sign-out-rows';
 import { Avatar } from '@/components/ui/avatar';
 import { Column } from '@/components/ui/flex';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -51,7 +51,7 @@ export default function SettingsScreen() {
         <SecurityRows />
       </Section>
       <Section title={t('settings.account')}>
-        <SignOutRows />
+        <AccountRows />
       </Section>
       <Column align="center" gap="xs" padding="sm">
         <Mark size={36} />

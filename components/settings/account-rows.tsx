@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +7,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { useSignOut } from '@/hooks/account/use-sign-out';
 
-export function SignOutRows() {
+export function AccountRows() {
   const { t } = useTranslation();
   const requestSignOut = useSignOut();
   const [isDeletingAccount, setIsDeletingAccount] = useState(false);
@@ -14,6 +15,12 @@ export function SignOutRows() {
   return (
     <>
       <RowGroup>
+        <ListRow
+          icon="sync-outline"
+          title={t('sync.title')}
+          hasChevron
+          onPress={() => router.push('/sync')}
+        />
         <ListRow
           icon="log-out-outline"
           title={t('account.signOut.action')}
