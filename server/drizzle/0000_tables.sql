@@ -234,6 +234,13 @@ CREATE TABLE "threads" (
 	"member_ids" uuid[] NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "unread_mails" (
+	"thread_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"mailed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "unread_mails_thread_id_user_id_pk" PRIMARY KEY("thread_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "milestones" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"studio_id" uuid NOT NULL,
@@ -379,6 +386,8 @@ ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_thread_id_threads_id_fk"
 ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unread_mails" ADD CONSTRAINT "unread_mails_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unread_mails" ADD CONSTRAINT "unread_mails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "milestones" ADD CONSTRAINT "milestones_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "milestones" ADD CONSTRAINT "milestones_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "projects" ADD CONSTRAINT "projects_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -412,6 +421,7 @@ CREATE INDEX "files_studio_id_id_index" ON "files" USING btree ("studio_id","id"
 CREATE INDEX "files_project_id_index" ON "files" USING btree ("project_id");--> statement-breakpoint
 CREATE INDEX "files_item_id_index" ON "files" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "files_message_id_index" ON "files" USING btree ("message_id");--> statement-breakpoint
+CREATE INDEX "files_storage_path_index" ON "files" USING btree ("storage_path");--> statement-breakpoint
 CREATE INDEX "invoices_studio_id_id_index" ON "invoices" USING btree ("studio_id","id");--> statement-breakpoint
 CREATE INDEX "invoices_project_id_index" ON "invoices" USING btree ("project_id");--> statement-breakpoint
 CREATE INDEX "payments_studio_id_id_index" ON "payments" USING btree ("studio_id","id");--> statement-breakpoint

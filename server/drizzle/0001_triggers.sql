@@ -101,3 +101,14 @@ ALTER TABLE items ADD CONSTRAINT items_image_file_id_files_id_fk FOREIGN KEY (im
   REFERENCES files (id) ON DELETE SET NULL DEFERRABLE INITIALLY DEFERRED;
 ALTER TABLE studios ADD CONSTRAINT studios_logo_file_id_files_id_fk FOREIGN KEY (logo_file_id)
   REFERENCES files (id) ON DELETE SET NULL DEFERRABLE INITIALLY DEFERRED;
+--> statement-breakpoint
+-- A trigger, so that files deleted by a cascade are removed from the disk too.
+CREATE FUNCTION enqueue_file_removal() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM graphile_worker.add_job(
+    'remove_unreferenced_file', json_build_object('storagePath', OLD.storage_path));
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER enqueue_file_removal AFTER DELETE ON files
+  FOR EACH ROW EXECUTE FUNCTION enqueue_file_removal();
