@@ -75,6 +75,7 @@ export function buildDocument(
     facts: [],
     notes: [],
     syncNote: formatSyncNote(context),
+    continuedLabel: t('exports.continued'),
     formatPageLabel: (pageNumber, pageCount) =>
       t('exports.pageLabel', { pageNumber, pageCount, interpolation: { escapeValue: false } }),
     omissions: omissions.filter((omission) => omission.count > 0),

@@ -35,6 +35,8 @@ export interface PrintColumn {
   keys: string[];
   /** The column's share of the free width. Without it, the column fits its content. */
   grow?: number;
+  /** Aligns the column as numbers even when every cell is empty. */
+  isNumeric?: boolean;
 }
 
 export interface TotalRow {
@@ -124,6 +126,8 @@ export interface ExportDocument {
   facts: Fact[];
   notes: string[];
   syncNote: string;
+  /** Follows a heading that is repeated on a later page. */
+  continuedLabel: string;
   formatPageLabel(pageNumber: number | string, pageCount: number | string): string;
   blocks: Block[];
   /** For the export sheet only; no renderer reads it. */

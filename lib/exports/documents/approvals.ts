@@ -79,7 +79,7 @@ export function buildApprovals(
       ...listProjectFacts(project, context),
       ...createFact(t('exports.approvals.decisions'), [createNumber(decisionCount)], 1.6),
     ],
-    notes: [t('exports.notes.asDecided'), ...(hasPrices ? [t('exports.notes.beforeTax')] : [])],
+    notes: hasPrices ? [t('exports.notes.asDecided'), t('exports.notes.beforeTax')] : [],
     omissions,
     blocks: [
       {

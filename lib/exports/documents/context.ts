@@ -44,7 +44,7 @@ export type DocumentContext = ReturnType<typeof createDocumentContext>;
 
 /** What a builder returns; `buildDocument` fills in the rest. */
 export type DocumentContent = Pick<ExportDocument, 'subject' | 'blocks'> &
-  Partial<Omit<ExportDocument, 'language' | 'syncNote' | 'formatPageLabel'>>;
+  Partial<Omit<ExportDocument, 'language' | 'syncNote' | 'continuedLabel' | 'formatPageLabel'>>;
 
 export function formatTaxNumber({ t }: DocumentContext, taxNumber: string): string {
   return taxNumber && t('exports.taxNumber', { taxNumber });

@@ -13,8 +13,8 @@ import { createFact, createLink, createText } from './values';
 
 const PRINT_COLUMNS: PrintColumn[] = [
   { keys: ['picture'] },
-  { keys: ['item', 'vendor', 'sku', 'finish', 'dimensions'], grow: 1 },
-  { keys: ['status', 'leadTime'] },
+  { keys: ['item', 'finish', 'dimensions', 'sku'], grow: 1.4 },
+  { keys: ['status', 'vendor', 'leadTime'], grow: 1 },
   { keys: ['quantity'] },
   { keys: ['unitPrice'] },
   { keys: ['total'] },
@@ -32,7 +32,7 @@ function listFields(
     createField('sku'),
     createField('finish'),
     createField('dimensions'),
-    ...(selection.hasVendors ? [createField('vendor', { isUnlabeled: true })] : []),
+    ...(selection.hasVendors ? [createField('vendor')] : []),
     createField('quantity'),
     ...(selection.hasPrices ? priceFields : []),
     createField('leadTime', { spreadsheetLabel: t('exports.fields.leadTimeDays') }),

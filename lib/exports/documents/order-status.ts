@@ -3,10 +3,9 @@ import { getDateInZone } from '@traklin/domain/core/dates';
 import { requireRecord } from '@traklin/domain/core/record-reader';
 import {
   countDaysLate,
+  groupOrdersByStage,
   isItemLate,
   isOpenOrder,
-  isOrderStage,
-  sortOrders,
   type OrderStage,
 } from '@traklin/domain/items/orders';
 import type { Item } from '@traklin/domain/items/records';
@@ -71,8 +70,8 @@ function buildOrderTable(orders: Item[], isOneProject: boolean, context: Documen
   const isByVendor = options.groupBy === 'vendor';
   const locationKey = isOneProject ? 'room' : 'project';
   const itemColumn: PrintColumn = {
-    keys: ['item', isByVendor ? locationKey : 'vendor', 'tracking'],
-    grow: 1,
+    keys: ['item', isByVendor ? locationKey : 'vendor'],
+    grow: 1.6,
   };
   return {
     type: 'table',
@@ -85,7 +84,11 @@ function buildOrderTable(orders: Item[], isOneProject: boolean, context: Documen
       ...FITTED_KEYS.map((key) => createField(key)),
       createField('tracking'),
     ],
-    printColumns: [itemColumn, ...FITTED_KEYS.map((key) => ({ keys: [key] }))],
+    printColumns: [
+      itemColumn,
+      { keys: ['tracking'], grow: 1 },
+      ...FITTED_KEYS.map((key) => ({ keys: [key], isNumeric: key === 'daysLate' })),
+    ],
     groups:
       isOneProject && !isByVendor
         ? [{ rows: orders.map((item) => buildOrderRow(item, context)) }]
@@ -100,12 +103,10 @@ export function buildOrderStatus(
 ): DocumentContent {
   const { records, options, t, today, createDate, createNumber } = context;
   const project = projectId === undefined ? null : requireRecord(records, 'projects', projectId);
-  const orders = sortOrders(
-    records
-      .list('items', project ? { projectId } : undefined)
-      .filter((item) => isOrderStage(item.status))
-      .filter((item) => options.vendor === null || item.vendor === options.vendor),
-  );
+  const items = records
+    .list('items', project ? { projectId } : undefined)
+    .filter((item) => options.vendor === null || item.vendor === options.vendor);
+  const orders = groupOrdersByStage(items).flatMap((group) => group.items);
   const lateOrders = orders.filter((item) => isItemLate(item, today));
 
   return {

@@ -35,7 +35,11 @@ export function buildMilestoneTable(
       createField('date'),
       createField('status'),
     ],
-    printColumns: [{ keys: ['milestone'], grow: 1 }, { keys: ['date'] }, { keys: ['status'] }],
+    printColumns: [
+      { keys: ['date'], grow: 1 },
+      { keys: ['milestone'], grow: 4 },
+      { keys: ['status'] },
+    ],
     groups: [{ rows }],
   };
 }
@@ -95,7 +99,7 @@ export function buildDeliveryTable(
       { keys: ['vendor'], grow: 1 },
       { keys: ['status'] },
       { keys: ['expected'] },
-      { keys: ['daysLate'] },
+      { keys: ['daysLate'], isNumeric: true },
     ],
     groups: [{ rows: orders.map((item) => buildOrderRow(item, context)) }],
     emptyText: t('exports.report.noDeliveries'),

@@ -52,7 +52,7 @@ function buildSummaryTable(
     fields: [createField(subjectKey, { isEmphasized: true }), ...durationFields],
     printColumns: [
       { keys: [subjectKey], grow: 1 },
-      ...durationFields.map(({ key }) => ({ keys: [key] })),
+      ...durationFields.map(({ key }) => ({ keys: [key], isNumeric: true })),
     ],
     groups: [{ rows }],
     totals: [{ label: t('exports.fields.total'), values: totalValues }],

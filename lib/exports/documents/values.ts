@@ -42,7 +42,7 @@ export function createLocalizedValues(t: TFunction, formats: Formats) {
     createDayCount: (count: number | null): Value | null =>
       count === null
         ? null
-        : { type: 'number', text: t('exports.dayCount', { count }), number: count },
+        : { type: 'number', text: t('common.dayCount', { count }), number: count },
     createMoney: (money: Money | null): Value | null =>
       money && {
         type: 'money',

@@ -12,10 +12,15 @@ import { layoutTable } from './layout-table';
 import type { PageGeometry } from './page-geometry';
 import { paginateFragments } from './paginate';
 
-function layoutBlock(block: Block, pictures: Pictures, width: number): FlowFragment[] {
+function layoutBlock(
+  block: Block,
+  document: ExportDocument,
+  pictures: Pictures,
+  width: number,
+): FlowFragment[] {
   switch (block.type) {
     case 'table':
-      return layoutTable(block, pictures, width);
+      return layoutTable(block, { width, pictures, continuedLabel: document.continuedLabel });
     case 'facts':
       return [layoutFactList(block, width)];
     case 'progress':
@@ -50,7 +55,7 @@ export function layoutPages(
 
   const fragments = [
     ...(hasTitlePage ? [layoutTitle(document, width)] : []),
-    ...document.blocks.flatMap((block) => layoutBlock(block, pictures, width)),
+    ...document.blocks.flatMap((block) => layoutBlock(block, document, pictures, width)),
   ];
   return paginateFragments(fragments, getCapacity).map((body, pageIndex, bodies) => {
     const pageLabel = document.formatPageLabel(pageIndex + 1, bodies.length);

@@ -1,12 +1,12 @@
-import type { Pictures, Row, TotalRow, Value } from '../model';
+import type { Pictures, Row, TotalRow } from '../model';
 import { BOX_STYLES, COLUMN_GAP } from './box-styles';
 import { layoutBox, type Fragment } from './fragment';
 import { layoutPicture, THUMBNAIL_SIZE } from './layout-picture';
 import { estimateValueWidth, layoutParts, layoutText, layoutValue } from './layout-text';
 import { MAX_ENGINE_SCALE } from './page-geometry';
 import { getColumnCss, type TableColumn } from './table-columns';
-import type { TextStyleName } from './text-styles';
 
+const EMPTY_CELL_TEXT = '–';
 const NOTE_INSET = 2 * BOX_STYLES.rowNote.paddingInline + 2;
 
 export interface TableLayout {
@@ -14,6 +14,7 @@ export interface TableLayout {
   width: number;
   noteKey: string | undefined;
   pictures: Pictures;
+  continuedLabel: string;
 }
 
 export function layoutColumnHeadings({ columns }: TableLayout): Fragment {
@@ -24,23 +25,24 @@ export function layoutColumnHeadings({ columns }: TableLayout): Fragment {
   return layoutBox('columnHeadings', cells);
 }
 
-function getMainStyle(value: Value, column: TableColumn): TextStyleName {
-  if (value.type === 'status') return 'status';
-  return column.mainField.isEmphasized ? 'strong' : 'body';
+function layoutMainValue(value: Row[string], column: TableColumn, pictures: Pictures) {
+  const { width, grow, mainField } = column;
+  if (!value) return grow > 0 ? null : layoutText(EMPTY_CELL_TEXT, 'mutedBody', width);
+  if (value.type === 'picture') {
+    return layoutPicture(value.fileId, pictures, { variant: 'thumbnail', height: THUMBNAIL_SIZE });
+  }
+  if (value.type === 'status') return layoutValue(value, 'status', width);
+  return layoutValue(value, mainField.isEmphasized ? 'strong' : 'body', width);
 }
 
 function layoutCell(row: Row, column: TableColumn, pictures: Pictures): Fragment {
-  const value = row[column.mainField.key];
-  const mainLine =
-    value?.type === 'picture'
-      ? layoutPicture(value.fileId, pictures, { variant: 'thumbnail', height: THUMBNAIL_SIZE })
-      : value && layoutValue(value, getMainStyle(value, column), column.width);
+  const mainLine = layoutMainValue(row[column.mainField.key], column, pictures);
   const detailLines = column.detailFields.map(({ key, label, isUnlabeled }) => {
     const text = row[key]?.text;
     if (!text) return null;
     return layoutParts(isUnlabeled ? [text] : [label, text], ': ', 'detail', column.width);
   });
-  return layoutBox('cell', [mainLine ?? null, ...detailLines], getColumnCss(column));
+  return layoutBox('cell', [mainLine, ...detailLines], getColumnCss(column));
 }
 
 export function layoutRow(row: Row, { columns, width, noteKey, pictures }: TableLayout): Fragment {
@@ -55,8 +57,8 @@ export function layoutRow(row: Row, { columns, width, noteKey, pictures }: Table
 /** The label spans the columns before the first one that has a total. */
 export function layoutTotal(total: TotalRow, layout: TableLayout, hasRule: boolean): Fragment {
   const firstIndex = layout.columns.findIndex((column) => column.mainField.key in total.values);
-  const isSingleAmount = Object.keys(total.values).length === 1;
-  const styleName = total.isPrimary && isSingleAmount ? 'primaryTotal' : 'strong';
+  const isSingleAmount = firstIndex === layout.columns.length - 1;
+  const styleName = total.isPrimary ? 'primaryTotal' : 'strong';
 
   const cells = layout.columns.slice(firstIndex).map((column) => {
     const value = total.values[column.mainField.key];
@@ -68,7 +70,7 @@ export function layoutTotal(total: TotalRow, layout: TableLayout, hasRule: boole
     layout.width,
   );
   const labelCss = isSingleAmount ? 'flex:1;text-align:end' : 'flex:1';
-  const label = layoutText(total.label, total.isPrimary ? styleName : 'totalLabel', labelWidth);
+  const label = layoutText(total.label, total.isPrimary ? styleName : 'mutedBody', labelWidth);
 
   return layoutBox(hasRule ? 'primaryTotal' : 'total', [
     layoutBox('cell', [label], labelCss),

@@ -6,15 +6,18 @@ import {
   layoutTotal,
   type TableLayout,
 } from './layout-table-rows';
-import { layoutText } from './layout-text';
+import { layoutHeading, layoutText } from './layout-text';
 import { resolveColumns } from './table-columns';
 
-function layoutTableHeader(table: Table, layout: TableLayout, hasRows: boolean): Fragment {
-  const heading = table.hasHeading
-    ? layoutBox('sectionHeading', [layoutText(table.name, 'heading', layout.width)])
+function layoutTableHeading(table: Table, width: number, suffix?: string): Fragment {
+  return table.hasHeading
+    ? layoutBox('sectionHeading', [layoutHeading(table.name, 'heading', width, suffix)])
     : layoutBox('spacer', []);
-  const columnHeadings = hasRows ? layoutColumnHeadings(layout) : layoutBox('columnHeadings', []);
-  return joinFragments([heading, columnHeadings]);
+}
+
+function layoutGroupHeadings({ title }: RowGroup, width: number, suffix?: string): Fragment[] {
+  if (title === undefined) return [];
+  return [layoutBox('groupHeading', [layoutHeading(title, 'groupTitle', width, suffix)])];
 }
 
 /** Totals stay on the page of the row that precedes them. */
@@ -22,7 +25,11 @@ function appendTotals(fragments: FlowFragment[], totals: TotalRow[], layout: Tab
   const lastFragment = fragments.at(-1);
   if (!lastFragment || totals.length === 0) return fragments;
   const firstPrimaryTotal = totals.find((total) => total.isPrimary);
-  const totalRows = totals.map((total) => layoutTotal(total, layout, total === firstPrimaryTotal));
+  const totalRows = totals.map((total, index) => {
+    // A total in several currencies is labelled once.
+    const label = total.label === totals[index - 1]?.label ? '' : total.label;
+    return layoutTotal({ ...total, label }, layout, total === firstPrimaryTotal);
+  });
   return [
     ...fragments.slice(0, -1),
     { ...lastFragment, keepWithNext: true },
@@ -31,12 +38,10 @@ function appendTotals(fragments: FlowFragment[], totals: TotalRow[], layout: Tab
 }
 
 function layoutGroup(group: RowGroup, tableHeader: Fragment, layout: TableLayout): FlowFragment[] {
-  const headings = group.title
-    ? [layoutBox('groupHeading', [layoutText(group.title, 'groupTitle', layout.width)])]
-    : [];
-  const continuationHeader = joinFragments([tableHeader, ...headings]);
+  const continuedHeadings = layoutGroupHeadings(group, layout.width, layout.continuedLabel);
+  const continuationHeader = joinFragments([tableHeader, ...continuedHeadings]);
   const fragments = [
-    ...headings.map((heading) => ({
+    ...layoutGroupHeadings(group, layout.width).map((heading) => ({
       ...heading,
       keepWithNext: true,
       continuationHeader: tableHeader,
@@ -46,14 +51,28 @@ function layoutGroup(group: RowGroup, tableHeader: Fragment, layout: TableLayout
   return appendTotals(fragments, group.totals ?? [], layout);
 }
 
-export function layoutTable(table: Table, pictures: Pictures, width: number): FlowFragment[] {
-  const layout = { columns: resolveColumns(table, width), width, noteKey: table.noteKey, pictures };
+export function layoutTable(
+  table: Table,
+  page: Omit<TableLayout, 'columns' | 'noteKey'>,
+): FlowFragment[] {
+  const { width, continuedLabel } = page;
+  const layout = { ...page, columns: resolveColumns(table, width), noteKey: table.noteKey };
+  const heading = layoutTableHeading(table, width);
   const groups = table.groups.filter((group) => group.rows.length > 0);
-  const header = layoutTableHeader(table, layout, groups.length > 0);
-  const body =
-    groups.length > 0
-      ? groups.flatMap((group) => layoutGroup(group, header, layout))
-      : [layoutBox('row', [layoutText(table.emptyText ?? '', 'totalLabel', width)])];
+  if (groups.length === 0) {
+    const emptyRow = layoutBox('row', [layoutText(table.emptyText ?? '', 'mutedBody', width)]);
+    const emptyTable = joinFragments([heading, layoutBox('columnHeadings', []), emptyRow]);
+    return appendTotals([emptyTable], table.totals ?? [], layout);
+  }
 
-  return [{ ...header, keepWithNext: true }, ...appendTotals(body, table.totals ?? [], layout)];
+  const columnHeadings = layoutColumnHeadings(layout);
+  const continuedHeader = joinFragments([
+    layoutTableHeading(table, width, continuedLabel),
+    columnHeadings,
+  ]);
+  const body = groups.flatMap((group) => layoutGroup(group, continuedHeader, layout));
+  return [
+    { ...joinFragments([heading, columnHeadings]), keepWithNext: true },
+    ...appendTotals(body, table.totals ?? [], layout),
+  ];
 }

@@ -43,6 +43,18 @@ export function layoutText(text: string, styleName: TextStyleName, width: number
   return layoutLine({ html: isolateText(text), text }, styleName, width);
 }
 
+/** `suffix` follows the heading in small type. */
+export function layoutHeading(
+  text: string,
+  styleName: TextStyleName,
+  width: number,
+  suffix?: string,
+): Fragment {
+  if (suffix === undefined) return layoutText(text, styleName, width);
+  const html = `${isolateText(text)} <span class="text-detail">(${escape(suffix)})</span>`;
+  return layoutLine({ html, text: `${text} (${suffix})` }, styleName, width);
+}
+
 export function splitLines(text: string): string[] {
   const lines = text.split(/\s*[\r\n]\s*/);
   if (lines.length <= MAX_PARAGRAPH_LINES) return lines;

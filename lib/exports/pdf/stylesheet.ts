@@ -53,10 +53,10 @@ a{color:${accent};text-decoration-color:${border};text-underline-offset:2pt}
 .mark-stamp{font:600 12pt/1.3 Assistant,sans-serif;padding:4pt 12pt;border-width:1.5pt}
 .mark-badge{font:600 8pt/1.3 Assistant,sans-serif;padding:2pt 7pt;border-width:${BORDER_WIDTH}pt}
 .picture-thumbnail,.picture-large{position:relative;overflow:hidden;border-radius:3pt}
-.picture-large{flex:1 0 auto}
+.picture-large{flex:1 0 auto;border:${BORDER_WIDTH}pt solid ${border}}
 .picture-thumbnail img,.picture-large img{position:absolute;width:100%;height:100%}
 .picture-thumbnail img{object-fit:cover}
-.picture-large img{object-fit:contain}
+.picture-large img{object-fit:contain;padding:14pt}
 .picture-placeholder{display:flex;align-items:center;justify-content:center;background:${background}}
 .picture-placeholder svg{width:36%;max-width:56pt;fill:none;stroke:#BDB8AB;stroke-linecap:round}
 .progress{height:${PROGRESS_BAR.height}pt;margin-top:${PROGRESS_BAR.marginTop}pt;

@@ -48,9 +48,7 @@ function estimateFittedWidth(rows: Row[], mainField: Field, detailFields: Field[
 /** A primary total is set in larger type and extends past its column instead of widening it. */
 function listMeasuredRows(table: Table): Row[] {
   const listTotalValues = (totals: TotalRow[] = []) =>
-    totals
-      .filter((total) => !total.isPrimary || Object.keys(total.values).length > 1)
-      .map((total) => total.values);
+    totals.filter((total) => !total.isPrimary).map((total) => total.values);
   return [
     ...table.groups.flatMap((group) => [...group.rows, ...listTotalValues(group.totals)]),
     ...listTotalValues(table.totals),
@@ -62,22 +60,25 @@ export function resolveColumns(table: Table, tableWidth: number): TableColumn[] 
   const rows = listMeasuredRows(table);
   const maxFittedWidth = Math.floor(tableWidth * MAX_FITTED_WIDTH_RATIO);
 
-  const columns = (table.printColumns ?? []).flatMap(({ keys, grow = 0 }): TableColumn[] => {
-    const [mainField, ...detailFields] = keys.flatMap((key) =>
-      table.fields.filter((field) => field.key === key),
-    );
-    if (!mainField) return [];
-    const values = rows.flatMap((row) => row[mainField.key] ?? []);
-    const column = { mainField, detailFields, grow, content: getContentType(values) };
-    if (grow > 0) return [{ ...column, width: 0 }];
-    if (column.content === 'picture') return [{ ...column, width: THUMBNAIL_SIZE }];
-    return [
-      {
-        ...column,
-        width: Math.min(estimateFittedWidth(rows, mainField, detailFields), maxFittedWidth),
-      },
-    ];
-  });
+  const columns = (table.printColumns ?? []).flatMap(
+    ({ keys, grow = 0, isNumeric }): TableColumn[] => {
+      const [mainField, ...detailFields] = keys.flatMap((key) =>
+        table.fields.filter((field) => field.key === key),
+      );
+      if (!mainField) return [];
+      const values = rows.flatMap((row) => row[mainField.key] ?? []);
+      const content = isNumeric ? 'numeric' : getContentType(values);
+      const column = { mainField, detailFields, grow, content };
+      if (grow > 0) return [{ ...column, width: 0 }];
+      if (content === 'picture') return [{ ...column, width: THUMBNAIL_SIZE }];
+      return [
+        {
+          ...column,
+          width: Math.min(estimateFittedWidth(rows, mainField, detailFields), maxFittedWidth),
+        },
+      ];
+    },
+  );
 
   const usedWidth = columns.reduce((sum, column) => sum + column.width + COLUMN_GAP, -COLUMN_GAP);
   const totalGrow = columns.reduce((sum, column) => sum + column.grow, 0);
@@ -88,7 +89,8 @@ export function resolveColumns(table: Table, tableWidth: number): TableColumn[] 
   );
 }
 
+/** Numbers are set flush right in Hebrew too, so that their digits line up. */
 export function getColumnCss({ grow, width, content }: TableColumn): string {
   const sizeCss = grow > 0 ? `flex:${grow}` : `flex:0 0 ${width}pt`;
-  return content === 'numeric' ? `${sizeCss};text-align:end` : sizeCss;
+  return content === 'numeric' ? `${sizeCss};text-align:right` : sizeCss;
 }

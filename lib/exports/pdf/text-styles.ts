@@ -22,7 +22,7 @@ export const TEXT_STYLES = {
   primaryTotal: { font: 'semibold', size: 12, lineHeight: 1.3, color: accent },
   strong: { font: 'semibold', size: 9.5, lineHeight: 1.35, color: text },
   body: { font: 'regular', size: 9.5, lineHeight: 1.35, color: text },
-  totalLabel: { font: 'regular', size: 9.5, lineHeight: 1.35, color: muted },
+  mutedBody: { font: 'regular', size: 9.5, lineHeight: 1.35, color: muted },
   // The line is as tall as the body's, so that a status shares its row's baseline.
   status: { font: 'semibold', size: 8.5, lineHeight: 1.55, color: muted },
   detail: { font: 'regular', size: 8.5, lineHeight: 1.32, color: muted },
