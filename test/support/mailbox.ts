@@ -11,7 +11,7 @@ export async function startMailbox() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onConnect: (_session, callback) =>
+    onMailFrom: (_address, _session, callback) =>
       callback(mailbox.isAvailable ? undefined : new Error('Unavailable')),
     onData(stream, session, callback) {
       simpleParser(stream).then((mail) => {
@@ -25,7 +25,7 @@ export async function startMailbox() {
 
   const mailbox = {
     url: `smtp://127.0.0.1:${listener.address().port}`,
-    /** While false, the server refuses every connection. */
+    /** While false, the server refuses every mail. */
     isAvailable: true,
     /** mailparser's result for each mail, with the envelope's address as `recipient`. */
     mails: [],

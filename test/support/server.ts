@@ -46,6 +46,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
     authSecret: randomBytes(32).toString('hex'),
     mailFrom: 'Traklin <traklin@example.com>',
     filesDirectory,
+    // Lets a test choose its network address with X-Forwarded-For.
+    trustProxy: 'loopback',
     ...options.settings,
   };
   const server = await startServer(settings, adapters).catch(async (error) => {
