@@ -22,9 +22,13 @@ function hasCurrentDecision(
   );
 }
 
-/** True when a revision would send `item` back: its client approved it, and it is not ordered. */
-export function isApprovedByClient(item: Item, decisions: readonly Decision[]): boolean {
-  return hasCurrentDecision(item, decisions, 'approved');
+/** True when `changes` revise an item that its client approved and that is not yet ordered. */
+export function needsReapproval(
+  item: Item,
+  decisions: readonly Decision[],
+  changes: Partial<RevisionFields>,
+): boolean {
+  return isRevisionChange(item, changes) && hasCurrentDecision(item, decisions, 'approved');
 }
 
 /** True while a rejected `item` is still at the revision that was rejected. */

@@ -1,6 +1,16 @@
+import { z } from 'zod';
+
 import { createEditSchema } from '../core/edit';
-import { amountSchema, idInputSchema, instantSchema } from '../core/fields';
+import { amountSchema, idInputSchema, instantSchema, webUrlSchema } from '../core/fields';
 import { decisionSchema, itemSchema } from './records';
+
+const URL_WITHOUT_SCHEME = /^[\w-]+(\.[\w-]+)+([/?#]|$)/;
+
+const productUrlSchema = z
+  .string()
+  .trim()
+  .overwrite((url) => (URL_WITHOUT_SCHEME.test(url) ? `https://${url}` : url))
+  .pipe(webUrlSchema);
 
 export const itemFieldsSchema = itemSchema
   .pick({
@@ -9,7 +19,6 @@ export const itemFieldsSchema = itemSchema
     vendor: true,
     quantity: true,
     currency: true,
-    productUrl: true,
     imageFileId: true,
     needsApproval: true,
     priceVisible: true,
@@ -21,7 +30,7 @@ export const itemFieldsSchema = itemSchema
     expectedDate: true,
     trackingNumber: true,
   })
-  .extend({ unitPriceMinor: amountSchema });
+  .extend({ unitPriceMinor: amountSchema, productUrl: productUrlSchema.nullable() });
 
 /** An edit to either field sends both, because an amount has no meaning without its currency. */
 export const ITEM_PRICE_FIELDS = ['unitPriceMinor', 'currency'] as const;

@@ -123,3 +123,9 @@ test('an expected date cannot be set before ordering', () => {
     code: 'item_not_ordered',
   });
 });
+
+test('a product link typed without a scheme gets https', () => {
+  const { createItem, getItem } = createProjectFixture();
+  const id = createItem({ productUrl: ' www.example.com/lamp ' });
+  assert.equal(getItem(id).productUrl, 'https://www.example.com/lamp');
+});

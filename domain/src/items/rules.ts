@@ -4,7 +4,7 @@ import type { idInputSchema } from '../core/fields';
 import { requireRecord, type RecordReader } from '../core/record-reader';
 import type { Rule } from '../core/rule';
 import { requireProjectRoom } from '../rooms/project-rooms';
-import { isApprovedByClient, isRevisionChange, markAwaitingApproval } from './approval';
+import { isRevisionChange, markAwaitingApproval, needsReapproval } from './approval';
 import type { createItemSchema, updateItemSchema } from './inputs';
 import { getExpectedDate, isOrderStage } from './orders';
 import type { Item } from './records';
@@ -66,14 +66,13 @@ export const updateItem: Rule<typeof updateItemSchema> = (edit, { records, now }
     );
   }
 
-  let item = { ...applyEdit(storedItem, edit), updatedAt: now };
+  const item = { ...applyEdit(storedItem, edit), updatedAt: now };
   if (item.leadTimeDays !== storedItem.leadTimeDays && edit.expectedDate === undefined) {
     item.expectedDate = getExpectedDate(item.orderedAt, item.leadTimeDays);
   }
-  if (isRevisionChange(storedItem, edit)) {
-    item.revision += 1;
-    const decisions = records.list('decisions', { itemId: item.id });
-    if (isApprovedByClient(storedItem, decisions)) item = markAwaitingApproval(item, now);
+  if (isRevisionChange(storedItem, edit)) item.revision += 1;
+  if (needsReapproval(storedItem, records.list('decisions', { itemId: item.id }), edit)) {
+    return { updated: { items: [markAwaitingApproval(item, now)] } };
   }
   return { updated: { items: [item] } };
 };

@@ -30,7 +30,7 @@ export function sumItemTotals(items: readonly Item[]): Money[] {
   );
 }
 
-function sortItems(items: readonly Item[]): Item[] {
+export function sortItems(items: readonly Item[]): Item[] {
   return [...items].sort(
     (first, second) =>
       compareStrings(first.createdAt, second.createdAt) || compareStrings(first.id, second.id),

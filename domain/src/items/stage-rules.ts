@@ -6,7 +6,7 @@ import type { Rule } from '../core/rule';
 import { isRevisionRequired, markAwaitingApproval } from './approval';
 import type { setItemStageSchema, undoStageEventSchema } from './inputs';
 import { getExpectedDate, getStageIndex, isOrderStage, ORDER_STAGES } from './orders';
-import type { Item, StageEvent } from './records';
+import type { Item } from './records';
 import { assertStatusChange } from './statuses';
 
 const UNDO_WINDOW_MINUTES = 10;
@@ -16,8 +16,8 @@ function clampToNow(at: string | undefined, now: string): string {
   return at !== undefined && at < now ? at : now;
 }
 
-export function isWithinUndoWindow(stageEvent: StageEvent, instant: string): boolean {
-  return instant <= addMinutes(stageEvent.at, UNDO_WINDOW_MINUTES);
+export function isWithinUndoWindow(movedAt: string, instant: string): boolean {
+  return instant <= addMinutes(movedAt, UNDO_WINDOW_MINUTES);
 }
 
 export const setItemStage: Rule<typeof setItemStageSchema> = (input, context) => {
@@ -65,7 +65,7 @@ export const undoStageEvent: Rule<typeof undoStageEventSchema> = ({ id, at }, co
   if (stageEvent.status !== storedItem.status) {
     throw new DomainError('undo_superseded', `The item has since moved to ${storedItem.status}`);
   }
-  if (!isWithinUndoWindow(stageEvent, clampToNow(at, now))) {
+  if (!isWithinUndoWindow(stageEvent.at, clampToNow(at, now))) {
     throw new DomainError(
       'undo_expired',
       `Stage event ${id} is over ${UNDO_WINDOW_MINUTES} minutes old`,

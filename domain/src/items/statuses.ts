@@ -3,8 +3,10 @@ import type { Item, ItemStatus } from './records';
 
 type StatusFields = Pick<Item, 'status' | 'needsApproval'>;
 
+type NextStatus = Exclude<ItemStatus, 'rejected'>;
+
 /** `approved` and `rejected` follow `awaiting_approval` only through a decision. */
-const NEXT_STATUSES: Record<ItemStatus, ItemStatus[]> = {
+const NEXT_STATUSES: Record<ItemStatus, NextStatus[]> = {
   draft: ['awaiting_approval'],
   awaiting_approval: ['draft'],
   rejected: ['awaiting_approval'],
@@ -16,13 +18,13 @@ const NEXT_STATUSES: Record<ItemStatus, ItemStatus[]> = {
 };
 
 /** Returns the statuses that staff may move the item to. */
-export function listNextStatuses({ status, needsApproval }: StatusFields): ItemStatus[] {
+export function listNextStatuses({ status, needsApproval }: StatusFields): NextStatus[] {
   const nextStatuses = NEXT_STATUSES[status];
   return status === 'draft' && !needsApproval ? ['approved', ...nextStatuses] : nextStatuses;
 }
 
 export function assertStatusChange(item: StatusFields, status: ItemStatus): void {
-  if (listNextStatuses(item).includes(status)) return;
+  if (listNextStatuses(item).some((nextStatus) => nextStatus === status)) return;
   throw new DomainError(
     'illegal_status_change',
     `status cannot change from ${item.status} to ${status}`,

@@ -1,7 +1,7 @@
 import { addDays, getWeekStartDate, type WeekStart } from '../core/dates';
 import { isItemLate, isOpenOrder, sortOrders } from '../items/orders';
 import type { Item } from '../items/records';
-import { listAwaitingItems } from '../items/schedule';
+import { listAwaitingItems, sortItems } from '../items/schedule';
 import { isTaskOverdue, sortTasks } from '../tasks/due-dates';
 import type { Task } from '../tasks/records';
 
@@ -10,6 +10,7 @@ export interface ProjectOverview {
   openOrders: Item[];
   lateOrders: Item[];
   awaitingItems: Item[];
+  rejectedItems: Item[];
   overdueTasks: Task[];
   tasksDueThisWeek: Task[];
   ordersDueThisWeek: Item[];
@@ -32,6 +33,7 @@ export function buildProjectOverview(
     openOrders,
     lateOrders: openOrders.filter((item) => isItemLate(item, today)),
     awaitingItems: listAwaitingItems(items),
+    rejectedItems: sortItems(items.filter((item) => item.status === 'rejected')),
     overdueTasks: openTasks.filter((task) => isTaskOverdue(task, today)),
     tasksDueThisWeek: openTasks.filter((task) => isThisWeek(task.dueDate)),
     ordersDueThisWeek: openOrders.filter((item) => isThisWeek(item.expectedDate)),
