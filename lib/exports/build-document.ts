@@ -57,28 +57,33 @@ export function buildDocument(
   options: ExportOptions,
   source: ExportSource,
 ): ExportDocument {
-  if (!DOCUMENT_CATALOG[target.kind].roles.includes(source.user.role)) {
+  const { roles, audiences } = DOCUMENT_CATALOG[target.kind];
+  if (!roles.includes(source.user.role)) {
     throw new DomainError('forbidden', `Role ${source.user.role} cannot export ${target.kind}`);
   }
   const context = createDocumentContext(source, options);
   const { t } = context;
-  const { omissions = [], ...content } = buildContent(target, context);
+  const content = buildContent(target, context);
   const title = t(`exports.documents.${target.kind}`);
+  const fileNameParts = content.fileNameParts ?? [content.subject, title, context.today];
+  const audience = audiences.length > 0 ? context.options.audience : 'client';
+  // The name tells the copies apart, so that the wrong one is not attached by mistake.
+  const copyLabel = audience === 'client' ? '' : t(`exports.copies.${audience}`);
 
   return {
     language: options.language,
     orientation: 'portrait',
     title,
-    fileNameParts: [content.subject, title, context.today],
     letterhead: buildLetterhead(context, source.studio),
-    mark: null,
+    mark: audience === 'studio' ? { text: copyLabel, tone: 'danger' } : null,
     facts: [],
     notes: [],
     syncNote: formatSyncNote(context),
     continuedLabel: t('exports.continued'),
     formatPageLabel: (pageNumber, pageCount) =>
       t('exports.pageLabel', { pageNumber, pageCount, interpolation: { escapeValue: false } }),
-    omissions: omissions.filter((omission) => omission.count > 0),
     ...content,
+    fileNameParts: [...fileNameParts, copyLabel],
+    omissions: content.omissions?.filter((omission) => omission.count > 0) ?? [],
   };
 }

@@ -12,7 +12,7 @@ export const exportDocumentTexts = {
     studioData: 'Studio data',
   },
   specSheet: 'Specification sheet',
-  studioCopy: 'Studio copy',
+  copies: { studio: 'Studio copy', vendor: 'Vendor copy' },
   pageLabel: 'Page {{pageNumber}} of {{pageCount}}',
   continued: 'continued',
   lastSynced: 'Data last synced {{date}}, {{time}}',

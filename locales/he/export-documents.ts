@@ -14,7 +14,7 @@ export const exportDocumentTexts: Translation<typeof english> = {
     studioData: 'נתוני הסטודיו',
   },
   specSheet: 'דף מפרט',
-  studioCopy: 'עותק הסטודיו',
+  copies: { studio: 'עותק הסטודיו', vendor: 'עותק לספק' },
   pageLabel: 'עמוד {{pageNumber}} מתוך {{pageCount}}',
   continued: 'המשך',
   lastSynced: 'הנתונים סונכרנו לאחרונה ב־{{date}}, {{time}}',

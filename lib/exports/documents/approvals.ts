@@ -7,7 +7,7 @@ import { buildSchedule, getLineTotal } from '@traklin/domain/items/schedule';
 
 import type { PrintColumn, Row } from '../model';
 import type { TargetOf } from '../options';
-import { getAudienceMark, type DocumentContent, type DocumentContext } from './context';
+import { type DocumentContent, type DocumentContext } from './context';
 import { getUnitPrice, selectItems } from './item-selection';
 import { listProjectFacts } from './project-facts';
 import { createFact, createParagraph, createText } from './values';
@@ -74,7 +74,6 @@ export function buildApprovals(
 
   return {
     subject: project.name,
-    mark: getAudienceMark(context),
     facts: [
       ...listProjectFacts(project, context),
       ...createFact(t('exports.approvals.decisions'), [createNumber(decisionCount)], 1.6),

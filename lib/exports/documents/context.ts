@@ -57,7 +57,3 @@ export function buildLetterhead(
   const details = [address, formatTaxNumber(context, taxNumber)].filter(Boolean);
   return { name, details, logoFileId: context.studio.logoFileId };
 }
-
-export function getAudienceMark({ options, t }: DocumentContext): ExportDocument['mark'] {
-  return options.audience === 'studio' ? { text: t('exports.studioCopy'), tone: 'danger' } : null;
-}

@@ -6,7 +6,7 @@ import type { Room } from '@traklin/domain/rooms/records';
 
 import type { Field, PrintColumn, Row, TotalRow } from '../model';
 import type { TargetOf } from '../options';
-import { getAudienceMark, type DocumentContent, type DocumentContext } from './context';
+import { type DocumentContent, type DocumentContext } from './context';
 import { countHiddenPrices, getUnitPrice, selectItems, type ItemSelection } from './item-selection';
 import { listProjectFacts } from './project-facts';
 import { createFact, createLink, createText } from './values';
@@ -89,7 +89,6 @@ export function buildItemSchedule(
 
   return {
     subject: project.name,
-    mark: getAudienceMark(context),
     facts: [
       ...listProjectFacts(project, context),
       ...createFact(t('exports.fields.items'), [createNumber(selection.items.length)], 0.6),

@@ -6,7 +6,7 @@ import type { Project } from '@traklin/domain/projects/records';
 
 import type { Block } from '../model';
 import type { TargetOf } from '../options';
-import { getAudienceMark, type DocumentContent, type DocumentContext } from './context';
+import { type DocumentContent, type DocumentContext } from './context';
 import { sumInvoices } from './invoice-list';
 import { selectItems } from './item-selection';
 import { listProjectFacts } from './project-facts';
@@ -62,7 +62,6 @@ export function buildProjectReport(
   ];
   return {
     subject: project.name,
-    mark: getAudienceMark(context),
     facts: [
       ...listProjectFacts(project, context),
       ...createFact(t('exports.report.started'), [createDate(project.startDate)]),

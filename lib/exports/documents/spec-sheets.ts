@@ -4,12 +4,7 @@ import { buildSchedule, getLineTotal } from '@traklin/domain/items/schedule';
 
 import type { Fact, SpecSheet, Value } from '../model';
 import type { TargetOf } from '../options';
-import {
-  getAudienceMark,
-  type DocumentContent,
-  type DocumentContext,
-  type FieldKey,
-} from './context';
+import { type DocumentContent, type DocumentContext, type FieldKey } from './context';
 import { getUnitPrice, selectItems, type ItemSelection } from './item-selection';
 import { createFact, createLink, createParagraph, createText } from './values';
 
@@ -57,7 +52,6 @@ export function buildSpecSheets(
     title,
     subject: project.name,
     fileNameParts: [singleItem?.name ?? project.name, title, today],
-    mark: getAudienceMark(context),
     notes: sheets.length === 0 ? [t('exports.schedule.empty')] : [],
     omissions: selection.omissions,
     blocks: sheets,
