@@ -1,5 +1,13 @@
+import { seedInvoices } from './invoices';
 import { seedProjects } from './projects';
 import type { SampleContext } from './sample-context';
+import { seedTime } from './time';
+import { seedTimeOff } from './time-off';
 
 /** Run in this order, so a seeder may name the records of those above it. */
-export const seeders: ((context: SampleContext) => Promise<void>)[] = [seedProjects];
+export const seeders: ((context: SampleContext) => Promise<void>)[] = [
+  seedProjects,
+  seedTime,
+  seedTimeOff,
+  seedInvoices,
+];

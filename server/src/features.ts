@@ -2,20 +2,24 @@ import { accountFeature } from './account/feature';
 import { callsFeature } from './calls/feature';
 import type { Feature } from './feature';
 import { filesFeature } from './files/feature';
+import { invoicesFeature } from './invoices/feature';
 import { itemsFeature } from './items/feature';
 import { mailFeature } from './mail/feature';
 import { messagesFeature } from './messages/feature';
 import { pagesFeature } from './pages/feature';
 import { syncFeature } from './sync/feature';
+import { timeOffFeature } from './time-off/feature';
 
 export const features: Feature[] = [
   // `onSave` hooks run in this order.
   accountFeature,
   callsFeature,
   filesFeature,
+  invoicesFeature,
   itemsFeature,
   mailFeature,
   messagesFeature,
   pagesFeature,
   syncFeature,
+  timeOffFeature,
 ];

@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import type { AccessTokens } from './account/access-tokens';
 import type { PooledDatabase } from './database/connection';
 import type { Feature } from './feature';
+import type { PaymentProvider } from './invoices/payment-provider';
 import type { Settings } from './settings';
 import type { SocketServer } from './sockets/rooms';
 
@@ -14,6 +15,8 @@ export interface ServerAdapters {
   mailer: { sendMail(message: SendMailOptions): Promise<unknown> };
   /** Runs before the security headers and every route. */
   middleware?: RequestHandler[];
+  /** Payment methods in addition to bank transfer. */
+  paymentProviders?: PaymentProvider[];
 }
 
 /** What one running server shares between its handlers and jobs. */

@@ -12,7 +12,10 @@ export interface PaymentOutcome {
   providerRef?: string;
 }
 
-function creditInvoice(payment: Payment, context: RuleContext): Invoice {
+/** A provider's outcome is applied by a job, which has no actor. */
+type SettlementContext = Pick<RuleContext, 'records' | 'studio' | 'now'>;
+
+function creditInvoice(payment: Payment, context: SettlementContext): Invoice {
   const invoice = requireIssuedInvoice(context.records, payment.invoiceId);
   return refreshStatus({ ...invoice, paidMinor: invoice.paidMinor + payment.amountMinor }, context);
 }
@@ -63,7 +66,7 @@ function requirePendingTransfer(records: RecordReader, id: string): Payment {
 export function settlePayment(
   payment: Payment,
   outcome: PaymentOutcome,
-  context: RuleContext,
+  context: SettlementContext,
 ): RecordChanges {
   const payments = [{ ...payment, ...outcome }];
   if (outcome.status === 'failed') return { updated: { payments } };

@@ -36,7 +36,10 @@ export function requireIssuedInvoice(records: RecordReader, id: string): Invoice
   throw new DomainError('invoice_not_issued', `Invoice ${id} has status ${invoice.status}`);
 }
 
-export function refreshStatus(invoice: Invoice, { studio, now }: RuleContext): Invoice {
+export function refreshStatus(
+  invoice: Invoice,
+  { studio, now }: Pick<RuleContext, 'studio' | 'now'>,
+): Invoice {
   return { ...invoice, status: getInvoiceStatus(invoice, getDateInZone(now, studio.timeZone)) };
 }
 

@@ -8,10 +8,8 @@ import { invoices, payments } from './tables';
 
 const isMemberInvoice: RowCondition = (viewer) => isTeamProject(invoices.projectId, viewer);
 
-// A draft that was voided has no number, and the client has never seen it.
 const isClientInvoice: RowCondition = (viewer) => sql`
-  ${invoices.status} <> 'draft' and ${invoices.number} <> ''
-  and ${isClientProject(invoices.projectId, viewer)}`;
+  ${invoices.status} <> 'draft' and ${isClientProject(invoices.projectId, viewer)}`;
 
 export const invoiceSource: RecordSource<'invoices'> = {
   table: invoices,
