@@ -14,7 +14,7 @@ export const DEFAULT_DURATION_MIN = 30;
 export const MAX_AVAILABILITY_DAY_COUNT = 42;
 
 /** Which occurrences of a series a change applies to. */
-const scopeSchema = z.enum(['this', 'following']);
+export const scopeSchema = z.enum(['this', 'following']);
 export type SeriesScope = z.infer<typeof scopeSchema>;
 
 export const callFieldsSchema = callSchema.pick({
@@ -68,7 +68,7 @@ function createQueryNumberSchema(schema: z.ZodInt) {
 }
 
 const scheduleQuerySchema = z.object({
-  /** Comma-separated user ids. For a new call, the caller is always included. */
+  /** Comma-separated user ids; by default those of `callId`. The caller is always included. */
   participantIds: z
     .string()
     .default('')

@@ -13,6 +13,13 @@ export function hasDeclined(call: Pick<Call, 'replies'>, userId: string): boolea
   return call.replies.some((reply) => reply.userId === userId && reply.status === 'declined');
 }
 
+/** Returns the proposed times that have not passed. */
+export function listOpenProposals(call: Call, now: string) {
+  return call.replies.flatMap(({ userId, proposedStartsAt }) =>
+    proposedStartsAt && proposedStartsAt > now ? { userId, startsAt: proposedStartsAt } : [],
+  );
+}
+
 /** Staff in the call and its organiser may edit, reschedule and cancel it. */
 export function canManageCall(call: Call, user: Pick<Actor, 'id' | 'role'>): boolean {
   return call.participantIds.includes(user.id) && (isStaff(user) || call.organizerId === user.id);

@@ -1,3 +1,4 @@
+import { compareStrings } from '../core/compare';
 import { DomainError } from '../core/domain-error';
 import { requireRecord, type RecordReader } from '../core/record-reader';
 import type { Actor } from '../core/roles';
@@ -7,8 +8,7 @@ import type { Call } from './records';
 import { getCallStatus, isUpcomingCall } from './timing';
 
 export function compareByStart(first: Call, second: Call): number {
-  if (first.startsAt === second.startsAt) return first.id < second.id ? -1 : 1;
-  return first.startsAt < second.startsAt ? -1 : 1;
+  return compareStrings(first.startsAt, second.startsAt) || compareStrings(first.id, second.id);
 }
 
 /** Returns the later occurrences of the call's series that are still scheduled, earliest first. */

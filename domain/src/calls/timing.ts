@@ -3,6 +3,9 @@ import type { Call } from './records';
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
+/** Every current UTC offset is a multiple of this, so slots fall on local quarter hours. */
+export const SLOT_STEP_MIN = 15;
+
 const JOIN_LEAD_MIN = 15;
 /** A call that overruns can be rejoined for this long after its scheduled end. */
 const JOIN_GRACE_MIN = 120;

@@ -1,9 +1,20 @@
 import type { Call } from '@traklin/domain/calls/records';
 import { sql } from 'drizzle-orm';
-import { boolean, date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { instant } from '../database/columns';
 import {
+  createOwnerColumn,
   createRecordColumns,
   createStudioIndex,
   createUserColumn,
@@ -42,6 +53,17 @@ export const calls = pgTable(
       .on(table.startsAt)
       .where(sql`${table.status} = 'scheduled'`),
   ],
+);
+
+/** One row for each reminder sent. Moving a call changes its `scheduledAt`, so it reminds again. */
+export const sentCallReminders = pgTable(
+  'sent_call_reminders',
+  {
+    callId: createOwnerColumn(() => calls.id),
+    userId: createUserColumn().notNull(),
+    scheduledAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.callId, table.userId, table.scheduledAt] })],
 );
 
 export const timeBlocks = pgTable(

@@ -1,11 +1,10 @@
-import { DAY_MS, MINUTE_MS } from '@traklin/domain/calls/timing';
+import { DAY_MS, MINUTE_MS, SLOT_STEP_MIN } from '@traklin/domain/calls/timing';
 
 import { findConflicts } from './conflicts';
 import type { Interval } from './intervals';
 import { buildSchedule, type ScheduleSource } from './schedule';
 
-/** Every current UTC offset is a multiple of this, so slots fall on local quarter hours. */
-const SLOT_STEP_MS = 15 * MINUTE_MS;
+const SLOT_STEP_MS = SLOT_STEP_MIN * MINUTE_MS;
 export const MAX_ADVANCE_MS = 730 * DAY_MS;
 
 /** Returns the conflict-free start times inside `startRange`, earliest first. */

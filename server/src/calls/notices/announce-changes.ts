@@ -1,0 +1,45 @@
+import type { User } from '@traklin/domain/account/records';
+
+import { enqueueMail } from '../../mail/send-mail';
+import { emitBanners } from '../../notifications/notify-users';
+import { emitToViewers } from '../../sockets/emit-to-viewers';
+import type { SavedChanges, Write } from '../../writes/write';
+import { buildCallBanner } from './banner';
+import { buildCallView } from './call-view';
+import { buildNoticeMail } from './mails';
+import { planNotices, type CallChange, type CallNotice } from './plan-notices';
+
+function listCallChanges({ created, updated, previous }: SavedChanges): CallChange[] {
+  return [...(created.calls ?? []), ...(updated.calls ?? [])].map((after) => ({
+    before: previous.calls?.find(({ id }) => id === after.id),
+    after,
+  }));
+}
+
+async function sendNotice(write: Write<User | null>, notice: CallNotice): Promise<void> {
+  const audience = { userIds: [notice.recipientId], kind: 'calls' } as const;
+  // The actor gets the mail too, because its attachment updates their calendar.
+  await enqueueMail(write, {
+    ...audience,
+    async buildContent(recipient) {
+      const view = await write.readAll((records) => buildCallView(records, notice.call, recipient));
+      return buildNoticeMail(view, notice, write.services.settings);
+    },
+  });
+  if (notice.isAttachmentOnly || notice.recipientId === write.actor?.id) return;
+  await emitBanners(write, {
+    ...audience,
+    buildContent: (recipient) => buildCallBanner(notice.call, recipient, notice.kind),
+  });
+}
+
+/** Sends `call:updated`, mails and banners for every call that a save has changed. */
+export async function announceCallChanges(write: Write<User | null>, saved: SavedChanges) {
+  const changes = listCallChanges(saved);
+  for (const { after } of changes) {
+    await emitToViewers(write, 'calls', after, (sockets, view) =>
+      sockets.emit('call:updated', view),
+    );
+  }
+  for (const notice of planNotices(changes)) await sendNotice(write, notice);
+}

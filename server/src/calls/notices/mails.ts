@@ -1,0 +1,75 @@
+import type { Call } from '@traklin/domain/calls/records';
+
+import { isolateText, type MailContent } from '../../mail/content';
+import type { Services } from '../../services';
+import { buildViewCalendarFile, getCallPath, type CallView } from './call-view';
+import { callMailTexts } from './mail-texts';
+import { isCancellation, type CallNotice } from './plan-notices';
+import { createTimeFormats } from './time-formats';
+
+interface CallMailOptions {
+  headline: string;
+  introduction: string;
+  /** Rows that follow the call's time. A row with an empty value is left out. */
+  timeDetails?: MailContent['details'];
+  followingCalls?: Call[];
+}
+
+export function buildCallMail(view: CallView, options: CallMailOptions): MailContent {
+  const { call, recipient } = view;
+  const { headline, introduction, timeDetails = [], followingCalls = [] } = options;
+  const { labels, media, actions } = callMailTexts[recipient.language];
+  const { formatStart, formatDateAndTimes, formatZoneName } = createTimeFormats(recipient);
+  const starts = [call, ...followingCalls].map(({ startsAt }) => formatStart(startsAt));
+
+  const details = [
+    starts.length > 1
+      ? { label: labels.dates, value: starts.join('\n') }
+      : { label: labels.when, value: formatDateAndTimes(call) },
+    ...timeDetails,
+    { label: labels.timeZone, value: formatZoneName() },
+    { label: labels.reason, value: call.cancelReason },
+    { label: labels.medium, value: media[call.medium] },
+    { label: labels.participants, value: view.participantNames.join('\n') },
+    { label: labels.project, value: view.projectName },
+    { label: labels.agenda, value: call.agenda },
+  ];
+  return {
+    subject: `${headline}: ${call.title} · ${formatStart(call.startsAt)}`,
+    heading: isolateText(call.title),
+    paragraphs: [introduction],
+    details: details.filter(({ value }) => value !== ''),
+    action: { label: actions.open, path: getCallPath(call) },
+  };
+}
+
+export function buildNoticeMail(
+  view: CallView,
+  { kind, call, previousCall, followingCalls }: CallNotice,
+  settings: Services['settings'],
+): MailContent {
+  const texts = callMailTexts[view.recipient.language];
+  const { formatStart } = createTimeFormats(view.recipient);
+  const isMoved = previousCall && previousCall.startsAt !== call.startsAt;
+  const previousTime = isMoved ? formatStart(previousCall.startsAt) : '';
+  const method = isCancellation(kind) ? 'CANCEL' : 'REQUEST';
+
+  const mail = buildCallMail(view, {
+    headline: texts.headlines[kind],
+    introduction: texts.introductions[kind],
+    timeDetails: [{ label: texts.labels.previousTime, value: previousTime }],
+    followingCalls,
+  });
+  if (call.invitationSent) {
+    const content = buildViewCalendarFile(view, method, settings);
+    mail.icalEvent = { method, filename: 'invite.ics', content };
+  }
+  if (method === 'REQUEST') {
+    const hasDelayedInvitations = [call, ...followingCalls].some(
+      (listed) => !listed.invitationSent,
+    );
+    mail.action = { label: texts.actions.reply, path: getCallPath(call) };
+    mail.footnote = hasDelayedInvitations ? texts.seriesFootnote : undefined;
+  }
+  return mail;
+}
