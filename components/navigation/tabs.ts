@@ -1,6 +1,7 @@
 import type { Role } from '@traklin/domain/core/roles';
 import type { ComponentType } from 'react';
 
+import { CallsBadge } from '@/components/calls/calls-badge';
 import type { IconName } from '@/constants/icons';
 import type { englishTexts } from '@/locales/en';
 
@@ -18,6 +19,7 @@ const callsTab: Tab = {
   labelKey: 'calls',
   icon: 'calendar-outline',
   activeIcon: 'calendar',
+  Badge: CallsBadge,
 };
 
 const messagesTab: Tab = {

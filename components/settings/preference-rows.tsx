@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { CallReminderRow } from '@/components/calls/availability/reminder-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { SelectRow } from '@/components/ui/select-row';
 import { useAction } from '@/hooks/use-action';
@@ -43,6 +44,7 @@ export function PreferenceRows() {
           { value: 'dark', label: t('settings.dark') },
         ]}
       />
+      <CallReminderRow />
     </RowGroup>
   );
 }

@@ -5,7 +5,7 @@ import type { Language } from '@/lib/i18n/languages';
 import { getCountryName } from './countries';
 import { getFormats } from './formats';
 
-function getZoneCity(timeZone: string): string {
+export function getZoneCity(timeZone: string): string {
   return timeZone.replace(/.*\//, '').replaceAll('_', ' ');
 }
 

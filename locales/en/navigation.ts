@@ -14,6 +14,7 @@ export const navigationTexts = {
     timeOff: { title: 'Time off', description: 'Requests and approvals' },
     invoices: { title: 'Invoices', description: 'Sent, paid and still owed' },
     assistant: { title: 'Assistant', description: 'Ask about projects or the app' },
+    availability: { title: 'Call availability', description: 'Working hours and blocked time' },
     people: { title: 'People', description: 'Your team and your clients' },
     settings: { title: 'Settings', description: 'Profile, language and security' },
   },

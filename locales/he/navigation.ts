@@ -17,6 +17,7 @@ export const navigationTexts: Translation<typeof english> = {
     timeOff: { title: 'חופשות', description: 'בקשות ואישורים' },
     invoices: { title: 'חשבוניות', description: 'מה נשלח, מה שולם ומה פתוח' },
     assistant: { title: 'עוזר', description: 'שאלות על הפרויקטים ועל האפליקציה' },
+    availability: { title: 'זמינות לשיחות', description: 'שעות עבודה וזמן חסום' },
     people: { title: 'אנשים', description: 'הצוות והלקוחות' },
     settings: { title: 'הגדרות', description: 'פרופיל, שפה ואבטחה' },
   },

@@ -1,0 +1,84 @@
+import { getWorkingHours } from '@traklin/domain/calls/working-hours';
+import { addDays, getWeekday, getWeekStartDate } from '@traklin/domain/core/dates';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { RowGroup } from '@/components/ui/row-group';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { useCallFormat } from '@/hooks/calls/use-call-format';
+import { useCurrentUser, useStudio } from '@/hooks/use-account';
+import { useAction } from '@/hooks/use-action';
+import { useNow, useToday } from '@/hooks/use-clock';
+import { useDevice } from '@/hooks/use-device';
+import { useFormat } from '@/hooks/use-format';
+import { useWrite } from '@/hooks/use-write';
+import { getZoneCity } from '@/lib/format/time-zones';
+
+import { WorkingDaySheet } from './working-day-sheet';
+
+export function WorkingHoursSection() {
+  const { t } = useTranslation();
+  const { formatDate, formatMinuteOfDay } = useFormat();
+  const { formatForeignTime } = useCallFormat();
+  const { runAction } = useAction();
+  const submitWrite = useWrite();
+  const user = useCurrentUser();
+  const studio = useStudio();
+  const now = useNow();
+  const phoneZone = useDevice().system.getTimeZone();
+  const firstDate = getWeekStartDate(useToday(), studio.weekStart);
+  const [editedDate, setEditedDate] = useState<string | null>(null);
+  const workingHours = getWorkingHours(user, studio);
+  const dates = Array.from({ length: 7 }, (_, index) => addDays(firstDate, index));
+
+  function renderHours(date: string) {
+    const intervals = workingHours.filter(({ weekday }) => weekday === getWeekday(date));
+    if (intervals.length === 0) return <Text tone="muted">{t('calls.availability.dayOff')}</Text>;
+    return intervals.map(({ startMinute, endMinute }, index) => (
+      <Text key={index} isTabular>
+        {`${formatMinuteOfDay(startMinute)}–${formatMinuteOfDay(endMinute)}`}
+      </Text>
+    ));
+  }
+
+  return (
+    <Section title={t('calls.availability.workingHours')} detail={getZoneCity(user.timeZone)}>
+      {formatForeignTime(now, user.timeZone) !== null && (
+        <Notice
+          tone="info"
+          icon="globe-outline"
+          message={t('calls.availability.zoneMismatch', {
+            accountZone: getZoneCity(user.timeZone),
+            phoneZone: getZoneCity(phoneZone),
+          })}
+          action={{
+            label: t('calls.availability.usePhoneZone'),
+            onPress: () => runAction(() => submitWrite('updateMe', { timeZone: phoneZone })),
+          }}
+        />
+      )}
+      <RowGroup>
+        {dates.map((date) => (
+          <ListRow
+            key={date}
+            title={formatDate(date, 'weekday')}
+            trailing={renderHours(date)}
+            hasChevron
+            onPress={() => setEditedDate(date)}
+          />
+        ))}
+      </RowGroup>
+      {editedDate && (
+        <WorkingDaySheet
+          title={formatDate(editedDate, 'weekday')}
+          weekday={getWeekday(editedDate)}
+          workingHours={workingHours}
+          onClose={() => setEditedDate(null)}
+        />
+      )}
+    </Section>
+  );
+}

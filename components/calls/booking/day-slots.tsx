@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/flex';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import type { useSlotCalendar } from '@/hooks/calls/use-slot-calendar';
+import { useFormat } from '@/hooks/use-format';
+import { useTheme } from '@/hooks/use-theme';
+import { getLocalDate } from '@/lib/calls/local-time';
+import { listSuggestedSlots } from '@/lib/calls/suggestions';
+import { getErrorMessage } from '@/lib/i18n/error-messages';
+
+import { SlotGrid } from './slot-grid';
+
+interface DaySlotsProps {
+  calendar: ReturnType<typeof useSlotCalendar>;
+  value: string;
+  onChange: (startsAt: string) => void;
+}
+
+/** The suggested times of the selected day, together with the chosen time if it is on that day. */
+export function DaySlots({ calendar, value, onChange }: DaySlotsProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const { colors } = useTheme();
+  const { selectedDate, nextFreeDate, error, isLoading } = calendar;
+
+  if (error) {
+    const action = { label: t('common.retry'), onPress: calendar.refetch };
+    return <Notice tone="warning" message={getErrorMessage(t, error)} action={action} />;
+  }
+
+  const slots = new Set(listSuggestedSlots(calendar.slotsByDate.get(selectedDate) ?? []));
+  if (value && getLocalDate(value) === selectedDate) slots.add(value);
+  if (slots.size > 0 && !isLoading) {
+    return <SlotGrid slots={[...slots].sort()} value={value} onChange={onChange} />;
+  }
+
+  return (
+    <Column gap="sm" align="center" justify="center" style={styles.message}>
+      {isLoading && <ActivityIndicator aria-hidden color={colors.accent} />}
+      <Text variant="caption" tone="muted" align="center">
+        {t(isLoading ? 'calls.slots.loading' : 'calls.slots.none')}
+      </Text>
+      {nextFreeDate && (
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('calls.slots.next', { date: formatDate(nextFreeDate, 'withWeekday') })}
+          onPress={() => calendar.selectDate(nextFreeDate)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ message: { minHeight: 96 } });

@@ -1,0 +1,1 @@
+export const MEDIUM_ICONS = { video: 'videocam-outline', phone: 'call-outline' } as const;

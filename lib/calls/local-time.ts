@@ -1,0 +1,37 @@
+import dayjs from 'dayjs';
+
+/** Returns the date of `instant` in the phone's zone. */
+export function getLocalDate(instant: string): string {
+  return dayjs(instant).format('YYYY-MM-DD');
+}
+
+/** Returns the `HH:mm` time of `instant` in the phone's zone. */
+export function getLocalTime(instant: string): string {
+  return dayjs(instant).format('HH:mm');
+}
+
+/** Returns the first instant of `date` in the phone's zone. */
+export function getLocalDayStart(date: string): string {
+  return dayjs(date).toISOString();
+}
+
+/** Returns the instant of `time` on `date` in the phone's zone; null if a clock change skips it. */
+export function resolveLocalTime(date: string, time: string): string | null {
+  const instant = dayjs(`${date}T${time}`).toISOString();
+  return getLocalTime(instant) === time ? instant : null;
+}
+
+/** Groups `items` by their date in the phone's zone, keeping their order. */
+export function groupByLocalDate<Item>(
+  items: readonly Item[],
+  getInstant: (item: Item) => string,
+): Map<string, Item[]> {
+  const itemsByDate = new Map<string, Item[]>();
+  for (const item of items) {
+    const date = getLocalDate(getInstant(item));
+    const dateItems = itemsByDate.get(date);
+    if (dateItems) dateItems.push(item);
+    else itemsByDate.set(date, [item]);
+  }
+  return itemsByDate;
+}
