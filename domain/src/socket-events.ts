@@ -2,6 +2,7 @@ import type { ErrorBody } from './core/error-body';
 import type { ItemStatus } from './items/records';
 import type { Call } from './calls/records';
 import type { Message, ReadMarker } from './messages/records';
+import type { Banner } from './notifications/banner';
 import type { WriteReply } from './records';
 
 /** The acknowledgement of a client event: its result, or the same error body as over HTTP. */
@@ -10,6 +11,7 @@ export type Acknowledge<Result> = (reply: Result | ErrorBody) => void;
 export interface ServerToClientEvents {
   /** Something changed: pull. */
   sync(): void;
+  notification(banner: Banner): void;
   'message:new'(message: Message): void;
   'message:read'(readMarker: ReadMarker): void;
   'item:stage'(event: { itemId: string; status: ItemStatus }): void;

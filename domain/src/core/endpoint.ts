@@ -28,6 +28,7 @@ export interface Endpoint<
 export function defineEndpoint<
   InputSchema extends z.ZodObject,
   OutputSchema extends z.ZodType = never,
->(endpoint: Endpoint<InputSchema, OutputSchema>): Endpoint<InputSchema, OutputSchema> {
+  WorksOffline extends boolean = false,
+>(endpoint: Endpoint<InputSchema, OutputSchema> & { worksOffline?: WorksOffline }) {
   return endpoint;
 }

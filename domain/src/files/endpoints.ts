@@ -18,7 +18,7 @@ export const fileEndpoints = {
   downloadFile: defineEndpoint({
     method: 'GET',
     path: '/files/:id',
-    summary: 'Download a file, or the JPEG thumbnail of an image',
+    summary: 'Download a file, or a reduced JPEG copy of an image',
     roles: ALL_ROLES,
     input: downloadFileSchema,
     transfer: 'download',

@@ -1,5 +1,4 @@
 export const MAX_PHOTO_EDGE_PX = 2_048;
-export const THUMBNAIL_EDGE_PX = 320;
 
 const IMAGE_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
 

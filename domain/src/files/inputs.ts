@@ -16,9 +16,12 @@ export const uploadFileSchema = z.object({
   // The phone supplies these two for its queued copy. The server measures both from the content.
   mime: z.string().max(255).default(UNKNOWN_MIME_TYPE),
   sizeBytes: z.int().min(0).default(0),
+  /** Chosen by the server, which ignores a caller's value. */
+  storagePath: z.string().max(255).default(''),
 });
 
-export const FILE_VARIANTS = ['full', 'thumbnail'] as const;
+/** `thumbnail` and `print` are reduced JPEG copies, which only images have. */
+const FILE_VARIANTS = ['full', 'print', 'thumbnail'] as const;
 export type FileVariant = (typeof FILE_VARIANTS)[number];
 
 export const downloadFileSchema = z.object({

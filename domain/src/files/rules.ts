@@ -74,18 +74,18 @@ export const uploadFile: Rule<typeof uploadFileSchema> = (input, context) => {
   const { records, actor, now } = context;
   const { id, name, mime, sizeBytes, projectId = null, itemId = null, messageId = null } = input;
   if (records.get('files', id)) throw new DomainError('id_taken', `A file has id ${id}`);
+  if (sizeBytes === 0) throw new DomainError('file_empty', 'sizeBytes is 0');
   if (sizeBytes > MAX_FILE_BYTES) {
     throw new DomainError('file_too_large', `sizeBytes ${sizeBytes} exceeds ${MAX_FILE_BYTES}`);
   }
 
-  const storagePath = `${actor.studioId}/${id}`;
   const file = {
     id,
     projectId,
     itemId,
     messageId,
     name,
-    storagePath,
+    storagePath: input.storagePath,
     mime,
     sizeBytes,
     uploadedBy: actor.id,

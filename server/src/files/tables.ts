@@ -29,5 +29,6 @@ export const files = pgTable(
     index().on(table.projectId),
     index().on(table.itemId),
     index().on(table.messageId),
+    index().on(table.storagePath),
   ],
 );

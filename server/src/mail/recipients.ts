@@ -1,9 +1,12 @@
 import type { User } from '@traklin/domain/account/records';
 import type { Language } from '@traklin/domain/account/session';
+import type { NotificationKind } from '@traklin/domain/notifications/kinds';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
 import { accounts, users } from '../account/tables';
+import { isAnyOf } from '../database/conditions';
 import type { Database } from '../database/connection';
+import type { ReadScope } from '../records/record-source';
 
 export interface Recipient extends User {
   email: string;
@@ -28,4 +31,17 @@ export async function loadRecipients(
       return email ? [{ ...user, email, language }] : [];
     },
   );
+}
+
+/** Loads the studio's recipients among `userIds`, without those who have switched `kind` off. */
+export async function loadSubscribedRecipients(
+  { db, studio }: Omit<ReadScope, 'actor'>,
+  userIds: readonly string[],
+  kind: NotificationKind | null,
+): Promise<Recipient[]> {
+  const recipients = await loadRecipients(
+    db,
+    and(eq(users.studioId, studio.id), isAnyOf(users.id, userIds)),
+  );
+  return recipients.filter((recipient) => !kind || !recipient.mutedNotifications.includes(kind));
 }

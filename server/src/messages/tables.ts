@@ -1,5 +1,5 @@
 import type { Thread } from '@traklin/domain/messages/records';
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from '../database/columns';
 import {
@@ -43,4 +43,15 @@ export const readMarkers = pgTable(
     readUpTo: instant().notNull(),
   },
   (table) => [createStudioIndex(table), index().on(table.threadId)],
+);
+
+/** When each user was last mailed about a thread's unread messages. Not synced. */
+export const unreadMails = pgTable(
+  'unread_mails',
+  {
+    threadId: createOwnerColumn(() => threads.id),
+    userId: createUserColumn().notNull(),
+    mailedAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.threadId, table.userId] })],
 );
