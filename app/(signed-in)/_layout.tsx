@@ -12,7 +12,14 @@ import { PageSyncContext } from '@/hooks/use-page-layout';
 /** A screen opened by a link has the tabs behind it. */
 export const unstable_settings = { anchor: '(tabs)' };
 
-const STAFF_ROUTES = ['availability', 'people', 'projects/[id]/team'];
+const STAFF_ROUTES = [
+  'availability',
+  'people',
+  'projects/[id]/index',
+  'projects/[id]/team',
+  'items/new',
+  'items/[id]/edit',
+];
 
 export default function SignedInLayout() {
   const user = useCurrentUser();

@@ -1,5 +1,8 @@
 import type { Href } from 'expo-router';
 import type { ComponentType } from 'react';
+import { StartTimerSheet } from '@/components/time/start-timer-sheet';
+
+import { TaskSheet } from '@/components/tasks/task-sheet';
 
 export const QUICK_ADD_ICONS = {
   photo: 'camera-outline',
@@ -17,5 +20,7 @@ export type QuickAddEntry = { href: Href } | { Sheet: ComponentType<{ onClose: (
 export const QUICK_ADD_ENTRIES: Partial<Record<QuickAddKind, QuickAddEntry>> = {
   photo: { href: '/camera' },
   item: { href: '/items/new' },
+  task: { Sheet: TaskSheet },
+  timer: { Sheet: StartTimerSheet },
   call: { href: '/calls/new' },
 };

@@ -1,6 +1,9 @@
 import { accountScreens } from './account';
 import { callScreens } from './calls';
 import { invoiceScreens } from './invoices';
+import { itemScreens } from './items';
+import { portalScreens } from './portal';
+import { projectScreens } from './projects';
 import type { Screen } from './screen';
 import { settingsScreens } from './settings';
 import { timeScreens } from './time';
@@ -8,6 +11,9 @@ import { timeOffScreens } from './time-off';
 
 export const screens: Screen[] = [
   ...accountScreens,
+  ...projectScreens,
+  ...itemScreens,
+  ...portalScreens,
   ...callScreens,
   ...settingsScreens,
   ...timeScreens,

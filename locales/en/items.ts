@@ -9,7 +9,7 @@ export const itemsTexts = {
   missing: 'This item is no longer available',
   empty: 'No items yet',
   emptyHint: 'Add the rooms, then the furniture, lighting and finishes for each one.',
-  search: 'Search by item, vendor or status',
+  search: 'Search by item, vendor or room',
   itemCount_one: '{{count}} item',
   itemCount_other: '{{count}} items',
   total: 'Total',

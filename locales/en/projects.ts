@@ -10,7 +10,6 @@ export const projectsTexts = {
   noMatches: 'No matching projects',
   showAll: 'Show all projects',
   missing: 'This project is no longer available',
-  greeting: 'Hello, {{name}}',
   statuses: {
     active: 'Active',
     on_hold: 'On hold',
@@ -43,6 +42,7 @@ export const projectsTexts = {
     timeline: 'Timeline',
   },
   workLists: {
+    followUp: 'To follow up',
     ordered: 'Ordered',
     dueThisWeek: 'Due this week',
     awaiting: 'Awaiting decision',
@@ -50,6 +50,7 @@ export const projectsTexts = {
     late: 'Late orders',
   },
   emptyWorkLists: {
+    followUp: 'Nothing to follow up',
     ordered: 'Nothing is on order',
     dueThisWeek: 'Nothing is due this week',
     awaiting: 'Nothing awaits a decision',
@@ -58,7 +59,6 @@ export const projectsTexts = {
   },
   allProjects: 'All projects',
   deliveries: 'Deliveries',
-  followUp: 'To follow up',
   nextMilestone: 'Next: {{title}}',
   details: 'Details',
   team: 'Team and clients',

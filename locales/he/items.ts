@@ -12,7 +12,7 @@ export const itemsTexts: Translation<typeof english> = {
   missing: 'הפריט הזה כבר לא זמין',
   empty: 'עדיין אין פריטים',
   emptyHint: 'מוסיפים חדרים, ואז את הריהוט, התאורה והגמרים של כל אחד מהם.',
-  search: 'חיפוש לפי פריט, ספק או סטטוס',
+  search: 'חיפוש לפי פריט, ספק או חדר',
   itemCount_one: 'פריט אחד',
   itemCount_two: '2 פריטים',
   itemCount_other: '{{count}} פריטים',

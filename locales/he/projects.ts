@@ -13,7 +13,6 @@ export const projectsTexts: Translation<typeof english> = {
   noMatches: 'אין פרויקטים מתאימים',
   showAll: 'הצגת כל הפרויקטים',
   missing: 'הפרויקט הזה כבר לא זמין',
-  greeting: 'שלום, {{name}}',
   statuses: {
     active: 'פעיל',
     on_hold: 'בהמתנה',
@@ -49,6 +48,7 @@ export const projectsTexts: Translation<typeof english> = {
     timeline: 'ציר זמן',
   },
   workLists: {
+    followUp: 'לטיפול',
     ordered: 'בהזמנה',
     dueThisWeek: 'מתוכנן לשבוע הזה',
     awaiting: 'ממתינים להחלטה',
@@ -56,6 +56,7 @@ export const projectsTexts: Translation<typeof english> = {
     late: 'הזמנות באיחור',
   },
   emptyWorkLists: {
+    followUp: 'אין דברים לטיפול',
     ordered: 'אין הזמנות פתוחות',
     dueThisWeek: 'אין משימות או אספקות השבוע',
     awaiting: 'אין פריטים שממתינים להחלטה',
@@ -64,7 +65,6 @@ export const projectsTexts: Translation<typeof english> = {
   },
   allProjects: 'כל הפרויקטים',
   deliveries: 'אספקות',
-  followUp: 'לטיפול',
   nextMilestone: 'השלב הבא: {{title}}',
   details: 'פרטים',
   team: 'צוות ולקוחות',

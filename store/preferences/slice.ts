@@ -5,6 +5,8 @@ export interface Preferences {
   language: 'system' | 'en' | 'he';
   appearance: 'system' | 'light' | 'dark';
   isAppLockEnabled: boolean;
+  /** The project that a client with several projects last selected. */
+  portalProjectId?: string;
   /** The options last used in the export sheet. */
   exportSettings: {
     format?: 'pdf' | 'xlsx' | 'csv';

@@ -1,0 +1,57 @@
+import { isStaff } from '@traklin/domain/core/roles';
+import { isOrderStage } from '@traklin/domain/items/orders';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ExportButton } from '@/components/exports/export-button';
+import { DecisionButtons } from '@/components/items/decision-buttons';
+import { ItemActions } from '@/components/items/item-actions';
+import { ItemHistory } from '@/components/items/item-history';
+import { ItemOrder } from '@/components/items/item-order';
+import { ItemSpecification } from '@/components/items/item-specification';
+import { ItemSummary } from '@/components/items/item-summary';
+import { MissingRecordPage } from '@/components/projects/missing-record-page';
+import { IconButton } from '@/components/ui/icon-button';
+import { Page } from '@/components/ui/page';
+import { useCurrentUser } from '@/hooks/use-account';
+import { useFormat } from '@/hooks/use-format';
+import { useRecord } from '@/hooks/use-records';
+
+export default function ItemScreen() {
+  const { t } = useTranslation();
+  const { joinParts } = useFormat();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const isStaffUser = isStaff(useCurrentUser());
+  const item = useRecord('items', id);
+  const project = useRecord('projects', item?.projectId);
+  const room = useRecord('rooms', item?.roomId);
+  if (!item) return <MissingRecordPage title={t('items.item')} message={t('items.missing')} />;
+
+  const staffActions = (
+    <>
+      <ExportButton targets={[{ kind: 'specSheets', projectId: item.projectId, itemId: id }]} />
+      <IconButton
+        icon="create-outline"
+        label={t('items.edit')}
+        onPress={() => router.push(`/items/${id}/edit`)}
+      />
+    </>
+  );
+  const footer = isStaffUser
+    ? item.status !== 'delivered' && <ItemActions item={item} />
+    : item.status === 'awaiting_approval' && <DecisionButtons item={item} />;
+
+  return (
+    <Page
+      title={item.name}
+      subtitle={joinParts(room?.name, project?.name)}
+      actions={isStaffUser && staffActions}
+      footer={footer}
+    >
+      <ItemSummary item={item} />
+      {isOrderStage(item.status) && <ItemOrder item={item} />}
+      <ItemSpecification item={item} />
+      <ItemHistory item={item} />
+    </Page>
+  );
+}

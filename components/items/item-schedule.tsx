@@ -1,0 +1,94 @@
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RoomFooter } from '@/components/rooms/room-footer';
+import { EmptyState } from '@/components/ui/empty-state';
+import { GroupedList } from '@/components/ui/list';
+import { SearchField } from '@/components/ui/search-field';
+import { SectionHeader } from '@/components/ui/section';
+import { useToday } from '@/hooks/use-clock';
+import { useFormat } from '@/hooks/use-format';
+import { useRecords } from '@/hooks/use-records';
+import { useStoreSelector } from '@/hooks/use-store-selector';
+import { matchesSearch } from '@/lib/format/search';
+import { selectSchedule } from '@/store/items/selectors';
+
+import { ItemRow } from './item-row';
+import { ScheduleTotals } from './schedule-totals';
+
+const MAX_ITEMS_WITHOUT_SEARCH = 10;
+
+interface ItemScheduleProps {
+  projectId: string;
+  /** Adds the empty rooms and each room's actions, for staff. */
+  isEditable?: boolean;
+}
+
+export function ItemSchedule({ projectId, isEditable }: ItemScheduleProps) {
+  const { t } = useTranslation();
+  const { formatMoney, joinParts } = useFormat();
+  const today = useToday();
+  const items = useRecords('items', { projectId });
+  const schedule = useStoreSelector((state) => selectSchedule(state, projectId));
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const isSearching = deferredQuery !== '';
+
+  const groups = schedule.rooms
+    .map(({ room, items: roomItems, totals }) => ({
+      key: room.id,
+      room,
+      totals: isSearching ? [] : totals,
+      items: roomItems.filter((item) =>
+        matchesSearch(deferredQuery, item.name, item.vendor, item.sku, room.name),
+      ),
+    }))
+    .filter((group) => group.items.length > 0 || (isEditable && !isSearching));
+
+  const header = (
+    <>
+      {(items.length > MAX_ITEMS_WITHOUT_SEARCH || isSearching) && (
+        <SearchField label={t('items.search')} value={query} onChange={setQuery} />
+      )}
+      {!isSearching && schedule.totals.length > 0 && (
+        <ScheduleTotals totals={schedule.totals} items={items} />
+      )}
+    </>
+  );
+
+  const emptyState = isSearching ? (
+    <EmptyState
+      icon="search-outline"
+      title={t('common.noResults')}
+      message={t('common.noResultsHint')}
+    />
+  ) : (
+    <EmptyState
+      icon="bed-outline"
+      title={t('items.empty')}
+      message={t(isEditable ? 'items.emptyHint' : 'portal.noItemsHint')}
+    />
+  );
+
+  return (
+    <GroupedList
+      groups={groups}
+      getKey={(item) => item.id}
+      header={items.length > 0 && header}
+      renderGroupHeader={(group) => (
+        <SectionHeader
+          title={group.room.name}
+          count={group.items.length}
+          detail={joinParts(
+            ...group.totals.map((total) => formatMoney(total.amountMinor, total.currency)),
+          )}
+        />
+      )}
+      renderRow={(item) => <ItemRow item={item} today={today} />}
+      renderGroupFooter={
+        isEditable ? (group) => <RoomFooter room={group.room} items={group.items} /> : undefined
+      }
+      empty={emptyState}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { isStaff } from '@traklin/domain/core/roles';
+import type { Item } from '@traklin/domain/items/records';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { FileImage } from '@/components/files/file-image';
+import { SyncMark } from '@/components/sync/sync-mark';
+import { Column, Row } from '@/components/ui/flex';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS } from '@/constants/layout';
+import { usePriceLabels } from '@/hooks/items/use-price-labels';
+import { useCurrentUser } from '@/hooks/use-account';
+import { useToday } from '@/hooks/use-clock';
+
+import { ItemStatusChip } from './item-status-chip';
+import { RejectionNotice } from './rejection-notice';
+
+/** The top of an item's screen: its picture, status and price. */
+export function ItemSummary({ item }: { item: Item }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const user = useCurrentUser();
+  const { breakdown, total } = usePriceLabels(item);
+
+  return (
+    <>
+      {item.imageFileId ? (
+        <Touchable
+          aria-label={t('items.viewPicture')}
+          onPress={() => router.push(`/files/${item.imageFileId}`)}
+        >
+          <FileImage fileId={item.imageFileId} variant="print" style={styles.picture} />
+        </Touchable>
+      ) : (
+        <FileImage fileId={null} variant="print" icon="cube-outline" style={styles.placeholder} />
+      )}
+      <Row wrap justify="space-between">
+        <Column gap="none">
+          {total !== undefined && (
+            <Text variant="title" isTabular>
+              {total}
+            </Text>
+          )}
+          <Text tone="muted">{breakdown}</Text>
+          <SyncMark recordId={item.id} />
+        </Column>
+        <ItemStatusChip item={item} today={today} />
+      </Row>
+      {isStaff(user) && !item.priceVisible && (
+        <Notice tone="neutral" icon="eye-off-outline" message={t('items.priceHidden')} />
+      )}
+      {isStaff(user) && <RejectionNotice item={item} />}
+      {item.description !== '' && (
+        <Text isUserText selectable>
+          {item.description}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: '100%', aspectRatio: 5 / 4, borderRadius: RADIUS.sheet },
+  placeholder: { width: '100%', aspectRatio: 3, borderRadius: RADIUS.sheet },
+});

@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RoomsSheet } from '@/components/rooms/rooms-sheet';
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/flex';
+
+export function ScheduleActions({ projectId }: { projectId: string }) {
+  const { t } = useTranslation();
+  const [isEditingRooms, setIsEditingRooms] = useState(false);
+  return (
+    <Row>
+      <Button
+        variant="neutral"
+        icon="grid-outline"
+        label={t('rooms.title')}
+        onPress={() => setIsEditingRooms(true)}
+      />
+      <Button
+        fill
+        icon="add"
+        label={t('items.add')}
+        onPress={() => router.push(`/items/new?projectId=${projectId}`)}
+      />
+      {isEditingRooms && (
+        <RoomsSheet projectId={projectId} onClose={() => setIsEditingRooms(false)} />
+      )}
+    </Row>
+  );
+}

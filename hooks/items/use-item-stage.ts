@@ -1,0 +1,36 @@
+import type { Item, ItemStatus, StageEvent } from '@traklin/domain/items/records';
+import { useTranslation } from 'react-i18next';
+
+import { useAction } from '@/hooks/use-action';
+import { useAppStore } from '@/hooks/use-store-selector';
+import { useToast } from '@/hooks/use-toast';
+import { useWrite } from '@/hooks/use-write';
+import { selectLatestStageEvent } from '@/store/items/selectors';
+
+/** Status changes made outside the editor. A toast reports each one and offers undo for a stage. */
+export function useItemStage() {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const submitWrite = useWrite();
+  const { showToast } = useToast();
+  const { runAction, isPending } = useAction();
+
+  function undoMove(stageEvent: StageEvent) {
+    const at = new Date().toISOString();
+    return runAction(() => submitWrite('undoStageEvent', { id: stageEvent.id, at }));
+  }
+
+  async function moveItem({ id, name }: Item, status: ItemStatus) {
+    const at = new Date().toISOString();
+    const hasMoved = await runAction(() => submitWrite('setItemStage', { id, status, at }));
+    if (!hasMoved) return;
+
+    const stageEvent = selectLatestStageEvent(store.getState(), id);
+    showToast({
+      message: t('items.moved', { name, status: t(`items.statuses.${status}`) }),
+      action: stageEvent && { label: t('common.undo'), onPress: () => undoMove(stageEvent) },
+    });
+  }
+
+  return { moveItem, undoMove, isPending };
+}
