@@ -15,6 +15,11 @@ export const unstable_settings = { anchor: '(tabs)' };
 const STAFF_ROUTES = [
   'availability',
   'people',
+  'time',
+  'time-off',
+  'invoices/index',
+  'invoices/new',
+  'invoices/[id]/edit',
   'projects/[id]/index',
   'projects/[id]/team',
   'items/new',

@@ -1,0 +1,30 @@
+import { getInvoiceStatus, isInvoicePastDue } from '@traklin/domain/invoices/figures';
+import type { Invoice } from '@traklin/domain/invoices/records';
+import { useTranslation } from 'react-i18next';
+
+import { SyncMark } from '@/components/sync/sync-mark';
+import { Row } from '@/components/ui/flex';
+import { StatusChip } from '@/components/ui/status-chip';
+import { INVOICE_STATUS_TONES } from '@/constants/status-tones';
+import { useToday } from '@/hooks/use-clock';
+import { useRecords } from '@/hooks/use-records';
+
+export function InvoiceChips({ invoice }: { invoice: Invoice }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const pendingPayments = useRecords('payments', { invoiceId: invoice.id, status: 'pending' });
+  const status = getInvoiceStatus(invoice, today);
+
+  return (
+    <Row wrap gap="xs">
+      <StatusChip label={t(`invoices.status.${status}`)} tone={INVOICE_STATUS_TONES[status]} />
+      {status === 'partially_paid' && isInvoicePastDue(invoice, today) && (
+        <StatusChip label={t('invoices.pastDue')} tone="danger" />
+      )}
+      {pendingPayments.length > 0 && (
+        <StatusChip label={t('invoices.paymentPending')} tone="neutral" icon="hourglass-outline" />
+      )}
+      <SyncMark recordId={invoice.id} />
+    </Row>
+  );
+}

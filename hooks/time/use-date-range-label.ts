@@ -1,0 +1,14 @@
+import type { DateRange } from '@traklin/domain/time/timesheet';
+
+import { useToday } from '@/hooks/use-clock';
+import { useFormat } from '@/hooks/use-format';
+
+/** Includes the year only when the range ends in another one. */
+export function useDateRangeLabel({ startDate, endDate }: DateRange): string {
+  const { formatDate } = useFormat();
+  const currentYear = useToday().slice(0, 4);
+
+  const end = formatDate(endDate, endDate.startsWith(currentYear) ? 'short' : 'medium');
+  if (startDate === endDate) return end;
+  return `${formatDate(startDate, 'short')} – ${end}`;
+}
