@@ -5,8 +5,9 @@ import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/flex';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
+import { useAction } from '@/hooks/use-action';
+import { useAppClient } from '@/hooks/use-app-client';
 import { useStoreSelector } from '@/hooks/use-store-selector';
-import { usePullToRefresh } from '@/hooks/use-sync';
 import { selectLastSyncedAt } from '@/store/records/selectors';
 import { selectSyncSummary } from '@/store/sync/selectors';
 
@@ -18,7 +19,8 @@ export function SyncStatusCard() {
   const summary = useStoreSelector(selectSyncSummary);
   const syncedAt = useStoreSelector(selectLastSyncedAt);
   const getInstantLabel = useInstantLabel();
-  const { refreshing, onRefresh } = usePullToRefresh();
+  const { syncNow } = useAppClient();
+  const { runAction, isPending } = useAction();
   const hasFailed = summary === 'failed' || summary === 'offline' || summary === 'storageFull';
 
   return (
@@ -40,8 +42,8 @@ export function SyncStatusCard() {
         variant="secondary"
         icon="sync-outline"
         label={t(hasFailed ? 'common.retry' : 'sync.syncNow')}
-        isLoading={refreshing}
-        onPress={onRefresh}
+        isLoading={isPending}
+        onPress={() => runAction(syncNow)}
       />
     </Card>
   );

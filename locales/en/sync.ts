@@ -103,6 +103,10 @@ export const syncTexts = {
     deleteMessage: 'Message deleted',
     markThreadRead: 'Messages marked as read',
     updateCallNotes: 'Call notes edited',
+    createTimeBlock: 'Time blocked out',
+    deleteTimeBlock: 'Blocked time removed',
+    createClosure: 'New studio closure',
+    deleteClosure: 'Studio closure removed',
   },
   fields: {
     name: 'Name',

@@ -103,6 +103,10 @@ export const syncTexts: Translation<typeof english> = {
     deleteMessage: 'מחיקת הודעה',
     markThreadRead: 'סימון הודעות כנקראו',
     updateCallNotes: 'עריכת סיכום שיחה',
+    createTimeBlock: 'חסימת זמן',
+    deleteTimeBlock: 'ביטול חסימת זמן',
+    createClosure: 'ימי סגירה חדשים',
+    deleteClosure: 'ביטול ימי סגירה',
   },
   fields: {
     name: 'שם',

@@ -1,5 +1,12 @@
 import { randomBytes } from 'node:crypto';
 
+/** A 2 × 2 picture, as an upload source. */
+export const SAMPLE_PHOTO = {
+  uri: 'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAIAAAACCAIAAAD91JpzAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAAEUlEQVQImWPQj03Sj01igFAAGUoDuZ7S660AAAAASUVORK5CYII=',
+  name: 'sample.png',
+  mime: 'image/png',
+};
+
 /** What a phone keeps across restarts. */
 export function createMemoryDisk() {
   return { tokens: new Map(), values: new Map(), files: new Map() };

@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+
+import { assertInvariants } from './invariants';
+import { createRandom } from './random';
+import {
+  addAssistantTurn,
+  changeRole,
+  changeTeam,
+  deactivateAndReactivate,
+  restoreBackup,
+  takeBackup,
+} from './server-operations';
+import { resolveRejection, submitRandomWrite } from './user-operations';
+import { createWorld, seedWorld } from './world';
+
+/** Each round has one backup and one restore, and ends with a check of the invariants. */
+const OPERATIONS_PER_ROUND = 200;
+/** A long run starts over on a new database after this many rounds, which keeps its rate constant. */
+const ROUNDS_PER_WORLD = 10;
+
+function toggleConnection({ ledger }, { network }, random) {
+  network.isOffline = !network.isOffline && random.pickBoolean();
+  if (network.isOffline) ledger.countEvent('disconnect');
+}
+
+async function killImmediately({ ledger }, phone) {
+  ledger.countEvent('kill');
+  await phone.launchApp();
+}
+
+const killDuringStorageWrite = (_world, phone, random) =>
+  phone.scheduleKill(random.pickInteger(0, 12));
+const syncPhone = (_world, phone) => phone.runAction((client) => client.syncNow());
+
+function requireOpenApp(operation) {
+  return async (world, phone, random) => (await phone.openApp()) && operation(world, phone, random);
+}
+
+const WEIGHTED_OPERATIONS = [
+  [110, requireOpenApp(submitRandomWrite)],
+  [36, requireOpenApp(syncPhone)],
+  [16, requireOpenApp(resolveRejection)],
+  [18, toggleConnection],
+  [8, killDuringStorageWrite],
+  [3, killImmediately],
+  [5, changeTeam],
+  [2, changeRole],
+  [1, deactivateAndReactivate],
+  [1, addAssistantTurn],
+].flatMap(([weight, operation]) => Array(weight).fill(operation));
+
+async function removeFaults({ phones }) {
+  for (const phone of phones) {
+    Object.assign(phone.network, { isOffline: false, hasFaults: false });
+    phone.scheduleKill(Infinity);
+  }
+  for (const phone of phones) {
+    // The sync reveals a revoked session, after which the app needs a second sign-in.
+    await requireOpenApp(syncPhone)(undefined, phone);
+    assert.ok(await phone.openApp(), `${phone.name} cannot sign in`);
+  }
+}
+
+async function runRound(world, random) {
+  const backupIndex = random.pickInteger(0, OPERATIONS_PER_ROUND / 2);
+  const restoreIndex = backupIndex + random.pickInteger(10, OPERATIONS_PER_ROUND / 4);
+  for (const phone of world.phones) phone.network.hasFaults = true;
+
+  for (let index = 0; index < OPERATIONS_PER_ROUND; index += 1) {
+    if (index === backupIndex) await takeBackup(world);
+    if (index === restoreIndex) await restoreBackup(world, random);
+    const runOperation = random.pickElement(WEIGHTED_OPERATIONS);
+    await runOperation(world, random.pickElement(world.phones), random.createChild());
+    world.ledger.countEvent('operation');
+  }
+  await removeFaults(world);
+  await assertInvariants(world);
+}
+
+/** Runs at least `operationCount` operations and returns the count of each kind of event. */
+export async function runSimulation({ seed, operationCount, onProgress }) {
+  const random = createRandom(seed);
+  const eventCounts = { operation: 0 };
+
+  while (eventCounts.operation < operationCount) {
+    const world = await createWorld(random, eventCounts);
+    try {
+      await seedWorld(world, random.createChild());
+      for (
+        let round = 0;
+        round < ROUNDS_PER_WORLD && eventCounts.operation < operationCount;
+        round += 1
+      ) {
+        await runRound(world, random);
+      }
+    } finally {
+      await world.stop();
+    }
+    onProgress(eventCounts.operation);
+  }
+  return eventCounts;
+}
