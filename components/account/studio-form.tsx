@@ -3,6 +3,7 @@ import { buildEdit } from '@traklin/domain/core/edit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LogoField } from '@/components/files/logo-field';
 import { ChipsField } from '@/components/ui/chips-field';
 import { CountryField } from '@/components/ui/country-field';
 import { CurrencyField } from '@/components/ui/currency-field';
@@ -37,6 +38,7 @@ export function StudioForm() {
       }}
     >
       <TextField control={control} name="name" kind="name" label={t('account.studio.name')} />
+      <LogoField />
       <TextField
         control={control}
         name="address"

@@ -1,10 +1,14 @@
 import { ExportCleanup } from '@/components/exports/export-cleanup';
+import { FileCacheUpdater } from '@/components/files/file-cache-updater';
+import { NotificationListener } from '@/components/notifications/notification-listener';
 
 /** Listeners and overlays that stay mounted for as long as someone is signed in. */
 export function SignedInServices() {
   return (
     <>
       <ExportCleanup />
+      <FileCacheUpdater />
+      <NotificationListener />
     </>
   );
 }

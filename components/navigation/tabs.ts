@@ -2,6 +2,7 @@ import type { Role } from '@traklin/domain/core/roles';
 import type { ComponentType } from 'react';
 
 import { CallsBadge } from '@/components/calls/calls-badge';
+import { UnreadBadge } from '@/components/messages/unread-badge';
 import type { IconName } from '@/constants/icons';
 import type { englishTexts } from '@/locales/en';
 
@@ -27,6 +28,7 @@ const messagesTab: Tab = {
   labelKey: 'messages',
   icon: 'chatbubbles-outline',
   activeIcon: 'chatbubbles',
+  Badge: UnreadBadge,
 };
 
 const STAFF_TABS: Tab[] = [

@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { CallReminderRow } from '@/components/calls/availability/reminder-row';
+import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { SelectRow } from '@/components/ui/select-row';
 import { useAction } from '@/hooks/use-action';
@@ -43,6 +45,12 @@ export function PreferenceRows() {
           { value: 'light', label: t('settings.light') },
           { value: 'dark', label: t('settings.dark') },
         ]}
+      />
+      <ListRow
+        icon="notifications-outline"
+        title={t('notifications.title')}
+        hasChevron
+        onPress={() => router.push('/settings/notifications')}
       />
       <CallReminderRow />
     </RowGroup>

@@ -1,6 +1,8 @@
 import { accountScreens } from './account';
 import { callScreens } from './calls';
+import { fileScreens } from './files';
 import { invoiceScreens } from './invoices';
+import { messageScreens } from './messages';
 import { itemScreens } from './items';
 import { portalScreens } from './portal';
 import { projectScreens } from './projects';
@@ -19,4 +21,6 @@ export const screens: Screen[] = [
   ...timeScreens,
   ...timeOffScreens,
   ...invoiceScreens,
+  ...fileScreens,
+  ...messageScreens,
 ];

@@ -1,0 +1,33 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PhotoTargetForm } from '@/components/files/photo-target-form';
+import { TargetCamera } from '@/components/files/target-camera';
+import { Page } from '@/components/ui/page';
+import type { PhotoTarget } from '@/lib/files/photo-target';
+
+export default function CameraScreen() {
+  const { t } = useTranslation();
+  const { projectId, itemId, threadId } =
+    useLocalSearchParams<Partial<Record<keyof PhotoTarget, string>>>();
+  const [target, setTarget] = useState<PhotoTarget | null>(
+    projectId ? { projectId, itemId, threadId } : null,
+  );
+  const [isChangingTarget, setIsChangingTarget] = useState(false);
+
+  function selectTarget(selectedTarget: PhotoTarget) {
+    setTarget(selectedTarget);
+    setIsChangingTarget(false);
+  }
+
+  return (
+    <Page title={t('files.camera.title')}>
+      {target && !isChangingTarget ? (
+        <TargetCamera target={target} onChangeTarget={() => setIsChangingTarget(true)} />
+      ) : (
+        <PhotoTargetForm initialProjectId={target?.projectId} onSelect={selectTarget} />
+      )}
+    </Page>
+  );
+}

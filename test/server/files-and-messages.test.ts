@@ -1,0 +1,2 @@
+import './files.suite';
+import './messages.suite';
