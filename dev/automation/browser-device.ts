@@ -1,9 +1,7 @@
 import type { BrowserContext, BrowserContextOptions } from '@playwright/test';
 import type { Language } from '@traklin/domain/account/session';
-import { createInstance } from 'i18next';
 
-import { englishTexts } from '@/locales/en';
-import { hebrewTexts } from '@/locales/he';
+import { getTranslator } from '@/lib/i18n/instances';
 
 import type { Credentials } from '../sample/api-user';
 import { monitorPage } from './page-monitor';
@@ -34,11 +32,7 @@ export type BrowserDevice = Awaited<ReturnType<typeof openBrowserDevice>>;
 
 /** Opens the app, signed out, in a new page of `context`. */
 export async function openBrowserDevice(context: BrowserContext, options: BrowserDeviceOptions) {
-  const t = await createInstance().init({
-    lng: options.language,
-    resources: { en: { translation: englishTexts }, he: { translation: hebrewTexts } },
-    interpolation: { escapeValue: false },
-  });
+  const t = getTranslator(options.language);
   const proxy = await startTcpProxy(options.apiUrl);
   const page = await context.newPage();
   page.on('close', proxy.close);
@@ -47,7 +41,7 @@ export async function openBrowserDevice(context: BrowserContext, options: Browse
   const query = { device: options.name, api: proxy.url, printServer: options.apiUrl };
   const [bundleResponse] = await Promise.all([
     page.waitForResponse((response) => response.request().resourceType() === 'script'),
-    page.goto(`${options.appUrl}/?${new URLSearchParams(query)}`),
+    page.goto(`${options.appUrl}/sign-in?${new URLSearchParams(query)}`),
   ]);
   if (bundleResponse.status() >= 400) {
     throw new Error(`The app did not bundle: ${(await bundleResponse.json()).message}`);
@@ -63,7 +57,7 @@ export async function openBrowserDevice(context: BrowserContext, options: Browse
     async signIn({ email, password }: Credentials) {
       const passwordInput = page.locator('input[type=password]');
       try {
-        await page.getByRole('textbox').first().fill(email);
+        await page.getByLabel(t('account.email'), { exact: true }).fill(email);
         await passwordInput.fill(password);
         await passwordInput.press('Enter');
         await page.getByRole('tab').first().waitFor();

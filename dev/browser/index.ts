@@ -1,5 +1,3 @@
-import './system-ui.css';
-
 import { startApp } from '@/start';
 
 import { consoleCrashReporter } from '../console-crash-reporter';
@@ -16,6 +14,7 @@ import { screenLock } from './screen-lock';
 import { createShareSheet, incomingShares, receiveSharedText } from './sharing';
 import { createKeyValueStorage, createTokenStorage } from './storage';
 import { createSystem } from './system';
+import { mountSystemStyles } from './system-styles';
 
 const { apiUrl, printServerUrl, deviceName } = readPageSettings();
 const files = createLocalFiles(deviceName);
@@ -23,6 +22,7 @@ const files = createLocalFiles(deviceName);
 const sharedText = takeQueryParameter('share');
 if (sharedText) receiveSharedText(sharedText);
 
+mountSystemStyles();
 mountDevicePanel(deviceName);
 exposeAutomation();
 

@@ -6,7 +6,11 @@ export function createPrinter(printServerUrl: string, files: LocalFiles): Printe
   return {
     async printToFile({ html, pageSize, outputPath }) {
       const url = `${printServerUrl}/dev/print?width=${pageSize.width}&height=${pageSize.height}`;
-      const response = await fetch(url, { method: 'POST', body: html });
+      const response = await fetch(url, {
+        method: 'POST',
+        headers: { 'Content-Type': 'text/html' },
+        body: html,
+      });
       if (!response.ok) throw new Error(`Printing failed: ${await response.text()}`);
       await files.writeBytes(outputPath, new Uint8Array(await response.arrayBuffer()));
     },

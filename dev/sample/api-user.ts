@@ -6,6 +6,9 @@ import {
   type EndpointOutput,
 } from '@traklin/domain/endpoints';
 
+import { parseResponse } from '@/lib/api/errors';
+import { createRequestSender } from '@/lib/api/http';
+
 export interface Credentials {
   email: string;
   password: string;
@@ -20,34 +23,29 @@ export interface ApiUser {
   uploadFile(input: EndpointInput<'uploadFile'>, bytes: Uint8Array): Promise<void>;
 }
 
-async function fetchJson<Body>(url: string, init: RequestInit): Promise<Body> {
-  const response = await fetch(url, init);
-  if (response.ok) return response.json();
-  throw new Error(`${init.method} ${url} answered ${response.status}: ${await response.text()}`);
-}
-
-export function callEndpoint<Name extends EndpointName>(
+export async function callEndpoint<Name extends EndpointName>(
   apiUrl: string,
   name: Name,
   input: EndpointInput<Name>,
-  headers: Record<string, string> = {},
+  headers?: Record<string, string>,
 ): Promise<EndpointOutput<Name>> {
-  const { method, path } = endpoints[name] as Endpoint;
-  const fields = input as Record<string, string>;
-  const url = apiUrl + path.replace(/:(\w+)/g, (_match, field: string) => String(fields[field]));
-  if (method === 'GET')
-    return fetchJson(`${url}?${new URLSearchParams(fields)}`, { method, headers });
-  return fetchJson(url, {
-    method,
-    headers: { ...headers, 'Content-Type': 'application/json' },
-    body: JSON.stringify(input),
-  });
+  const sendRequest = createRequestSender(apiUrl, fetch);
+  try {
+    const output = await sendRequest(
+      endpoints[name] as Endpoint,
+      input as Record<string, unknown>,
+      { headers },
+    );
+    return output as EndpointOutput<Name>;
+  } catch (cause) {
+    throw new Error(`${name} failed for ${JSON.stringify(input)}: ${cause}`, { cause });
+  }
 }
 
 export async function signInToApi(apiUrl: string, credentials: Credentials): Promise<ApiUser> {
   const { accessToken, user } = await callEndpoint(apiUrl, 'login', {
     ...credentials,
-    deviceName: 'Sample data',
+    deviceName: 'Sample iPad',
   });
   const headers = { Authorization: `Bearer ${accessToken}` };
 
@@ -60,7 +58,8 @@ export async function signInToApi(apiUrl: string, credentials: Credentials): Pro
         if (value !== undefined) body.append(name, String(value));
       }
       body.append('file', new Blob([new Uint8Array(bytes)]));
-      await fetchJson(`${apiUrl}/files`, { method: 'POST', headers, body });
+      const response = await fetch(`${apiUrl}/files`, { method: 'POST', headers, body });
+      parseResponse(response.status, await response.text());
     },
   };
 }

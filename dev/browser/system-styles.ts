@@ -1,3 +1,4 @@
+const STYLES = `
 .system-ui {
   color-scheme: light dark;
   box-sizing: border-box;
@@ -55,4 +56,11 @@ aside.system-ui {
   aside.system-ui {
     display: none;
   }
+}
+`;
+
+export function mountSystemStyles(): void {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(STYLES);
+  document.adoptedStyleSheets.push(styleSheet);
 }
