@@ -1,8 +1,12 @@
+import type { Room } from '@traklin/domain/rooms/records';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RoomExportSheet } from '@/components/exports/room-export-sheet';
 import { RoomFooter } from '@/components/rooms/room-footer';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Column, Row } from '@/components/ui/flex';
+import { IconButton } from '@/components/ui/icon-button';
 import { GroupedList } from '@/components/ui/list';
 import { SearchField } from '@/components/ui/search-field';
 import { SectionHeader } from '@/components/ui/section';
@@ -31,6 +35,7 @@ export function ItemSchedule({ projectId, isEditable }: ItemScheduleProps) {
   const items = useRecords('items', { projectId });
   const schedule = useStoreSelector((state) => selectSchedule(state, projectId));
   const [query, setQuery] = useState('');
+  const [exportedRoom, setExportedRoom] = useState<Room | null>(null);
   const deferredQuery = useDeferredValue(query);
   const isSearching = deferredQuery !== '';
 
@@ -71,24 +76,41 @@ export function ItemSchedule({ projectId, isEditable }: ItemScheduleProps) {
   );
 
   return (
-    <GroupedList
-      groups={groups}
-      getKey={(item) => item.id}
-      header={items.length > 0 && header}
-      renderGroupHeader={(group) => (
-        <SectionHeader
-          title={group.room.name}
-          count={group.items.length}
-          detail={joinParts(
-            ...group.totals.map((total) => formatMoney(total.amountMinor, total.currency)),
-          )}
-        />
+    <>
+      <GroupedList
+        groups={groups}
+        getKey={(item) => item.id}
+        header={items.length > 0 && header}
+        renderGroupHeader={(group) => (
+          <Row gap="none">
+            <Column fill>
+              <SectionHeader
+                title={group.room.name}
+                count={group.items.length}
+                detail={joinParts(
+                  ...group.totals.map((total) => formatMoney(total.amountMinor, total.currency)),
+                )}
+              />
+            </Column>
+            {isEditable && group.items.length > 0 && (
+              <IconButton
+                icon="share-outline"
+                variant="plain"
+                label={t('exports.exportRoom', { room: group.room.name })}
+                onPress={() => setExportedRoom(group.room)}
+              />
+            )}
+          </Row>
+        )}
+        renderRow={(item) => <ItemRow item={item} today={today} />}
+        renderGroupFooter={
+          isEditable ? (group) => <RoomFooter room={group.room} items={group.items} /> : undefined
+        }
+        empty={emptyState}
+      />
+      {exportedRoom && (
+        <RoomExportSheet room={exportedRoom} onClose={() => setExportedRoom(null)} />
       )}
-      renderRow={(item) => <ItemRow item={item} today={today} />}
-      renderGroupFooter={
-        isEditable ? (group) => <RoomFooter room={group.room} items={group.items} /> : undefined
-      }
-      empty={emptyState}
-    />
+    </>
   );
 }

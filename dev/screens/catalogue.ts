@@ -1,5 +1,6 @@
 import { accountScreens } from './account';
 import { callScreens } from './calls';
+import { exportScreens } from './exports';
 import { fileScreens } from './files';
 import { invoiceScreens } from './invoices';
 import { messageScreens } from './messages';
@@ -23,6 +24,7 @@ export const screens: Screen[] = [
   ...timeScreens,
   ...timeOffScreens,
   ...invoiceScreens,
+  ...exportScreens,
   ...fileScreens,
   ...messageScreens,
 ];

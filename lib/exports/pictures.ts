@@ -53,7 +53,7 @@ export async function loadPictures(
 
   async function loadPicture(fileId: string) {
     if (signal?.aborted) return;
-    const dataUri = await readPicture(fileId, fileId === logoFileId ? 'thumbnail' : variant);
+    const dataUri = await readPicture(fileId, fileId === logoFileId ? 'print' : variant);
     if (dataUri !== null) pictures.set(fileId, dataUri);
     readCount += 1;
     if (readCount % PROGRESS_INTERVAL === 0) onProgress?.(readCount / allFileIds.length);

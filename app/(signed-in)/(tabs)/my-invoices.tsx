@@ -2,6 +2,7 @@ import type { Invoice } from '@traklin/domain/invoices/records';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExportButton } from '@/components/exports/export-button';
 import { BalanceCard } from '@/components/invoices/balance-card';
 import { ClientInvoiceCard } from '@/components/invoices/client-invoice-card';
 import { PaySheet } from '@/components/invoices/pay-sheet';
@@ -17,7 +18,11 @@ export default function ClientInvoicesScreen() {
   const [invoiceToPay, setInvoiceToPay] = useState<Invoice | null>(null);
 
   return (
-    <Page title={t('invoices.title')} body="fixed">
+    <Page
+      title={t('invoices.title')}
+      body="fixed"
+      actions={invoices.length > 0 && <ExportButton targets={[{ kind: 'invoiceList' }]} />}
+    >
       <List
         items={invoices}
         appearance="cards"

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { StudioDataRow } from '@/components/exports/studio-data-row';
 import { AccountRows } from '@/components/settings/account-rows';
 import { PreferenceRows } from '@/components/settings/preference-rows';
 import { SecurityRows } from '@/components/settings/security-rows';
@@ -43,6 +44,7 @@ export default function SettingsScreen() {
             onPress={() => router.push('/settings/studio')}
           />
         )}
+        {user.role === 'admin' && <StudioDataRow />}
       </RowGroup>
       <Section title={t('settings.preferences')}>
         <PreferenceRows />

@@ -8,6 +8,8 @@ import {
 import { buildInvoiceParties } from '@traklin/domain/invoices/parties';
 import type { Invoice, InvoiceStatus } from '@traklin/domain/invoices/records';
 
+import type { Tone } from '@/constants/colors';
+
 import type { Block, Table, TotalRow } from '../model';
 import type { TargetOf } from '../options';
 import {
@@ -18,7 +20,11 @@ import {
 } from './context';
 import { createFact, createParagraph, createText } from './values';
 
-const MARKED_STATUSES: InvoiceStatus[] = ['draft', 'void', 'paid'];
+const MARK_TONES: Partial<Record<InvoiceStatus, Tone>> = {
+  draft: 'warning',
+  void: 'danger',
+  paid: 'success',
+};
 
 function listTotals(invoice: Invoice, { t, formats, createMoney }: DocumentContext): TotalRow[] {
   const { subtotalMinor, taxMinor, totalMinor } = getInvoiceTotals(invoice);
@@ -77,6 +83,7 @@ export function buildInvoice(
   const project = requireRecord(records, 'projects', invoice.projectId);
   const { studio: issuer, client } = invoice.parties ?? buildInvoiceParties(studio, project);
   const status = getInvoiceStatus(invoice, today);
+  const markTone = MARK_TONES[status];
   // In Israel only registered software may issue a tax invoice.
   const isPaymentRequest = issuer.country === 'IL';
   const name = t(isPaymentRequest ? 'exports.invoice.paymentRequest' : 'exports.documents.invoice');
@@ -91,7 +98,7 @@ export function buildInvoice(
     subject: invoice.number && t('exports.invoice.number', { number: invoice.number }),
     fileNameParts: [project.name, `${name} ${invoice.number}`, invoice.issueDate],
     letterhead: buildLetterhead(context, issuer),
-    mark: MARKED_STATUSES.includes(status) ? context.createInvoiceStatus(status) : null,
+    mark: markTone ? { text: t(`invoices.status.${status}`), tone: markTone } : null,
     facts: [
       ...createFact(t('exports.invoice.billTo'), clientDetails, 2.1),
       ...createFact(t('exports.fields.project'), [createText(project.name)], 1.5),

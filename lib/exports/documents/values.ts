@@ -37,8 +37,11 @@ export function createFact(label: string, optionalValues: (Value | null)[], grow
 /** Returns the constructors of values whose text depends on the document's language. */
 export function createLocalizedValues(t: TFunction, formats: Formats) {
   return {
-    createNumber: (number: number) =>
-      ({ type: 'number', text: formats.formatNumber(number), number }) satisfies Value,
+    createNumber: (number: number): Value => ({
+      type: 'number',
+      text: formats.formatNumber(number),
+      number,
+    }),
     createDayCount: (count: number | null): Value | null =>
       count === null
         ? null
@@ -56,11 +59,10 @@ export function createLocalizedValues(t: TFunction, formats: Formats) {
       text: t(`items.statuses.${status}`),
       tone: ITEM_STATUS_TONES[status],
     }),
-    createInvoiceStatus: (status: InvoiceStatus) =>
-      ({
-        type: 'status',
-        text: t(`invoices.status.${status}`),
-        tone: INVOICE_STATUS_TONES[status],
-      }) satisfies Value,
+    createInvoiceStatus: (status: InvoiceStatus): Value => ({
+      type: 'status',
+      text: t(`invoices.status.${status}`),
+      tone: INVOICE_STATUS_TONES[status],
+    }),
   };
 }

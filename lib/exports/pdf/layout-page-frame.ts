@@ -21,9 +21,15 @@ function layoutLogo(
   { width, height }: typeof LETTERHEAD_LOGO,
 ): Fragment | null {
   if (letterhead.logoFileId === null) return null;
-  const dataUri = pictures.get(letterhead.logoFileId);
   const css = `max-width:${width}pt;max-height:${height}pt`;
-  return { html: dataUri ? `<img alt="" style="${css}" src="${escape(dataUri)}">` : '', height };
+  const html = pictures.has(letterhead.logoFileId) ? `<div class="logo" style="${css}"></div>` : '';
+  return { html, height };
+}
+
+/** Inlines the logo once, however many pages show it. */
+export function renderLogoStyle({ letterhead }: ExportDocument, pictures: Pictures): string {
+  const dataUri = letterhead.logoFileId && pictures.get(letterhead.logoFileId);
+  return dataUri ? `<style>.logo{content:url("${escape(dataUri)}")}</style>` : '';
 }
 
 function layoutMark({ mark }: ExportDocument, variant: 'stamp' | 'badge'): Fragment | null {

@@ -6,6 +6,7 @@ import {
   layoutLetterhead,
   layoutRunningHeader,
   layoutTitle,
+  renderLogoStyle,
 } from './layout-page-frame';
 import { layoutSpecSheet } from './layout-spec-sheet';
 import { layoutTable } from './layout-table';
@@ -61,6 +62,7 @@ export function layoutPages(
     const pageLabel = document.formatPageLabel(pageIndex + 1, bodies.length);
     const footer = layoutFooter(document, pageLabel, width);
     const main = renderBody(body, getCapacity(pageIndex));
-    return `<section>${getHeader(pageIndex).html}${main}${footer.html}</section>`;
+    const logoStyle = pageIndex === 0 ? renderLogoStyle(document, pictures) : '';
+    return `<section>${logoStyle}${getHeader(pageIndex).html}${main}${footer.html}</section>`;
   });
 }

@@ -9,6 +9,8 @@ import { renderStylesheet, type DocumentFonts } from './stylesheet';
 
 /** A section is slightly shorter than the printable area, so that rounding cannot add a page. */
 const SECTION_HEIGHT_RATIO = 0.99;
+/** Chromium clips a fraction of a point at the edge of the printable area. */
+const SECTION_INSET = 0.75;
 const PREVIEW_GUTTER = 20;
 const PIXELS_PER_POINT = 96 / 72;
 const CONTENT_SECURITY_POLICY =
@@ -48,7 +50,7 @@ export function renderPrintHtml(pagedDocument: PagedDocument): string {
     pagedDocument,
     `
 @page{size:${pageSize.width}pt ${pageSize.height}pt;margin:${MARGINS_CSS}}
-section{aspect-ratio:${printableSize.width}/${sectionHeight}}
+section{aspect-ratio:${printableSize.width}/${sectionHeight};padding:0 ${SECTION_INSET}pt}
 section+section{break-before:page}`,
   );
 }

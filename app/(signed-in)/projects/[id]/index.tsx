@@ -17,13 +17,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useRecord } from '@/hooks/use-records';
 
 const TABS = ['overview', 'tasks', 'items', 'files', 'timeline'] as const;
-const EXPORT_KINDS = [
-  'itemSchedule',
-  'specSheets',
-  'orderStatus',
-  'approvals',
-  'projectReport',
-] as const;
+const ITEM_DOCUMENTS = ['itemSchedule', 'specSheets', 'orderStatus', 'approvals'] as const;
 
 export default function ProjectScreen() {
   const { t } = useTranslation();
@@ -35,6 +29,10 @@ export default function ProjectScreen() {
 
   const projectId = project.id;
   const selectedTab = TABS.find((tab) => tab === params.tab) ?? 'overview';
+  const documentKinds =
+    selectedTab === 'items'
+      ? ([...ITEM_DOCUMENTS, 'projectReport'] as const)
+      : (['projectReport', ...ITEM_DOCUMENTS] as const);
   const { content, footer } = {
     overview: { content: <OverviewTab project={project} />, footer: null },
     tasks: {
@@ -60,7 +58,7 @@ export default function ProjectScreen() {
       footer={footer}
       actions={
         <>
-          <ExportButton targets={EXPORT_KINDS.map((kind) => ({ kind, projectId }))} />
+          <ExportButton targets={documentKinds.map((kind) => ({ kind, projectId }))} />
           <ProjectMenu project={project} />
         </>
       }
