@@ -1,4 +1,5 @@
 import { addDays, getWeekStartDate } from '@traklin/domain/core/dates';
+import { getTimesheetWeekStart } from '@traklin/domain/time/timesheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +20,7 @@ import { selectRunningTimer } from '@/store/time/selectors';
 
 export default function TimeScreen() {
   const { t } = useTranslation();
-  const { weekStart } = useLanguage();
+  const { language } = useLanguage();
   const currentUser = useCurrentUser();
   const today = useLocalToday();
   const timer = useStoreSelector(selectRunningTimer);
@@ -27,7 +28,7 @@ export default function TimeScreen() {
   const [selectedDate, setSelectedDate] = useState(today);
   const [formTarget, setFormTarget] = useState<TimeEntryFormTarget | null>(null);
 
-  const startDate = getWeekStartDate(selectedDate, weekStart);
+  const startDate = getWeekStartDate(selectedDate, getTimesheetWeekStart(language));
   const week = { startDate, endDate: addDays(startDate, 6) };
 
   function showOwnDay(date: string) {

@@ -1,6 +1,7 @@
 import { getInvoiceStatus, isInvoicePastDue } from '@traklin/domain/invoices/figures';
 import type { Invoice } from '@traklin/domain/invoices/records';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { SyncMark } from '@/components/sync/sync-mark';
 import { Row } from '@/components/ui/flex';
@@ -16,7 +17,7 @@ export function InvoiceChips({ invoice }: { invoice: Invoice }) {
   const status = getInvoiceStatus(invoice, today);
 
   return (
-    <Row wrap gap="xs">
+    <Row wrap gap="xs" style={styles.chips}>
       <StatusChip label={t(`invoices.status.${status}`)} tone={INVOICE_STATUS_TONES[status]} />
       {status === 'partially_paid' && isInvoicePastDue(invoice, today) && (
         <StatusChip label={t('invoices.pastDue')} tone="danger" />
@@ -28,3 +29,5 @@ export function InvoiceChips({ invoice }: { invoice: Invoice }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ chips: { flexShrink: 1 } });

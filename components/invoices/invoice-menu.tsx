@@ -46,6 +46,7 @@ export function InvoiceMenu({ invoice }: { invoice: Invoice }) {
         title: t('invoices.detail.voidTitle'),
         message: paragraphs.filter(Boolean).join('\n\n'),
         confirmLabel: t('invoices.detail.void'),
+        cancelLabel: t('common.back'),
         isDestructive: true,
       },
       () => submitWrite('voidInvoice', { id }),

@@ -17,7 +17,7 @@ import { InvoiceChips } from './invoice-chips';
 
 export function InvoiceRow({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();
-  const { formatMoney, formatDate, joinParts } = useFormat();
+  const { formatMoney, formatDate } = useFormat();
   const currentYear = useToday().slice(0, 4);
   const title = useInvoiceTitle(invoice);
   const project = useRecord('projects', invoice.projectId);
@@ -37,8 +37,8 @@ export function InvoiceRow({ invoice }: { invoice: Invoice }) {
         <Row gap="md" align="flex-start">
           <Column fill gap="none">
             <Text variant="bodyStrong">{title}</Text>
-            <Text variant="caption" tone="muted" numberOfLines={2}>
-              {joinParts(project?.name, dateText)}
+            <Text variant="caption" tone="muted" numberOfLines={1}>
+              {project?.name}
             </Text>
           </Column>
           <Column gap="none" align="flex-end">
@@ -57,7 +57,12 @@ export function InvoiceRow({ invoice }: { invoice: Invoice }) {
             )}
           </Column>
         </Row>
-        <InvoiceChips invoice={invoice} />
+        <Row wrap justify="space-between">
+          <InvoiceChips invoice={invoice} />
+          <Text variant="caption" tone="muted">
+            {dateText}
+          </Text>
+        </Row>
       </Column>
     </Touchable>
   );

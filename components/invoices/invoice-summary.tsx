@@ -32,7 +32,8 @@ export function InvoiceSummary({ invoice }: { invoice: Invoice }) {
         </Text>
         <Text variant="caption" tone="muted">
           {joinParts(
-            t('invoices.issuedOn', { date: formatDate(invoice.issueDate) }),
+            invoice.status !== 'draft' &&
+              t('invoices.issuedOn', { date: formatDate(invoice.issueDate) }),
             t('invoices.dueOn', { date: formatDate(invoice.dueDate) }),
           )}
         </Text>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { useStudio } from '@/hooks/use-account';
+import { useToday } from '@/hooks/use-clock';
 import { useConfirmedAction } from '@/hooks/use-confirmed-action';
 import { useFormat } from '@/hooks/use-format';
 import { useToast } from '@/hooks/use-toast';
@@ -14,6 +15,7 @@ export function SendInvoiceButton({ invoice, project }: { invoice: Invoice; proj
   const { formatMoney } = useFormat();
   const { showToast } = useToast();
   const studio = useStudio();
+  const today = useToday();
   const submitWrite = useWrite();
   const { runConfirmedAction, isPending } = useConfirmedAction();
 
@@ -22,6 +24,7 @@ export function SendInvoiceButton({ invoice, project }: { invoice: Invoice; proj
       t('invoices.detail.sendMessage', {
         amount: formatMoney(invoice.totalMinor, invoice.currency),
       }),
+      invoice.dueDate < today && t('invoices.detail.dueDatePassed'),
       project.clientUserIds.length === 0 && t('invoices.detail.noPortalClient'),
       studio.bankDetails === '' && t('invoices.detail.noBankDetails'),
     ];

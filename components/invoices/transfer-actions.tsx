@@ -54,6 +54,7 @@ function TransferButton({
         title: t(`invoices.payments.${action}Title`),
         message: t(`invoices.payments.${action}Message`, { amount }),
         confirmLabel: t(`invoices.payments.${action}`),
+        cancelLabel: t('common.back'),
         isDestructive: action !== 'confirm',
       },
       () => submitWrite(ENDPOINT_NAMES[action], { id: payment.id }),

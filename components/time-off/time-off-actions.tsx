@@ -41,6 +41,7 @@ export function TimeOffActions({ request: { id, userId }, requesterName }: TimeO
         title: t('timeOff.withdrawTitle'),
         message: t('timeOff.withdrawMessage'),
         confirmLabel: t('timeOff.withdraw'),
+        cancelLabel: t('common.back'),
         isDestructive: true,
       },
       () => submitWrite('withdrawTimeOff', { id }),

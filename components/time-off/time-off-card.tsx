@@ -23,13 +23,13 @@ export function TimeOffCard({ request }: { request: TimeOffRequest }) {
   const isOwn = useCurrentUser().id === request.userId;
   const requesterName = useRecord('users', request.userId)?.displayName ?? '';
   const dates = useDateRangeLabel(request);
-  const dayCount = t('timeOff.dayCount', { count: countTimeOffDays(request) });
+  const dayCount = t('common.dayCount', { count: countTimeOffDays(request) });
 
   return (
     <Card>
       <Row gap="md" align="flex-start">
         {isOwn ? <IconTile icon={TYPE_ICONS[request.type]} /> : <Avatar name={requesterName} />}
-        <Column fill gap="none">
+        <Column fill gap="xs">
           <Row align="flex-start">
             <Text fill variant="bodyStrong">
               {isOwn ? dates : requesterName}

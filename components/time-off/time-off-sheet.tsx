@@ -50,7 +50,7 @@ export function TimeOffSheet({ onClose }: { onClose: () => void }) {
           name="endDate"
           label={t('timeOff.endDate')}
           minimumDate={startDate || undefined}
-          hint={dayCount > 0 ? t('timeOff.dayCount', { count: dayCount }) : undefined}
+          hint={dayCount > 0 ? t('common.dayCount', { count: dayCount }) : undefined}
         />
       </FieldRow>
       <ChipsField control={control} name="type" label={t('timeOff.type')} options={typeOptions} />

@@ -38,6 +38,7 @@ export function TimeEntryFields({ control, entry }: TimeEntryFieldsProps) {
           control={control}
           name="endTime"
           label={t('time.entry.end')}
+          initialTime={startTime}
           hint={endHint || undefined}
         />
       </FieldRow>

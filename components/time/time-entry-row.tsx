@@ -13,18 +13,22 @@ import { useRecord } from '@/hooks/use-records';
 import { getRecordColor } from '@/lib/format/record-color';
 
 export function TimeEntryRow({ entry, onPress }: { entry: TimeEntry; onPress?: () => void }) {
-  const { joinParts } = useFormat();
   const project = useRecord('projects', entry.projectId);
   const timeRange = useTimeRangeLabel(entry);
 
   return (
     <ListRow
       title={project?.name ?? ''}
-      subtitle={joinParts(timeRange, entry.note)}
+      subtitle={timeRange}
       railColor={getRecordColor(entry.projectId)}
       trailing={<EntryLength entry={entry} />}
       onPress={onPress}
     >
+      {entry.note !== '' && (
+        <Text variant="caption" isUserText numberOfLines={2}>
+          {entry.note}
+        </Text>
+      )}
       <SyncMark recordId={entry.id} />
     </ListRow>
   );

@@ -9,12 +9,18 @@ import { PickerButton } from './picker-button';
 
 const DEFAULT_TIME = '09:00';
 
+interface TimeFieldProps<Values extends FieldValues> extends FieldProps<Values> {
+  /** The time that the picker opens on while the field is empty. */
+  initialTime?: string;
+}
+
 /** Stores `HH:mm`. */
 export function TimeField<Values extends FieldValues>({
   control,
   name,
+  initialTime = DEFAULT_TIME,
   ...pickerProps
-}: FieldProps<Values>) {
+}: TimeFieldProps<Values>) {
   const { formatTime } = useFormat();
   const { value, onChange, error } = useField(control, name);
   const [isOpen, setIsOpen] = useState(false);
@@ -32,7 +38,7 @@ export function TimeField<Values extends FieldValues>({
         <DateTimeSheet
           mode="time"
           title={pickerProps.label}
-          initialValue={value || DEFAULT_TIME}
+          initialValue={value || initialTime}
           onSelect={onChange}
           onClose={() => setIsOpen(false)}
         />

@@ -7,6 +7,8 @@ import { SAMPLE_TIME_ZONE, type SampleContext } from './sample-context';
 import { getSampleId } from './sample-id';
 
 const HISTORY_DAY_COUNT = 12;
+/** The most recent hours have no entries, so that a timer can start within them. */
+const UNLOGGED_PERIOD_MS = 2 * 60 * 60_000;
 const SATURDAY = 6;
 const FRIDAY = 5;
 
@@ -41,8 +43,7 @@ function getStudioInstant(day: string, time: string): string {
 async function seedWorkday(user: ApiUser, day: string, entries: SampleEntry[]): Promise<void> {
   for (const [project, startTime, endTime, note] of entries) {
     const end = getStudioInstant(day, endTime);
-    // An entry that has not ended yet would overlap a timer started now.
-    if (Date.parse(end) > Date.now()) continue;
+    if (Date.parse(end) > Date.now() - UNLOGGED_PERIOD_MS) continue;
     await user.callEndpoint('createTimeEntry', {
       id: getSampleId('time-entry', user.id, day, startTime),
       projectId: SAMPLE_PROJECT_IDS[project],

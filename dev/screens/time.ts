@@ -1,14 +1,27 @@
+import { addDays } from '@traklin/domain/core/dates';
+
 import type { BrowserDevice } from '../automation/browser-device';
 import { SAMPLE_PEOPLE } from '../sample/people';
 import type { Screen } from './screen';
 
-async function runTimerOffline(device: BrowserDevice, minuteCount: number): Promise<void> {
+const RECENT_START_MS = 84 * 60_000;
+
+/** Returns an evening, when the sample has no entries, more than 16 hours ago. */
+function getOldStartMs(): number {
+  return Date.parse(`${addDays(new Date().toISOString().slice(0, 10), -2)}T18:00:00Z`);
+}
+
+async function runTimerOffline(
+  device: BrowserDevice,
+  startMs = Date.now() - RECENT_START_MS,
+): Promise<void> {
   const { page, t } = device;
   await device.setOffline(true);
   await page.getByLabel(t('time.entry.note')).fill('Joinery drawings');
+  await page.clock.setSystemTime(startMs);
   await device.pressButton(t('time.timer.start'));
   await page.getByRole('timer').waitFor();
-  await page.clock.setSystemTime(Date.now() + minuteCount * 60_000);
+  await page.clock.setSystemTime(Date.now());
   // A change of app state makes every clock read the time again.
   await device.setAppState('active');
 }
@@ -19,7 +32,7 @@ export const timeScreens: Screen[] = [
     name: 'time-running',
     role: 'admin',
     route: '/time',
-    steps: (device) => runTimerOffline(device, 84),
+    steps: (device) => runTimerOffline(device),
   },
   {
     name: 'time-totals',
@@ -35,7 +48,7 @@ export const timeScreens: Screen[] = [
     role: 'admin',
     route: '/time',
     async steps(device) {
-      await runTimerOffline(device, 84);
+      await runTimerOffline(device);
       await device.openRoute('/more');
     },
   },
@@ -44,7 +57,7 @@ export const timeScreens: Screen[] = [
     role: 'member',
     route: '/time',
     async steps(device) {
-      await runTimerOffline(device, 84);
+      await runTimerOffline(device);
       await device.pressButton(device.t('time.timer.new'));
     },
   },
@@ -53,7 +66,7 @@ export const timeScreens: Screen[] = [
     role: 'member',
     route: '/time',
     async steps(device) {
-      await runTimerOffline(device, 18 * 60);
+      await runTimerOffline(device, getOldStartMs());
       await device.pressButton(device.t('time.timer.stop'));
     },
   },

@@ -1,4 +1,5 @@
 import { DomainError } from '@traklin/domain/core/domain-error';
+import type { ErrorCode } from '@traklin/domain/error-codes';
 import { countMinutes } from '@traklin/domain/time/intervals';
 import type { TimeEntry } from '@traklin/domain/time/records';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +9,11 @@ import { useFormat } from '@/hooks/use-format';
 import { useToast } from '@/hooks/use-toast';
 import { useWrite } from '@/hooks/use-write';
 
-function isEndRejected(error: unknown): boolean {
-  if (!(error instanceof DomainError)) return false;
-  return error.code === 'time_entry_overlap' || error.fields?.end !== undefined;
-}
+const INVALID_END_CODES: ErrorCode[] = [
+  'invalid_input',
+  'time_entry_overlap',
+  'time_entry_too_long',
+];
 
 /** Stops a timer now, or calls `onEndRequired` when the current time is not a valid end. */
 export function useStopTimer(onEndRequired: (timer: TimeEntry) => void) {
@@ -31,7 +33,7 @@ export function useStopTimer(onEndRequired: (timer: TimeEntry) => void) {
   function stopTimer(timer: TimeEntry) {
     return runAction(() =>
       submitStop(timer).catch((error: unknown) => {
-        if (!isEndRejected(error)) throw error;
+        if (!(error instanceof DomainError && INVALID_END_CODES.includes(error.code))) throw error;
         onEndRequired(timer);
       }),
     );

@@ -63,14 +63,19 @@ export function useTimeEntryForm(target: TimeEntryFormTarget, onSaved?: (day: st
     onSaved?.(times.day);
   }
 
-  /** Resolves to `false` when the times overlap `overlappingEntry`. */
+  function showRejection(error: unknown): false {
+    if (!(error instanceof DomainError)) throw error;
+    const overlappingId = error.details?.overlappingEntryId;
+    if (typeof overlappingId === 'string') setOverlappingEntryId(overlappingId);
+    else if (error.fields?.end) form.setError('endTime', { message: error.fields.end });
+    else throw error;
+    return false;
+  }
+
+  /** Resolves to `false` when a rule rejects the times. */
   function saveEntry(values: TimeEntryFormValues) {
     setOverlappingEntryId(undefined);
-    return submitEntry(values).catch((error: unknown) => {
-      if (!(error instanceof DomainError) || error.code !== 'time_entry_overlap') throw error;
-      setOverlappingEntryId(String(error.details?.overlappingEntryId));
-      return false;
-    });
+    return submitEntry(values).catch(showRejection);
   }
 
   return { form, saveEntry, overlappingEntry };

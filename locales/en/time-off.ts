@@ -6,8 +6,6 @@ export const timeOffTexts = {
   endDate: 'End date',
   type: 'Type',
   note: 'Note',
-  dayCount_one: '{{count}} day',
-  dayCount_other: '{{count}} days',
   types: { vacation: 'Vacation', sick: 'Sick leave', other: 'Other' },
   statuses: {
     pending: 'Pending',

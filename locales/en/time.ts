@@ -50,6 +50,7 @@ export const timeTexts = {
     emptyDay: 'No hours on this day',
   },
   errors: {
+    end_not_after_start: 'The end must be after the start.',
     time_entry_overlap: 'These hours overlap another entry. Change the start or the end.',
     time_entry_too_long: 'An entry can be 16 hours at most.',
   },

@@ -57,6 +57,7 @@ export const invoicesTexts: Translation<typeof english> = {
     sendMessage: 'הלקוח יתבקש לשלם {{amount}}. אי אפשר לערוך חשבונית שנשלחה.',
     noPortalClient: 'עדיין אין לקוח שמחובר לפרויקט, לכן כדאי לשתף גם את קובץ ה־PDF.',
     noBankDetails: 'עדיין לא הוזנו פרטי הבנק של הסטודיו. הנהלת הסטודיו יכולה להוסיף אותם בהגדרות.',
+    dueDatePassed: 'מועד התשלום כבר עבר, ולכן היא תסומן מיד באיחור.',
     sent: 'החשבונית נשלחה',
     delete: 'מחיקת הטיוטה',
     deleteTitle: 'למחוק את הטיוטה?',

@@ -27,7 +27,7 @@ export const timeTexts: Translation<typeof english> = {
     add: 'הוספת שעות',
     edit: 'עריכת דיווח',
     note: 'הערה',
-    notePlaceholder: 'על מה עובדים?',
+    notePlaceholder: 'תיאור העבודה',
     date: 'תאריך',
     start: 'התחלה',
     end: 'סיום',
@@ -50,6 +50,7 @@ export const timeTexts: Translation<typeof english> = {
     emptyDay: 'אין שעות ביום הזה',
   },
   errors: {
+    end_not_after_start: 'הסיום צריך להיות אחרי ההתחלה.',
     time_entry_overlap: 'השעות חופפות לדיווח אחר. יש לשנות את ההתחלה או את הסיום.',
     time_entry_too_long: 'דיווח יכול להימשך עד 16 שעות.',
   },

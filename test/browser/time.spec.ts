@@ -116,7 +116,7 @@ test('Acceptance check 12: in Hebrew the layout is right to left and the week st
   await device.openRoute('/settings');
   await device.pressButton(/^Language/);
   await device.page.getByRole('radio', { name: 'עברית' }).click();
-  await device.pressButton('חזרה');
+  await device.openRoute('/time');
 
   await expect(days.first()).toHaveAccessibleName(/יום ראשון, 7 במרץ/);
   expect(await getDayX(0)).toBeGreaterThan(await getDayX(6));

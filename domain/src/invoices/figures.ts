@@ -3,7 +3,7 @@ import type { Invoice, InvoiceStatus, Payment } from './records';
 
 const BASIS_POINTS_PER_UNIT = 10_000;
 
-export interface InvoiceTotals {
+interface InvoiceTotals {
   subtotalMinor: number;
   taxMinor: number;
   totalMinor: number;
@@ -52,7 +52,7 @@ export function sumOwedByCurrency(invoices: readonly Invoice[]): Money[] {
   return sumByCurrency(balances.filter(({ amountMinor }) => amountMinor > 0));
 }
 
-export function sumPendingPayments(payments: readonly Payment[]): number {
+function sumPendingPayments(payments: readonly Payment[]): number {
   return payments
     .filter(({ status }) => status === 'pending')
     .reduce((total, { amountMinor }) => total + amountMinor, 0);

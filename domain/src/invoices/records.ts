@@ -22,7 +22,7 @@ export const INVOICE_STATUSES = [
 ] as const;
 export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
 
-export const MAX_INVOICE_LINE_COUNT = 500;
+const MAX_INVOICE_LINE_COUNT = 500;
 
 /** The payer reports the transfer and an admin confirms it. Every server offers this method. */
 export const BANK_TRANSFER_METHOD = 'bank_transfer';

@@ -97,7 +97,7 @@ test('the maximum length is exactly 16 hours', () => {
 test('rejects an end that is not after the start', () => {
   const { addEntry } = createTimeFixture();
   assert.throws(() => addEntry(toInstant('09:00'), toInstant('09:00')), {
-    fields: { end: 'end_before_start' },
+    fields: { end: 'end_not_after_start' },
   });
 });
 

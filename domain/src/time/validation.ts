@@ -27,7 +27,7 @@ export function assertDayMatchesStart({ day, start }: TimeEntry): void {
 export function assertValidLength({ start, end }: Interval): void {
   if (end <= start) {
     throw new DomainError('invalid_input', `end ${end} is not after start ${start}`, {
-      fields: { end: 'end_before_start' },
+      fields: { end: 'end_not_after_start' },
     });
   }
   if (exceedsMaxLength({ start, end })) {
