@@ -16,7 +16,7 @@ import { users } from './account/tables';
 import { createDatabase, createPool } from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import { createLogger, describeError } from './logger';
-import { commandEnvironmentSchema, parseEnvironment } from './settings';
+import { commandEnvironmentSchema, loadEnvironment, parseEnvironment } from './settings';
 
 const USAGE = `Usage: npm run studio:create -- --name NAME --email ADDRESS --currency CODE --time-zone ZONE
   --currency    an ISO 4217 code, such as EUR
@@ -44,7 +44,7 @@ function parseOptions(): z.output<typeof optionsSchema> {
 
 async function runCommand(): Promise<void> {
   const { name, email, currency, 'time-zone': timeZone, 'admin-name': adminName } = parseOptions();
-  const environment = parseEnvironment(commandEnvironmentSchema, process.env);
+  const environment = parseEnvironment(commandEnvironmentSchema, loadEnvironment());
   const logger = createLogger('error');
   await migrateDatabase(environment.DATABASE_URL, logger);
 

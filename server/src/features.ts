@@ -4,6 +4,7 @@ import type { Feature } from './feature';
 import { filesFeature } from './files/feature';
 import { invoicesFeature } from './invoices/feature';
 import { itemsFeature } from './items/feature';
+import { jobsFeature } from './jobs/feature';
 import { mailFeature } from './mail/feature';
 import { messagesFeature } from './messages/feature';
 import { pagesFeature } from './pages/feature';
@@ -17,6 +18,7 @@ export const features: Feature[] = [
   filesFeature,
   invoicesFeature,
   itemsFeature,
+  jobsFeature,
   mailFeature,
   messagesFeature,
   pagesFeature,

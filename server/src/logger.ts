@@ -15,7 +15,7 @@ export function describeError(error: unknown): string {
     return `PostgreSQL ${code}: ${DATA_EXCEPTION.test(code) ? 'data exception' : error.message}`;
   }
   if (error instanceof AggregateError) return error.errors.map(describeError).join('; ');
-  return error instanceof Error ? `${error.name}: ${error.message}` : `Thrown ${typeof error}`;
+  return error instanceof Error ? error.message : `Thrown ${typeof error}`;
 }
 
 function serializeError(error: unknown) {

@@ -1,13 +1,18 @@
 import { createTransport } from 'nodemailer';
 
 import { createLogger, describeError } from './logger';
-import { buildSettings, parseEnvironment, serverEnvironmentSchema } from './settings';
+import {
+  buildSettings,
+  loadEnvironment,
+  parseEnvironment,
+  serverEnvironmentSchema,
+} from './settings';
 import { startServer } from './start-server';
 
 const SMTP_TIMEOUT_MS = 20_000;
 
 async function runServer(): Promise<void> {
-  const environment = parseEnvironment(serverEnvironmentSchema, process.env);
+  const environment = parseEnvironment(serverEnvironmentSchema, loadEnvironment());
   const settings = buildSettings(environment);
   const logger = createLogger(environment.LOG_LEVEL);
   const mailer = createTransport({
@@ -32,6 +37,8 @@ async function runServer(): Promise<void> {
 
 try {
   await runServer();
+  // Retry timers inside libraries would otherwise keep the stopped process alive.
+  process.exit(0);
 } catch (error) {
   console.error(`The Traklin server failed. ${describeError(error)}`);
   process.exit(1);

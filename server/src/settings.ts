@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import { z } from 'zod';
@@ -68,6 +69,12 @@ export const serverEnvironmentSchema = commandEnvironmentSchema
   .refine((environment) => !environment.TURN_URLS || environment.TURN_SECRET, {
     path: ['TURN_SECRET'],
   });
+
+/** Returns the process's variables, after adding those of `.env` that it does not have. */
+export function loadEnvironment(): NodeJS.ProcessEnv {
+  if (existsSync('.env')) process.loadEnvFile();
+  return process.env;
+}
 
 /** Parses environment variables, or throws one error that names each missing or invalid one. */
 export function parseEnvironment<Schema extends z.ZodType>(

@@ -5,33 +5,31 @@ import { z } from 'zod';
 
 export const FUTURE_DATE = addDays(new Date().toISOString().slice(0, 10), 14);
 
-/** Returns a small value that `schema` accepts: optional fields are absent and nullable ones null. */
-export function generateValue(schema: z.ZodType) {
-  if (schema.safeParse(undefined).success) return undefined;
-  if (schema instanceof z.ZodObject) return generateObject(schema);
-  if (schema instanceof z.ZodEnum) return schema.options[0];
-  if (schema instanceof z.ZodLiteral) return schema.value;
-  if (schema instanceof z.ZodArray)
-    return schema.safeParse([]).success ? [] : [generateValue(schema.element)];
+const CANDIDATE_GENERATORS = [
+  ...[undefined, null, false, 1, 30, 'Some text', 'USD', 'UTC'].map((value) => () => value),
+  () => [],
+  () => randomUUID(),
+  () => FUTURE_DATE,
+  () => `${FUTURE_DATE}T10:00:00.000Z`,
+  () => `${randomUUID()}@example.com`,
+];
 
-  const id = randomUUID();
-  const candidates = [
-    null,
-    false,
-    1,
-    30,
-    'Some text',
-    'USD',
-    'UTC',
-    id,
-    FUTURE_DATE,
-    `${FUTURE_DATE}T10:00:00.000Z`,
-    `${id}@example.com`,
-  ];
-  const value = candidates.find((candidate) => schema.safeParse(candidate).success);
-  if (value === undefined)
-    throw new Error(`No candidate value satisfies this ${schema.type} schema`);
-  return value;
+// Trying the candidates is slow, and fixtures need thousands of values.
+const generatorsBySchema = new Map();
+
+function findGenerator(schema: z.ZodType) {
+  const candidate = CANDIDATE_GENERATORS.find((generate) => schema.safeParse(generate()).success);
+  if (candidate) return candidate;
+  if (schema instanceof z.ZodObject) return () => generateObject(schema);
+  if (schema instanceof z.ZodArray) return () => [generateValue(schema.element)];
+  if (schema instanceof z.ZodEnum) return () => schema.options[0];
+  throw new Error(`None of CANDIDATE_GENERATORS satisfies this ${schema.type} schema`);
+}
+
+/** Returns a small value that `schema` accepts: optional fields are absent and nullable ones null. */
+function generateValue(schema: z.ZodType) {
+  if (!generatorsBySchema.has(schema)) generatorsBySchema.set(schema, findGenerator(schema));
+  return generatorsBySchema.get(schema)();
 }
 
 /** Returns `fields` together with generated values for the other required fields of `schema`. */

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { parseCronItems, run, type Runner, type Task } from 'graphile-worker';
 import type pg from 'pg';
 
@@ -7,6 +9,7 @@ import type { Job } from './job';
 import { createWorkerLogger } from './worker-logger';
 
 const CONCURRENT_JOB_COUNT = 2;
+const RESTART_DELAY_MS = 1_000;
 
 function createTask(job: Job<never>, services: Services): Task {
   return async (payload) => {
@@ -19,12 +22,14 @@ function createTask(job: Job<never>, services: Services): Task {
   };
 }
 
-export function startWorker(services: Services, pool: pg.Pool): Promise<Runner> {
+function startRunner(services: Services, pool: pg.Pool): Promise<Runner> {
   const jobs = services.features.flatMap((feature) => feature.jobs ?? []);
   return run({
     pgPool: pool,
     concurrency: CONCURRENT_JOB_COUNT,
     noHandleSignals: true,
+    // Without batching, a failure to record a job's result is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: createWorkerLogger(services.logger),
     taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(job, services)])),
     parsedCronItems: parseCronItems(
@@ -33,4 +38,46 @@ export function startWorker(services: Services, pool: pg.Pool): Promise<Runner> 
       ),
     ),
   });
+}
+
+/**
+ * Runs the features' jobs until `stop`. graphile-worker's runner exits when it loses the database
+ * during a job, so it is restarted.
+ */
+export async function startWorker(
+  services: Services,
+  pool: pg.Pool,
+): Promise<{ stop(): Promise<void> }> {
+  let runner: Runner | undefined = await startRunner(services, pool);
+  const stopController = new AbortController();
+  const { signal } = stopController;
+
+  async function runUntilExit(activeRunner: Runner): Promise<void> {
+    // `stop` rejects when the runner is already stopping by itself.
+    const stopRunner = () => activeRunner.stop().catch(() => undefined);
+    signal.addEventListener('abort', stopRunner);
+    if (signal.aborted) await stopRunner();
+    await activeRunner.promise;
+    signal.removeEventListener('abort', stopRunner);
+  }
+
+  async function superviseRunner(): Promise<void> {
+    for (;;) {
+      if (runner) await runUntilExit(runner);
+      if (signal.aborted) return;
+      await sleep(RESTART_DELAY_MS);
+      runner = await startRunner(services, pool).catch((error: unknown) => {
+        services.logger.warn({ error }, 'Could not restart the job runner');
+        return undefined;
+      });
+    }
+  }
+
+  const supervision = superviseRunner();
+  return {
+    stop() {
+      stopController.abort();
+      return supervision;
+    },
+  };
 }

@@ -14,7 +14,7 @@ const STYLES = {
   heading: `margin:0;${SERIF};font-size:26px;line-height:1.25`,
   paragraph: 'margin:12px 0 0',
   details: 'width:100%;margin-top:20px;border-collapse:collapse;font-size:16px',
-  label: 'width:38%;padding:10px 0;border-top:1px solid #DFDCD3;color:#5F6668;vertical-align:top',
+  label: 'width:28%;padding:10px 0;border-top:1px solid #DFDCD3;color:#5F6668;vertical-align:top',
   value: 'padding:10px 8px;border-top:1px solid #DFDCD3;vertical-align:top',
   button:
     'display:inline-block;margin-top:24px;padding:13px 24px;border-radius:14px;background:#2F5D62;color:#FFFFFF;font-weight:600;text-decoration:none',

@@ -1,14 +1,11 @@
 import type { NotificationKind } from '@traklin/domain/notifications/kinds';
-import { and, eq } from 'drizzle-orm';
 
-import { users } from '../account/tables';
-import { isAnyOf } from '../database/conditions';
 import { enqueueJob, type Job } from '../jobs/job';
 import type { ReadScope } from '../records/record-source';
 import type { Services } from '../services';
 import type { Mail, MailContent } from './content';
 import { renderMailHtml, renderMailText } from './layout';
-import { loadRecipients, type Recipient } from './recipients';
+import { loadSubscribedRecipients, type Recipient } from './recipients';
 
 /** Returns the address of the page that opens the app at the route `path`. */
 export function buildOpenUrl(publicUrl: string, path: string): string {
@@ -49,12 +46,8 @@ export async function enqueueMail(
   { db, studio }: Omit<ReadScope, 'actor'>,
   { userIds, kind, buildContent }: Notification,
 ): Promise<void> {
-  const recipients = await loadRecipients(
-    db,
-    and(eq(users.studioId, studio.id), isAnyOf(users.id, userIds)),
-  );
+  const recipients = await loadSubscribedRecipients({ db, studio }, userIds, kind);
   for (const recipient of recipients) {
-    if (kind && recipient.mutedNotifications.includes(kind)) continue;
     const content = await buildContent(recipient);
     if (!content) continue;
     const to = { name: recipient.displayName, address: recipient.email };

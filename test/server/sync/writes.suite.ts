@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { server } from '../../support/shared-server';
-import { waitUntil } from '../../support/wait-until';
+import { lockStudio, waitForBlockedWrite } from '../../support/studio-lock';
 
 async function createStudioWithProject() {
   const studio = await server.createStudio();
@@ -11,25 +11,6 @@ async function createStudioWithProject() {
   await studio.admin.call('createProject', { id: projectId, name: 'Loft', clientName: 'Client' });
   const buildTask = (title: string) => ({ id: randomUUID(), projectId, title });
   return { ...studio, projectId, buildTask };
-}
-
-/** Holds the studio's lock in a transaction of its own, as a slow write would. */
-async function lockStudio(studioId: string) {
-  const connection = await server.services.db.$client.connect();
-  await connection.query('begin');
-  await connection.query('select from studio_versions where studio_id = $1 for update', [studioId]);
-  return async function unlockStudio() {
-    await connection.query('commit');
-    connection.release();
-  };
-}
-
-function waitForBlockedWrite() {
-  return waitUntil(async () => {
-    const [blocked] = await server.query(`select pid from pg_stat_activity
-      where datname = current_database() and wait_event_type = 'Lock'`);
-    return blocked;
-  });
 }
 
 test('a write answers the records that it changed', async () => {
@@ -119,9 +100,9 @@ test('a stale `was` value answers 409 with the stored value', async () => {
 
 test('a session that ends while its write waits for the lock writes nothing', async () => {
   const { id, admin, member, buildTask } = await createStudioWithProject();
-  const unlockStudio = await lockStudio(id);
+  const unlockStudio = await lockStudio(server, id);
   const pendingResponse = member.request('createTask', buildTask('Late'));
-  await waitForBlockedWrite();
+  await waitForBlockedWrite(server);
   await server.query('delete from sessions where user_id = $1', [member.id]);
   await unlockStudio();
 
@@ -131,7 +112,7 @@ test('a session that ends while its write waits for the lock writes nothing', as
 
 test('a write that cannot get the lock in time answers 503', async () => {
   const { id, admin, buildTask } = await createStudioWithProject();
-  const unlockStudio = await lockStudio(id);
+  const unlockStudio = await lockStudio(server, id);
   const response = await admin.request('createTask', buildTask('Blocked'));
   await unlockStudio();
 

@@ -23,6 +23,7 @@ const englishTexts = {
   emailError: 'Enter an address such as name@example.com.',
   rateLimitError: 'Too many links were requested. Use the latest one, or try again in an hour.',
   sendLink: 'Send a new link',
+  signIn: 'I already have a password',
   sentTitle: 'Check your email',
   sentIntro: 'If the address has an account, a new link is on its way. It can take a minute.',
 };
@@ -47,6 +48,7 @@ const hebrewTexts: typeof englishTexts = {
   emailError: `יש להזין כתובת כמו ${isolateText('name@example.com')}.`,
   rateLimitError: 'נשלחו יותר מדי בקשות. אפשר להשתמש בקישור האחרון או לנסות שוב בעוד שעה.',
   sendLink: 'שליחת קישור חדש',
+  signIn: 'כבר יש לי סיסמה',
   sentTitle: 'כדאי לבדוק את תיבת הדואר',
   sentIntro: 'אם יש חשבון עם הכתובת הזו, קישור חדש כבר בדרך. זה יכול לקחת דקה.',
 };

@@ -118,6 +118,7 @@ export function buildInvalidLinkPage(
       />
       ${errorKey && renderError(texts[errorKey])}
       <button class="button">${texts.sendLink}</button>
+      <a class="button secondary" href="open">${texts.signIn}</a>
     </form>`,
   };
 }

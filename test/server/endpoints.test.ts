@@ -1,0 +1,3 @@
+import './endpoints/access.suite';
+import './endpoints/bad-input.suite';
+import './endpoints/declarations.suite';
