@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
 import { useCallFormat } from '@/hooks/calls/use-call-format';
 import { useParticipants } from '@/hooks/calls/use-calls';
 import { useCurrentUser } from '@/hooks/use-account';
@@ -33,9 +34,7 @@ export function CallRow({ call, now, showsDate }: CallRowProps) {
   const icon = MEDIUM_ICONS[call.medium];
   const canJoin = call.medium === 'video' && isCallImminent(call, now);
   const dayText = formatRelativeDay(getLocalDate(call.startsAt), getLocalDate(now), 'withWeekday');
-  const subtitle = showsDate
-    ? joinParts(dayText, formatCallTimes(call))
-    : joinParts(project?.name, formatList(others.map(({ displayName }) => displayName)));
+  const subtitle = showsDate ? joinParts(dayText, formatCallTimes(call)) : project?.name;
 
   return (
     <ListRow
@@ -49,6 +48,11 @@ export function CallRow({ call, now, showsDate }: CallRowProps) {
       isDone={call.status === 'cancelled'}
       onPress={() => router.push(`/calls/${call.id}`)}
     >
+      {others.length > 0 && (
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {formatList(others.map(({ displayName }) => displayName))}
+        </Text>
+      )}
       <CallStatusChip call={call} now={now} />
     </ListRow>
   );

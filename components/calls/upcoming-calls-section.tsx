@@ -1,4 +1,5 @@
 import { isUpcomingCall } from '@traklin/domain/calls/timing';
+import { isStaff } from '@traklin/domain/core/roles';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +8,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useSortedCalls } from '@/hooks/calls/use-calls';
+import { useCurrentUser } from '@/hooks/use-account';
 import { useNow } from '@/hooks/use-clock';
 
 import { CallRow } from './call-row';
@@ -16,7 +18,10 @@ const MAX_CALL_COUNT = 3;
 export function UpcomingCallsSection({ projectId }: { projectId: string }) {
   const { t } = useTranslation();
   const now = useNow();
-  const calls = useSortedCalls(projectId).filter((call) => isUpcomingCall(call, now));
+  // A client's Home also shows their calls that belong to no project.
+  const calls = useSortedCalls(isStaff(useCurrentUser()) ? projectId : null).filter(
+    (call) => [projectId, null].includes(call.projectId) && isUpcomingCall(call, now),
+  );
   const openBooking = () => router.push({ pathname: '/calls/new', params: { projectId } });
 
   return (

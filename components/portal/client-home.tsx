@@ -3,6 +3,7 @@ import type { Project } from '@traklin/domain/projects/records';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { UpcomingCallsSection } from '@/components/calls/upcoming-calls-section';
 import { ClientInvoicesSection } from '@/components/invoices/client-invoices-section';
 import { ProjectThreads } from '@/components/messages/project-threads';
 import { ProgressSummary } from '@/components/projects/progress-summary';
@@ -66,6 +67,7 @@ function ProjectSections({ project }: { project: Project }) {
         <ProgressSummary progress={getProjectProgress(project, [])} />
       </HeroCard>
       <ApprovalsSection projectId={project.id} />
+      <UpcomingCallsSection projectId={project.id} />
       <ClientInvoicesSection projectId={project.id} />
       <ProjectThreads projectId={project.id} title={t('messages.title')} />
     </>

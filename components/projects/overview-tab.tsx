@@ -4,6 +4,7 @@ import type { Project } from '@traklin/domain/projects/records';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { UpcomingCallsSection } from '@/components/calls/upcoming-calls-section';
 import { Row } from '@/components/ui/flex';
 import { HeroCard } from '@/components/ui/hero-card';
 import { Icon } from '@/components/ui/icon';
@@ -57,6 +58,7 @@ export function OverviewTab({ project }: { project: Project }) {
         ))}
       </Row>
       <FollowUpSection projectId={project.id} overview={overview} />
+      <UpcomingCallsSection projectId={project.id} />
       <ProjectDetailsSection project={project} />
     </ScrollArea>
   );

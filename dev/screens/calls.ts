@@ -22,7 +22,7 @@ export const callScreens: Screen[] = [
     name: 'calls-week',
     role: 'admin',
     route: '/calls',
-    steps: (device) => device.pressButton(device.t('calls.calendar.showWeek')),
+    steps: ({ page }) => page.getByRole('radio', { checked: true }).last().click(),
   },
   {
     name: 'calls-upcoming',
@@ -68,6 +68,18 @@ export const callScreens: Screen[] = [
     async steps(device) {
       await device.pressButton(device.t('calls.detail.reschedule'));
       await selectFirstSlot(device);
+    },
+  },
+  {
+    name: 'calls-clash',
+    role: 'admin',
+    route: getCallRoute('phone'),
+    async steps(device) {
+      await device.pressButton(device.t('calls.detail.reschedule'));
+      await device.pressButton(device.t('calls.slots.otherTime'));
+      await device.fillPicker('13:00');
+      await device.pressButton(device.t('common.done'));
+      await device.pressButton(device.t('calls.detail.move'));
     },
   },
   {

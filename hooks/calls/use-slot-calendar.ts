@@ -1,10 +1,9 @@
-import { addDays, countDaysBetween, getWeekStartDate } from '@traklin/domain/core/dates';
+import { addDays, countDaysBetween } from '@traklin/domain/core/dates';
 import type { EndpointInput } from '@traklin/domain/endpoints';
 import { useState } from 'react';
 
 import { useEndpointQuery } from '@/hooks/use-api';
 import { useNow } from '@/hooks/use-clock';
-import { useLanguage } from '@/hooks/use-language';
 import { getLocalDate, getLocalDayStart, groupByLocalDate } from '@/lib/calls/local-time';
 
 /** Slots are fetched four weeks at a time, so most changes of week need no request. */
@@ -16,12 +15,11 @@ interface Position {
   searchDayCount: number;
 }
 
-/** The week and day that a slot picker shows, with the free slots around them. */
+/** The day that a slot picker shows, with the slots around it. Weeks are counted from today. */
 export function useSlotCalendar(
   query: EndpointInput<'getCallAvailability'>,
   initialDate: string | undefined,
 ) {
-  const { weekStart } = useLanguage();
   const today = getLocalDate(useNow());
   const [position, setPosition] = useState<Position>({
     date: initialDate ?? today,
@@ -29,11 +27,10 @@ export function useSlotCalendar(
   });
 
   const date = position.date < today ? today : position.date;
-  const firstWeekDate = getWeekStartDate(today, weekStart);
-  const pageIndex = Math.floor(countDaysBetween(firstWeekDate, date) / PAGE_DAY_COUNT);
+  const pageIndex = Math.floor(countDaysBetween(today, date) / PAGE_DAY_COUNT);
   const { data, error, refetch } = useEndpointQuery('getCallAvailability', {
     ...query,
-    from: getLocalDayStart(addDays(firstWeekDate, pageIndex * PAGE_DAY_COUNT)),
+    from: getLocalDayStart(addDays(today, pageIndex * PAGE_DAY_COUNT)),
     // The extra weeks let the end of a page point to the next free day.
     dayCount: PAGE_DAY_COUNT + 14,
   });
@@ -43,7 +40,7 @@ export function useSlotCalendar(
   const lastSearchDate = addDays(position.date, position.searchDayCount);
   const selectedDate =
     freeDates.find((freeDate) => date <= freeDate && freeDate <= lastSearchDate) ?? date;
-  const weekStartDate = getWeekStartDate(selectedDate, weekStart);
+  const weekStartDate = addDays(selectedDate, -(countDaysBetween(today, selectedDate) % 7));
 
   function moveWeek(weekCount: number) {
     setPosition({ date: addDays(weekStartDate, weekCount * 7), searchDayCount: 6 });

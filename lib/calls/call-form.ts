@@ -7,10 +7,17 @@ import {
 import { z } from 'zod';
 
 /** `startsAt` is empty until a time is chosen. */
-export const callTimeFormSchema = z.object({
+const callTimeFormSchema = z.object({
   startsAt: z.string().min(1, 'call_time_required'),
   scope: scopeSchema,
 });
+
+export function createNewTimeFormSchema(currentStartsAt: string) {
+  return callTimeFormSchema.refine(({ startsAt }) => startsAt !== currentStartsAt, {
+    path: ['startsAt'],
+    error: 'call_time_unchanged',
+  });
+}
 
 export const callFormSchema = callFieldsSchema
   .extend({

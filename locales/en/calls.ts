@@ -195,6 +195,7 @@ export const callsTexts = {
     participant_not_on_project: 'One of the participants isn’t on this project.',
     staff_participant_required: 'Choose someone from the studio.',
     participants_required: 'Choose at least one person.',
+    call_time_unchanged: 'The call is already set for this time.',
     call_time_required: 'Choose a time.',
   },
 };

@@ -201,6 +201,7 @@ export const callsTexts: Translation<typeof english> = {
     participant_not_on_project: 'חלק מהמשתתפים אינם שייכים לפרויקט הזה.',
     staff_participant_required: 'יש לבחור עם מי מהסטודיו לדבר.',
     participants_required: 'יש לבחור עם מי השיחה.',
+    call_time_unchanged: 'השיחה כבר קבועה למועד הזה.',
     call_time_required: 'יש לבחור מועד.',
   },
 };

@@ -48,6 +48,12 @@ export function CalendarCard({ calls, ...selection }: CalendarCardProps) {
     onSelect(dayjs(selectedDate).add(periodCount, period).format('YYYY-MM-DD'));
   }
 
+  function selectMonthDay(date: string) {
+    onSelect(date);
+    // On a phone the month pushes the day's agenda off the screen.
+    if (callsByDate.has(date)) setPeriod('week');
+  }
+
   return (
     <Card padding="sm" gap="none" style={styles.card}>
       <PeriodHeader
@@ -59,7 +65,12 @@ export function CalendarCard({ calls, ...selection }: CalendarCardProps) {
       />
       <SwipeArea onSwipe={movePeriod}>
         {isMonth ? (
-          <MonthGrid {...selection} callsByDate={callsByDate} closures={closures} />
+          <MonthGrid
+            {...selection}
+            callsByDate={callsByDate}
+            closures={closures}
+            onSelect={selectMonthDay}
+          />
         ) : (
           <WeekStrip
             {...selection}

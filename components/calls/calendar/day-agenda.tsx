@@ -3,6 +3,8 @@ import { compareStrings } from '@traklin/domain/core/compare';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/flex';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
@@ -41,10 +43,7 @@ export function DayAgenda({ calls, date, now, onBook }: DayAgendaProps) {
   ].sort((first, second) => compareStrings(first.start, second.start));
 
   return (
-    <Section
-      title={formatRelativeDay(date, today, 'full')}
-      action={date < today ? undefined : { label: t('calls.book'), icon: 'add', onPress: onBook }}
-    >
+    <Section title={formatRelativeDay(date, today, 'full')}>
       {closure && (
         <Notice tone="neutral" title={t('calls.calendar.closed')} message={closure.title} />
       )}
@@ -63,7 +62,14 @@ export function DayAgenda({ calls, date, now, onBook }: DayAgendaProps) {
           ),
         )}
       </RowGroup>
-      {entries.length === 0 && !closure && <Text tone="muted">{t('calls.empty.day')}</Text>}
+      {entries.length === 0 && (
+        <Column gap="sm" align="flex-start">
+          <Text tone="muted">{t('calls.empty.day')}</Text>
+          {date >= today && (
+            <Button isCompact variant="secondary" label={t('calls.book')} onPress={onBook} />
+          )}
+        </Column>
+      )}
     </Section>
   );
 }

@@ -1,12 +1,13 @@
 import type { Call, Closure } from '@traklin/domain/calls/records';
 import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Text as NativeText, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS } from '@/constants/layout';
+import { FONT_FAMILIES } from '@/constants/typography';
 import { useCallFormat } from '@/hooks/calls/use-call-format';
 import { useFormat } from '@/hooks/use-format';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -25,6 +26,20 @@ export interface MonthData {
 /** react-native-calendars passes a day nothing of ours, so its data comes through a context. */
 export const MonthContext = createContext<MonthData | null>(null);
 
+/** A plain native text takes its own direction, so a title in either script keeps its beginning. */
+function Preview({ text, isMuted }: { text: string; isMuted?: boolean }) {
+  const styles = useStyles();
+  return (
+    <NativeText
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={[styles.previewText, isMuted && styles.mutedText]}
+    >
+      {text}
+    </NativeText>
+  );
+}
+
 export function MonthDay({ date: dateData }: { date?: DateData }) {
   const { t } = useTranslation();
   const { formatDate, joinParts } = useFormat();
@@ -40,7 +55,6 @@ export function MonthDay({ date: dateData }: { date?: DateData }) {
   const isSelected = date === month.selectedDate;
   const dayTone = date.slice(0, 7) === month.selectedDate.slice(0, 7) ? 'text' : 'muted';
   const countText = calls.length > 0 && t('calls.calendar.callCount', { count: calls.length });
-  const previewProps = { variant: 'small', numberOfLines: 1, allowFontScaling: false } as const;
 
   return (
     <Touchable
@@ -63,22 +77,26 @@ export function MonthDay({ date: dateData }: { date?: DateData }) {
       </View>
       {previews.map((call) => (
         <View key={call.id} style={[styles.preview, { borderColor: getCallColor(call) }]}>
-          <Text {...previewProps} style={styles.previewText}>
-            {call.title}
-          </Text>
+          <Preview text={call.title} />
         </View>
       ))}
       {calls.length > previews.length && (
-        <Text {...previewProps} tone="muted" align="center" style={styles.previewText}>
-          {`+${calls.length - previews.length}`}
-        </Text>
+        <Preview text={`+${calls.length - previews.length}`} isMuted />
       )}
+      {closure && calls.length === 0 && <Preview text={closure.title} isMuted />}
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  day: { alignSelf: 'stretch', height: 56, gap: 1, padding: 2, borderRadius: RADIUS.small },
+  day: {
+    alignSelf: 'stretch',
+    height: 54,
+    gap: 1,
+    margin: 1,
+    padding: 1,
+    borderRadius: RADIUS.small,
+  },
   closed: { backgroundColor: colors.neutralTint },
   selectedDay: { backgroundColor: colors.accentTint },
   number: {
@@ -92,5 +110,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   today: { borderWidth: 1, borderColor: colors.accent },
   selected: { backgroundColor: colors.accent },
   preview: { borderStartWidth: 2, paddingStart: 2 },
-  previewText: { fontSize: 10, lineHeight: 12 },
+  previewText: {
+    fontFamily: FONT_FAMILIES.semibold,
+    fontSize: 10,
+    lineHeight: 12,
+    color: colors.text,
+  },
+  mutedText: { color: colors.muted, textAlign: 'center' },
 }));

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { useFormat } from '@/hooks/use-format';
 import { useZodForm } from '@/hooks/use-zod-form';
-import { callTimeFormSchema } from '@/lib/calls/call-form';
+import { createNewTimeFormSchema } from '@/lib/calls/call-form';
 import { getLocalDate } from '@/lib/calls/local-time';
 
 import { BookingSummary } from '../booking/booking-summary';
@@ -26,7 +26,7 @@ interface CallTimeSheetProps {
 export function CallTimeSheet({ call, hasScope, ...sheetProps }: CallTimeSheetProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
-  const form = useZodForm(callTimeFormSchema, { startsAt: '', scope: 'this' });
+  const form = useZodForm(createNewTimeFormSchema(call.startsAt), { startsAt: '', scope: 'this' });
   const { control } = form;
   const [startsAt, scope] = useWatch({ control, name: ['startsAt', 'scope'] });
   const { durationMin, participantIds } = call;

@@ -1,0 +1,22 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { getLocalRange } from './agenda';
+import { resolveLocalTime } from './local-time';
+
+process.env.TZ = 'Asia/Jerusalem';
+
+test('a time that the clock change skips does not resolve', () => {
+  assert.equal(resolveLocalTime('2027-03-26', '02:30'), null);
+});
+
+test('a time after the clock change resolves with the new offset', () => {
+  assert.equal(resolveLocalTime('2027-03-26', '03:30'), '2027-03-26T00:30:00.000Z');
+});
+
+test('the day of the clock change lasts 23 hours', () => {
+  assert.deepEqual(getLocalRange('2027-03-26', '2027-03-26'), {
+    start: '2027-03-25T22:00:00.000Z',
+    end: '2027-03-26T21:00:00.000Z',
+  });
+});
