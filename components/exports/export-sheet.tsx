@@ -23,10 +23,12 @@ import { SegmentedField } from './segmented-field';
 interface ExportSheetProps {
   /** The first is the default. */
   targets: [ExportTarget, ...ExportTarget[]];
+  /** Defaults to the name of the only document. */
+  subtitle?: string;
   onClose: () => void;
 }
 
-export function ExportSheet({ targets, onClose }: ExportSheetProps) {
+export function ExportSheet({ targets, subtitle, onClose }: ExportSheetProps) {
   const { t } = useTranslation();
   const [targetIndex, setTargetIndex] = useState(0);
   // One snapshot serves the preview and the file, so that a sync cannot make them differ.
@@ -64,7 +66,9 @@ export function ExportSheet({ targets, onClose }: ExportSheetProps) {
   return (
     <Sheet
       title={t('exports.title')}
-      subtitle={targets.length === 1 ? t(`exports.documents.${target.kind}`) : undefined}
+      subtitle={
+        subtitle ?? (targets.length === 1 ? t(`exports.documents.${target.kind}`) : undefined)
+      }
       onClose={onClose}
       toolbar={
         targets.length > 1 && (

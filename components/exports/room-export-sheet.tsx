@@ -12,6 +12,7 @@ export function RoomExportSheet({ room, onClose }: { room: Room; onClose: () => 
         { kind: 'itemSchedule', ...scope },
         { kind: 'specSheets', ...scope },
       ]}
+      subtitle={room.name}
       onClose={onClose}
     />
   );

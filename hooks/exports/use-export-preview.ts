@@ -21,7 +21,14 @@ export function useExportPreview(job: ExportJob, services: ExportServices): Prev
   const jobKey = JSON.stringify([job.target, job.options]);
 
   const updatePreview = useEffectEvent(async (signal: AbortSignal) => {
-    const preview = await preparePreview(job, services, signal).catch((error: unknown) => {
+    const preview = await preparePreview(job, services, {
+      signal,
+      onSummary: (summary) =>
+        setState((previous) => ({
+          preview: { ...previous.preview, ...summary },
+          hasFailed: false,
+        })),
+    }).catch((error: unknown) => {
       crashReporter.captureError(error);
       return null;
     });

@@ -63,13 +63,16 @@ export async function loadPictures(
   return pictures;
 }
 
-/** Keeps successful reads only, so that a picture that was unavailable offline is tried again. */
+/** Shares concurrent reads and keeps successful ones. An unavailable picture is tried again. */
 export function createCachedPictureReader(readPicture: PictureReader): PictureReader {
-  const dataUris = new Map<string, string>();
+  const reads = new Map<string, Promise<string | null>>();
   return async (fileId, variant) => {
     const key = `${variant}/${fileId}`;
-    const dataUri = dataUris.get(key) ?? (await readPicture(fileId, variant));
-    if (dataUri !== null) dataUris.set(key, dataUri);
+    // An unreadable file counts as a missing picture rather than failing the export.
+    const read = reads.get(key) ?? readPicture(fileId, variant).catch(() => null);
+    reads.set(key, read);
+    const dataUri = await read;
+    if (dataUri === null) reads.delete(key);
     return dataUri;
   };
 }

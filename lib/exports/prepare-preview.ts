@@ -7,42 +7,42 @@ import type { PagedDocument } from './pdf/render-html';
 import { countMissingPictures, loadPictures, planPictures } from './pictures';
 import type { ExportServices } from './write-export';
 
-/** What the export sheet shows about the file before it is made. */
-export interface ExportPreview {
+/** What is known about the file before any picture is read. */
+interface ExportSummary {
   fileName: string;
   omissions: Omission[];
-  missingPictureCount: number;
   /** Set when there are too many pictures. The preview then shows the document without them. */
   pictureOverflow: PictureOverflow | null;
-  /** Null for a spreadsheet. */
-  pagedDocument: PagedDocument | null;
 }
 
+export interface ExportPreview extends ExportSummary {
+  missingPictureCount?: number;
+  /** Absent for a spreadsheet. */
+  pagedDocument?: PagedDocument;
+}
+
+/** Calls `onSummary` first, because pictures may have to be downloaded. */
 export async function preparePreview(
   job: ExportJob,
   { readFonts, readPicture }: Pick<ExportServices, 'readFonts' | 'readPicture'>,
-  signal?: AbortSignal,
+  {
+    signal,
+    onSummary,
+  }: { signal?: AbortSignal; onSummary?: (summary: ExportSummary) => void } = {},
 ): Promise<ExportPreview> {
-  const { options } = job;
+  const { format, paper } = job.options;
   const { document, pictureOverflow } = buildJobDocument(job);
-  // Thumbnails are enough for a preview, and large pictures would be downloaded on every open.
-  const plan = { ...planPictures(document, options.format), variant: 'thumbnail' as const };
-  const pictures = await loadPictures(plan, readPicture, { signal });
-  const geometry = getPageGeometry(options.paper, document.orientation);
-  const hasPages = options.format === 'pdf' && !signal?.aborted;
+  const fileName = buildFileName(document.fileNameParts, format);
+  const summary = { fileName, omissions: document.omissions, pictureOverflow };
+  onSummary?.(summary);
 
-  return {
-    fileName: buildFileName(document.fileNameParts, options.format),
-    omissions: document.omissions,
-    missingPictureCount: countMissingPictures(plan, pictures),
-    pictureOverflow,
-    pagedDocument: hasPages
-      ? {
-          document,
-          geometry,
-          pages: layoutPages(document, pictures, geometry),
-          fonts: await readFonts(),
-        }
-      : null,
-  };
+  // Thumbnails are enough for a preview, and large pictures would be downloaded on every open.
+  const plan = { ...planPictures(document, format), variant: 'thumbnail' as const };
+  const pictures = await loadPictures(plan, readPicture, { signal });
+  const preview = { ...summary, missingPictureCount: countMissingPictures(plan, pictures) };
+  if (format !== 'pdf' || signal?.aborted) return preview;
+
+  const geometry = getPageGeometry(paper, document.orientation);
+  const pages = layoutPages(document, pictures, geometry);
+  return { ...preview, pagedDocument: { document, geometry, pages, fonts: await readFonts() } };
 }

@@ -5,7 +5,6 @@ export const exportsTexts = {
   title: 'Export',
   exportPdf: 'Export PDF',
   exportRoom: 'Export {{room}}',
-  exportOptions: 'Export options',
   exportStudioData: 'Export studio data',
   studioDataHint: 'Every record in one Excel workbook',
   document: 'Document',
@@ -14,7 +13,7 @@ export const exportsTexts = {
   format: 'Format',
   formats: { pdf: 'PDF', xlsx: 'Excel', csv: 'CSV' },
   formatHints: {
-    xlsx: 'A workbook with real numbers and dates',
+    xlsx: 'Ready to sort, filter and sum',
     csv: 'Plain rows for other software',
   },
   language: 'Document language',

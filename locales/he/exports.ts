@@ -7,7 +7,6 @@ export const exportsTexts: Translation<typeof english> = {
   title: 'ייצוא',
   exportPdf: 'ייצוא PDF',
   exportRoom: 'ייצוא {{room}}',
-  exportOptions: 'אפשרויות ייצוא',
   exportStudioData: 'ייצוא נתוני הסטודיו',
   studioDataHint: 'כל הנתונים בקובץ Excel אחד',
   document: 'מסמך',

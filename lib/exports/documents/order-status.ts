@@ -47,7 +47,7 @@ export function buildOrderRow(item: Item, context: DocumentContext): Row {
     atWarehouse: createStageDate('at_warehouse'),
     delivered: createStageDate('delivered'),
     expected: createDate(item.expectedDate),
-    daysLate: daysLate > 0 ? { ...createNumber(daysLate), tone: 'danger' } : null,
+    daysLate: daysLate > 0 ? createNumber(daysLate, 'danger') : null,
     tracking: createText(item.trackingNumber),
   };
 }

@@ -3,6 +3,7 @@ import type { ItemStatus } from '@traklin/domain/items/records';
 import type { Money } from '@traklin/domain/money/totals';
 import type { TFunction } from 'i18next';
 
+import type { Tone } from '@/constants/colors';
 import { INVOICE_STATUS_TONES, ITEM_STATUS_TONES } from '@/constants/status-tones';
 import type { Formats } from '@/lib/format/formats';
 
@@ -37,10 +38,11 @@ export function createFact(label: string, optionalValues: (Value | null)[], grow
 /** Returns the constructors of values whose text depends on the document's language. */
 export function createLocalizedValues(t: TFunction, formats: Formats) {
   return {
-    createNumber: (number: number): Value => ({
+    createNumber: (number: number, tone?: Tone): Value => ({
       type: 'number',
       text: formats.formatNumber(number),
       number,
+      tone,
     }),
     createDayCount: (count: number | null): Value | null =>
       count === null
