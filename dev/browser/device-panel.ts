@@ -8,6 +8,7 @@ export function mountDevicePanel(deviceName: string): void {
     type: 'text',
     required: true,
     ariaLabel: 'Shared URL',
+    placeholder: 'https://',
   });
   const shareForm = createElement(
     'form',

@@ -37,11 +37,16 @@ function startMetro(apiUrl: string) {
     : spawnExpo(DEV_DIRECTORY, startArguments, environment);
 }
 
-function isMetroReady(): Promise<boolean> {
-  return fetch(`${appUrl}/status`).then(
-    ({ ok }) => ok,
-    () => false,
-  );
+/** Resolves with false while Metro is starting. For the browser it also waits for the first build. */
+async function isAppReady(): Promise<boolean> {
+  try {
+    const response = await fetch(isForPhone ? `${appUrl}/status` : appUrl);
+    const bundlePath = (await response.text()).match(/<script src="([^"]+)"/)?.[1];
+    if (bundlePath) await (await fetch(appUrl + bundlePath)).arrayBuffer();
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 function printSummary(apiUrl: string): void {
@@ -69,12 +74,15 @@ async function runDevelopment(): Promise<void> {
   const databaseUrl = process.env.DATABASE_URL || getDatabaseUrl('traklin_dev');
   await createDatabaseIfMissing(databaseUrl);
 
-  const server = await startDevServer({
-    FILES_DIR: path.join(ROOT_DIRECTORY, '.data', 'files'),
-    ...process.env,
-    DATABASE_URL: databaseUrl,
-    PORT: serverPort,
-  });
+  const server = await startDevServer(
+    {
+      FILES_DIR: path.join(ROOT_DIRECTORY, '.data', 'files'),
+      ...process.env,
+      DATABASE_URL: databaseUrl,
+      PORT: serverPort,
+    },
+    isForPhone ? undefined : appUrl,
+  );
   await seedSampleData(server);
 
   const metro = startMetro(server.url);
@@ -83,7 +91,7 @@ async function runDevelopment(): Promise<void> {
     process.on(event, () => metro.kill());
 
   while (metro.exitCode === null && metro.signalCode === null) {
-    if (await isMetroReady()) {
+    if (await isAppReady()) {
       printSummary(server.url);
       break;
     }

@@ -1,6 +1,7 @@
 import { createLogger } from '@traklin/server/logger';
 import { buildSettings, parseEnvironment, serverEnvironmentSchema } from '@traklin/server/settings';
 import { startServer, type RunningServer } from '@traklin/server/start-server';
+import { Router } from 'express';
 
 import { createBrowserMiddleware } from './browser-middleware';
 import { createMailbox } from './mailbox';
@@ -15,9 +16,18 @@ const DEFAULT_ENVIRONMENT = {
   PUBLIC_URL: 'http://localhost',
 };
 
+/** A browser cannot open `traklin://`, so links in mail are redirected to the browser app. */
+function createLinkRouter(browserAppUrl: string | undefined): Router {
+  return Router().get('/open', ({ query: { path } }, response, next) => {
+    if (!browserAppUrl || typeof path !== 'string' || !path.startsWith('/')) return next();
+    response.redirect(browserAppUrl + path);
+  });
+}
+
 /** Starts the real server with development adapters. `environment` holds the server's settings. */
 export async function startDevServer(
   environment: Record<string, string | undefined>,
+  browserAppUrl?: string,
 ): Promise<RunningServer> {
   const variables = parseEnvironment(serverEnvironmentSchema, {
     ...DEFAULT_ENVIRONMENT,
@@ -30,7 +40,11 @@ export async function startDevServer(
   const server = await startServer(settings, {
     logger: createLogger('warn'),
     mailer: mailbox.mailer,
-    middleware: [...createBrowserMiddleware(printer), mailbox.router],
+    middleware: [
+      ...createBrowserMiddleware(printer),
+      mailbox.router,
+      createLinkRouter(browserAppUrl),
+    ],
     paymentProviders: [testCardProvider],
   });
 
