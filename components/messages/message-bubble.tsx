@@ -13,7 +13,7 @@ import { useRecord, useRecords } from '@/hooks/use-records';
 import { useRecordSyncState } from '@/hooks/use-sync';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-import { MessagePhotos } from './message-photos';
+import { MessagePhotos, PHOTO_ROW_WIDTH } from './message-photos';
 
 interface MessageBubbleProps {
   message: Message;
@@ -44,7 +44,7 @@ export function MessageBubble({ message, isGroupStart, onPress }: MessageBubbleP
           {sender?.displayName}
         </Text>
       )}
-      <View style={[styles.bubble, isOwn && styles.ownBubble]}>
+      <View style={[styles.bubble, isOwn && styles.ownBubble, hasPhotos && styles.photoBubble]}>
         {hasPhotos && (
           <View style={styles.photos}>
             <MessagePhotos fileIds={message.fileIds} />
@@ -81,6 +81,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   ownBubble: { borderColor: colors.accentTint, backgroundColor: colors.accentTint },
+  photoBubble: { width: PHOTO_ROW_WIDTH + 2 * (SPACING.sm + 1) },
   photos: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.sm },
   texts: {
     minHeight: MIN_TOUCH_SIZE,

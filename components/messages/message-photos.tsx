@@ -6,7 +6,9 @@ import { FileImage } from '@/components/files/file-image';
 import { UploadProgress } from '@/components/files/upload-progress';
 import { Row } from '@/components/ui/flex';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS } from '@/constants/layout';
+import { RADIUS, SPACING } from '@/constants/layout';
+
+export const PHOTO_ROW_WIDTH = 216;
 
 export function MessagePhotos({ fileIds }: { fileIds: string[] }) {
   const { t } = useTranslation();
@@ -33,6 +35,10 @@ export function MessagePhotos({ fileIds }: { fileIds: string[] }) {
 }
 
 const styles = StyleSheet.create({
-  single: { width: 204, height: 204, borderRadius: RADIUS.small },
-  multiple: { width: 100, height: 100, borderRadius: RADIUS.small },
+  single: { width: PHOTO_ROW_WIDTH, aspectRatio: 1, borderRadius: RADIUS.small },
+  multiple: {
+    width: (PHOTO_ROW_WIDTH - SPACING.xs) / 2,
+    aspectRatio: 1,
+    borderRadius: RADIUS.small,
+  },
 });

@@ -39,11 +39,7 @@ export function ThreadRow({ thread }: { thread: Thread }) {
   return (
     <ListRow
       title={isStaff(user) ? t(`messages.threadKinds.${thread.kind}`) : studio.name}
-      subtitle={
-        lastMessage
-          ? t('messages.preview', { name: senderName, text: previewText })
-          : t('messages.emptyThreadTitle')
-      }
+      subtitle={lastMessage ? `${senderName}: ${previewText}` : t('messages.emptyThreadTitle')}
       leading={
         isStaff(user) ? (
           <IconTile {...THREAD_APPEARANCE[thread.kind]} />

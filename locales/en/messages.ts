@@ -16,7 +16,6 @@ export const messagesTexts = {
     studio: 'Message the studio',
   },
   you: 'You',
-  preview: '{{name}}: {{text}}',
   photo: 'Photo',
   photoPending: 'A photo is on its way',
   addPhoto: 'Add a photo',

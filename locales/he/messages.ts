@@ -19,7 +19,6 @@ export const messagesTexts: Translation<typeof english> = {
     studio: 'הודעה לסטודיו',
   },
   you: 'אני',
-  preview: '{{name}}: {{text}}',
   photo: 'תמונה',
   photoPending: 'תמונה בדרך',
   addPhoto: 'הוספת תמונה',

@@ -16,7 +16,7 @@ test('a banner opens the new message, and its sender sees that it was read', asy
   await designer.openRoute(`/threads/${getThreadId(projectId, 'client')}`);
   await designer.page.getByLabel('Message the client').fill('The tiles are here');
   await designer.pressButton('Send');
-  await client.page.getByRole('alert').getByText('The tiles are here').click();
+  await client.pressButton(/Loft.*The tiles are here/);
 
   await expect(client.page.getByRole('log')).toContainText('The tiles are here');
   await expect(designer.page.getByRole('log')).toContainText('Read');
