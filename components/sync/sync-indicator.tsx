@@ -14,32 +14,31 @@ import { selectSyncSummary } from '@/store/sync/selectors';
 
 import { SYNC_APPEARANCES, SYNC_INDICATOR_DELAY_MS } from './sync-appearance';
 
-/** A chip that opens the Sync screen. It renders nothing while everything is synced. */
+/** A chip in a page's header that opens the Sync screen. It is absent while all is synced. */
 export function SyncIndicator() {
   const { t } = useTranslation();
   const { joinParts } = useFormat();
   const summary = useStoreSelector(selectSyncSummary);
-  const pendingCount = useStoreSelector((state) => selectPendingEntries(state).length);
-  const rejectedCount = useStoreSelector((state) => selectRejectedEntries(state).length);
+  const isRejected = summary === 'rejected';
+  const count = useStoreSelector(
+    (state) => (isRejected ? selectRejectedEntries(state) : selectPendingEntries(state)).length,
+  );
   const isInProgress = summary === 'syncing' || summary === 'pending';
   const hasDelayElapsed = useDelayedFlag(isInProgress, SYNC_INDICATOR_DELAY_MS);
   const isOnSyncScreen = useRoute().name === 'sync';
   if (isOnSyncScreen || summary === 'synced' || (isInProgress && !hasDelayElapsed)) return null;
 
-  const label =
-    summary === 'rejected'
-      ? t('sync.indicator.rejected', { count: rejectedCount })
-      : joinParts(
-          summary !== 'pending' && t(`sync.indicator.${summary}`),
-          pendingCount > 0 && t('sync.indicator.pending', { count: pendingCount }),
-        );
+  const statusText = isRejected || summary === 'pending' ? '' : t(`sync.indicator.${summary}`);
+  const countText =
+    count > 0 && t(`sync.indicator.${isRejected ? 'rejected' : 'pending'}`, { count });
+
   return (
     <Touchable
-      aria-label={t('sync.indicator.label', { status: label })}
+      aria-label={t('sync.indicator.label', { status: joinParts(statusText, countText) })}
       onPress={() => router.navigate('/sync')}
       style={styles.target}
     >
-      <StatusChip label={label} {...SYNC_APPEARANCES[summary]} />
+      <StatusChip label={countText || statusText} {...SYNC_APPEARANCES[summary]} />
     </Touchable>
   );
 }

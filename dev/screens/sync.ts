@@ -12,8 +12,12 @@ const isPullUrl = (url: URL) => url.pathname === '/sync' && url.searchParams.has
 async function queueWritesOffline({ page, t, openRoute, pressButton, setOffline }: BrowserDevice) {
   await setOffline(true);
   await openRoute(`/items/${ITEM_ID}/edit`);
-  await page.getByLabel(t('items.fields.unitPrice')).fill('1280');
+  const priceInput = page.getByLabel(t('items.fields.unitPrice'));
+  await priceInput.fill('1280');
   await pressButton(t('common.save'));
+  await priceInput.waitFor({ state: 'hidden' });
+
+  await openRoute(TASKS_ROUTE);
   await pressButton(t('tasks.add'));
   await page.getByRole('dialog').getByRole('textbox').fill('Measure the balcony door');
   await pressButton(t('common.save'));
@@ -61,21 +65,21 @@ async function stallFirstSync({ page }: BrowserDevice) {
 export const syncScreens: Screen[] = [
   { name: 'sync-first', role: 'signedOut', route: '/sign-in', steps: stallFirstSync },
   { name: 'sync', role: 'member', route: '/sync' },
-  { name: 'sync-offline-rows', role: 'member', route: TASKS_ROUTE, steps: queueWritesOffline },
+  { name: 'sync-offline-rows', role: 'member', route: '/', steps: queueWritesOffline },
   {
     name: 'sync-waiting',
     role: 'member',
-    route: TASKS_ROUTE,
+    route: '/',
     async steps(device) {
       await queueWritesOffline(device);
       await device.openRoute('/sync');
     },
   },
-  { name: 'sync-needs-attention', role: 'member', route: TASKS_ROUTE, steps: rejectQueuedWrites },
+  { name: 'sync-needs-attention', role: 'member', route: '/', steps: rejectQueuedWrites },
   {
     name: 'sync-edit-rejected',
     role: 'member',
-    route: TASKS_ROUTE,
+    route: '/',
     async steps(device) {
       await rejectQueuedWrites(device);
       await device.pressButton(device.t('sync.edit'));

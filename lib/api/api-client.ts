@@ -10,7 +10,7 @@ import { hasErrorCode, parseResponse } from './errors';
 import type { RequestOptions, SendRequest } from './http';
 import type { TokenManager } from './token-manager';
 
-const TRANSFER_TIMEOUT_MS = 60_000;
+const UPLOAD_IDLE_TIMEOUT_MS = 60_000;
 
 // Only the envelopes are checked: parsing each record would double the time of a first sync.
 const byKindSchema = z.record(z.string(), z.custom<unknown[]>(Array.isArray));
@@ -83,9 +83,13 @@ export function createApiClient({ apiUrl, files, sendRequest, tokenManager }: Ap
     },
 
     /** `onNextCursor` is called before the body is read, when another page follows. */
-    async pullPage(cursor: string | null, onNextCursor: (cursor: string) => void) {
+    async pullPage(
+      cursor: string | null,
+      timeoutMs: number,
+      onNextCursor: (cursor: string) => void,
+    ) {
       const options: RequestOptions = {
-        timeoutMs: TRANSFER_TIMEOUT_MS,
+        timeoutMs,
         onHeaders(headers) {
           const nextCursor = headers.get(NEXT_CURSOR_HEADER);
           if (nextCursor) onNextCursor(nextCursor);
@@ -102,7 +106,7 @@ export function createApiClient({ apiUrl, files, sendRequest, tokenManager }: Ap
             ...upload,
             url: apiUrl + endpoints.uploadFile.path,
             headers: { ...headers, 'Idempotency-Key': idempotencyKey },
-            timeoutMs: TRANSFER_TIMEOUT_MS,
+            timeoutMs: UPLOAD_IDLE_TIMEOUT_MS,
           })
           .catch((error: unknown) => {
             throw new DomainError('no_connection', `The upload failed: ${String(error)}`);

@@ -30,7 +30,11 @@ export function createOutboxStorage(device: StoreDevice, userId: string) {
 
     async loadEntries(): Promise<OutboxEntry[]> {
       const keys = await listKeys();
-      if (keys.length === 0) return [];
+      if (keys.length === 0) {
+        // A kill between copying a file and saving its entry leaves bytes that nothing refers to.
+        await files.remove(uploadDirectory).catch((error) => crashReporter.captureError(error));
+        return [];
+      }
       const entries = (await keyValueStorage.multiGet(keys)).flatMap(
         ([, text]) => parseStoredValue(storedEntrySchema, text)?.entry ?? [],
       );

@@ -7,4 +7,6 @@ export const USER_DATA_DIRECTORIES: readonly LocalPath[] = [
   CACHED_FILES_DIRECTORY,
   'cache/files',
   'cache/exports',
+  'cache/downloads',
+  'cache/uploads',
 ];

@@ -1,6 +1,7 @@
 import type { SyncPage } from '@traklin/domain/sync/page';
 
-import type { ApiClient } from '@/lib/api/api-client';
+import { hasErrorCode } from '@/lib/api/errors';
+import { REQUEST_TIMEOUT_MS } from '@/lib/api/http';
 import type { Outbox } from '@/store/outbox/outbox';
 import { commitPull } from '@/store/replica/reducer';
 import type { SessionContext } from '@/store/services';
@@ -14,21 +15,11 @@ import {
 } from './pull-batch';
 import { updateSyncStatus } from './slice';
 
+const MAX_PAGE_TIMEOUT_MS = 120_000;
+
 interface PageRequest {
   page: Promise<SyncPage>;
   nextRequest?: PageRequest;
-}
-
-/** Requests a page, and the page after it as soon as the response headers give its cursor. */
-function requestPage(api: ApiClient, cursor: string | null, signal: AbortSignal): PageRequest {
-  const request: PageRequest = {
-    page: api.pullPage(cursor, (nextCursor) => {
-      if (!signal.aborted) request.nextRequest = requestPage(api, nextCursor, signal);
-    }),
-  };
-  // When an earlier page fails, nothing awaits this one.
-  request.page.catch(() => undefined);
-  return request;
 }
 
 /** Creates the only function that writes server data to the replica. Calls must not overlap. */
@@ -36,9 +27,26 @@ export function createPuller(context: SessionContext, outbox: Outbox): () => Pro
   const { api, store, flushStore, account, signal } = context;
   // Kept after a failure, so that a first sync on a weak network resumes instead of restarting.
   let unfinishedBatch: PullBatch | null = null;
+  // Doubles after a timeout, so that a large page eventually arrives on a slow network.
+  let timeoutMs = REQUEST_TIMEOUT_MS;
+
+  /** Requests a page, and the page after it as soon as the response headers give its cursor. */
+  function requestPage(cursor: string | null): PageRequest {
+    const request: PageRequest = {
+      page: api.pullPage(cursor, timeoutMs, (nextCursor) => {
+        if (!signal.aborted) request.nextRequest = requestPage(nextCursor);
+      }),
+    };
+    // This also handles the rejection of a page that nothing awaits after an earlier one failed.
+    request.page.catch((error: unknown) => {
+      if (!hasErrorCode(error, 'request_timeout')) return;
+      timeoutMs = Math.min(timeoutMs * 2, MAX_PAGE_TIMEOUT_MS);
+    });
+    return request;
+  }
 
   async function collectPages(batch: PullBatch): Promise<void> {
-    let request = requestPage(api, batch.cursor, signal);
+    let request = requestPage(batch.cursor);
     for (;;) {
       const page = await request.page;
       addPage(batch, page);
@@ -49,7 +57,7 @@ export function createPuller(context: SessionContext, outbox: Outbox): () => Pro
         const receivedCount = Math.min(countBatchRecords(batch), totalCount);
         store.dispatch(updateSyncStatus({ progress: { receivedCount, totalCount } }));
       }
-      request = request.nextRequest ?? requestPage(api, page.cursor, signal);
+      request = request.nextRequest ?? requestPage(page.cursor);
     }
   }
 
@@ -57,6 +65,7 @@ export function createPuller(context: SessionContext, outbox: Outbox): () => Pro
     unfinishedBatch = batch;
     await collectPages(batch);
     unfinishedBatch = null;
+    timeoutMs = REQUEST_TIMEOUT_MS;
     if (signal.aborted) return;
 
     store.dispatch(

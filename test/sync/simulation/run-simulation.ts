@@ -1,5 +1,9 @@
 import assert from 'node:assert/strict';
 
+import { isStaff } from '@traklin/domain/core/roles';
+
+import { selectOptionalUser } from '@/store/session/selectors';
+
 import { assertInvariants } from './invariants';
 import { createRandom } from './random';
 import {
@@ -49,28 +53,51 @@ const WEIGHTED_OPERATIONS = [
   [1, addAssistantTurn],
 ].flatMap(([weight, operation]) => Array(weight).fill(operation));
 
-async function removeFaults({ phones }) {
+async function removeFaults(world) {
+  const { phones } = world;
   for (const phone of phones) {
     Object.assign(phone.network, { isOffline: false, hasFaults: false });
     phone.scheduleKill(Infinity);
   }
   for (const phone of phones) {
     // The sync reveals a revoked session, after which the app needs a second sign-in.
-    await requireOpenApp(syncPhone)(undefined, phone);
+    await requireOpenApp(syncPhone)(world, phone);
     assert.ok(await phone.openApp(), `${phone.name} cannot sign in`);
   }
+}
+
+/**
+ * Disconnects a staff phone whose cursor is ahead of the backup. It returns only after the restored
+ * database has reached that version again with other writes, so only the nonce tells them apart.
+ */
+async function disconnectSyncedPhone(world, random) {
+  const staffPhones = world.phones.filter((phone) => {
+    const user = selectOptionalUser(phone.getState());
+    return user && isStaff(user);
+  });
+  const phone = random.pickElement(staffPhones);
+  if (!phone) return undefined;
+  Object.assign(phone.network, { isOffline: false, hasFaults: false });
+  await requireOpenApp(syncPhone)(world, phone);
+  phone.network.isOffline = true;
+  return phone;
 }
 
 async function runRound(world, random) {
   const backupIndex = random.pickInteger(0, OPERATIONS_PER_ROUND / 2);
   const restoreIndex = backupIndex + random.pickInteger(10, OPERATIONS_PER_ROUND / 4);
   for (const phone of world.phones) phone.network.hasFaults = true;
+  let activePhones = world.phones;
 
   for (let index = 0; index < OPERATIONS_PER_ROUND; index += 1) {
     if (index === backupIndex) await takeBackup(world);
-    if (index === restoreIndex) await restoreBackup(world, random);
+    if (index === restoreIndex) {
+      const disconnectedPhone = await disconnectSyncedPhone(world, random.createChild());
+      activePhones = world.phones.filter((phone) => phone !== disconnectedPhone);
+      await restoreBackup(world, random);
+    }
     const runOperation = random.pickElement(WEIGHTED_OPERATIONS);
-    await runOperation(world, random.pickElement(world.phones), random.createChild());
+    await runOperation(world, random.pickElement(activePhones), random.createChild());
     world.ledger.countEvent('operation');
   }
   await removeFaults(world);
