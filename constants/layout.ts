@@ -8,6 +8,8 @@ export const CONTROL_HEIGHT = 50;
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 680;
 export const QUICK_ADD_SIZE = 56;
+/** The room above the keyboard for the focused field's hint or error. */
+export const FOCUSED_FIELD_MARGIN = 48;
 
 export const READABLE_WIDTH = {
   width: '100%',

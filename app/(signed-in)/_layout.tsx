@@ -17,6 +17,7 @@ const STAFF_ROUTES = [
   'people',
   'time',
   'time-off',
+  'work-list',
   'invoices/index',
   'invoices/new',
   'invoices/[id]/edit',

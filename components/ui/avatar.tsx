@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '@/constants/layout';
+import { useTheme } from '@/hooks/use-theme';
 import { getRecordColor } from '@/lib/format/record-color';
 
 import { Text } from './text';
@@ -17,10 +18,15 @@ function getInitials(name: string): string {
 
 /** A person's initials. It is decorative, so show the name beside it. */
 export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
-  const backgroundColor = getRecordColor(name) + TINT_ALPHA_HEX;
+  const { colors } = useTheme();
+  const tint = getRecordColor(name) + TINT_ALPHA_HEX;
 
   return (
-    <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
+    <View
+      aria-hidden
+      style={[styles.avatar, { width: size, height: size, backgroundColor: colors.surface }]}
+    >
+      <View style={[StyleSheet.absoluteFill, styles.avatar, { backgroundColor: tint }]} />
       <Text
         variant="label"
         allowFontScaling={false}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { READABLE_WIDTH } from '@/constants/layout';
+import { useKeyboardPadding } from '@/hooks/use-keyboard-padding';
 
 import { Footer } from './footer';
 
@@ -17,14 +17,10 @@ interface FixedBodyProps {
 
 /** Content that scrolls by itself, such as a list. It shrinks to end above the keyboard. */
 export function FixedBody({ children, footer, bottomInset, tabBarHeight = 0 }: FixedBodyProps) {
-  // `keyboardOffset` is negative while the keyboard is open.
-  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
-  const keyboardStyle = useAnimatedStyle(() => ({
-    paddingBottom: Math.max(0, -keyboardOffset.get() - bottomInset - tabBarHeight),
-  }));
+  const keyboardPadding = useKeyboardPadding(bottomInset + tabBarHeight);
 
   return (
-    <Animated.View style={[styles.body, keyboardStyle]}>
+    <Animated.View style={[styles.body, keyboardPadding]}>
       <View style={styles.content}>{children}</View>
       {footer && <Footer bottomInset={bottomInset}>{footer}</Footer>}
     </Animated.View>

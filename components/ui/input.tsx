@@ -1,9 +1,11 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { CONTROL_HEIGHT, SPACING } from '@/constants/layout';
 import { TEXT_VARIANTS } from '@/constants/typography';
 import { useLanguage } from '@/hooks/use-language';
+import { OVERLAY_DURATION_MS } from '@/hooks/use-overlay-transition';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 import { useControlStyles } from './control-styles';
@@ -19,6 +21,8 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
 
 /** The app's only TextInput. Forms use it through TextField. */
 export function Input({
+  ref,
+  autoFocus,
   leading,
   trailing,
   hasError,
@@ -28,11 +32,24 @@ export function Input({
   ...inputProps
 }: InputProps) {
   const { colors, scheme } = useTheme();
-  const { isRtl } = useLanguage();
+  const { isRtl, direction } = useLanguage();
   const controlStyles = useControlStyles();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const multilineHeight = minLineCount * TEXT_VARIANTS.body.lineHeight + 2 * SPACING.md;
+  const isMotionReduced = useReducedMotion();
+  const inputRef = useRef<TextInput>(null);
+  // Addresses, phone numbers and amounts read left to right in both languages.
+  const contentDirection = (inputProps.inputMode ?? inputProps.keyboardType) ? 'ltr' : undefined;
+
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+
+  useEffect(() => {
+    if (!autoFocus || isMotionReduced) return;
+    // Focusing while a sheet is still off screen makes the system scroll towards it.
+    const timeout = setTimeout(() => inputRef.current?.focus(), OVERLAY_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [autoFocus, isMotionReduced]);
 
   return (
     <View
@@ -50,6 +67,8 @@ export function Input({
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}
         {...inputProps}
+        ref={inputRef}
+        autoFocus={autoFocus && isMotionReduced}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
@@ -62,6 +81,7 @@ export function Input({
           styles.input,
           // Unlike Text, TextInput does not mirror `textAlign` in a right-to-left layout.
           { textAlign: isRtl ? 'right' : 'left' },
+          { writingDirection: inputProps.value ? contentDirection : direction },
           inputProps.multiline && [styles.multiline, { minHeight: multilineHeight }],
         ]}
       />

@@ -30,7 +30,7 @@ export function PageHeader({
   const { indicator } = use(PageSyncContext);
 
   return (
-    <Row gap="md" style={[styles.header, isTab && styles.tabHeader]}>
+    <Row style={[styles.header, isTab && styles.tabHeader]}>
       {!isTab && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
       <Row fill wrap gap="none">
         <Column gap="none" style={styles.titles}>

@@ -2,13 +2,10 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type RefreshControlProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { READABLE_WIDTH, SCREEN_PADDING, SPACING } from '@/constants/layout';
+import { FOCUSED_FIELD_MARGIN, READABLE_WIDTH, SCREEN_PADDING, SPACING } from '@/constants/layout';
 import { usePageBottomPadding } from '@/hooks/use-page-layout';
 
 import { Footer } from './footer';
-
-/** Leaves room under the focused field for its hint or error. */
-const FOCUSED_FIELD_MARGIN = 48;
 
 interface ScrollBodyProps {
   children: ReactNode;
@@ -17,7 +14,7 @@ interface ScrollBodyProps {
   refreshControl?: ReactElement<RefreshControlProps>;
 }
 
-/** The scrolling content of a page or sheet. The focused field and `footer` stay above the keyboard. */
+/** The scrolling content of a page. The focused field and `footer` stay above the keyboard. */
 export function ScrollBody({ children, footer, bottomInset, refreshControl }: ScrollBodyProps) {
   const paddingBottom = usePageBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);

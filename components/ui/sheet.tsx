@@ -10,7 +10,7 @@ import { FixedBody } from './fixed-body';
 import { Column, Row } from './flex';
 import { IconButton } from './icon-button';
 import { Overlay } from './overlay';
-import { ScrollBody } from './scroll-body';
+import { SheetBody } from './sheet-body';
 import { SheetFrame } from './sheet-frame';
 import { Text } from './text';
 import { Toolbar } from './toolbar';
@@ -41,11 +41,11 @@ export function Sheet({
 }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const Body = body === 'scroll' ? ScrollBody : FixedBody;
+  const Body = body === 'scroll' ? SheetBody : FixedBody;
 
   const header = (
     <Row gap="none" style={styles.header}>
-      <Column fill gap="none">
+      <Column fill gap="none" style={styles.titles}>
         <Text role="heading" variant="heading" numberOfLines={2}>
           {title}
         </Text>
@@ -75,5 +75,6 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
+  titles: { paddingVertical: SPACING.sm },
   header: { paddingStart: SCREEN_PADDING, paddingEnd: SPACING.sm, paddingVertical: SPACING.xs },
 });

@@ -5,7 +5,9 @@ import type { Language } from '@/lib/i18n/languages';
 import { getCountryName } from './countries';
 import { getFormats } from './formats';
 
-export function getZoneCity(timeZone: string): string {
+export const MAX_CITY_COUNT = 2;
+
+function getZoneCity(timeZone: string): string {
   return timeZone.replace(/.*\//, '').replaceAll('_', ' ');
 }
 
@@ -21,7 +23,8 @@ export function listTimeZoneOptions(language: Language, firstTimeZones: string[]
     return {
       value: name,
       label: joinParts(zone && getCountryName(zone.countryCode, language), getZoneCity(name)),
-      description: zone && `${zone.alternativeName}: ${zone.mainCities.join(', ')}`,
+      description:
+        zone && `${zone.alternativeName}: ${zone.mainCities.slice(0, MAX_CITY_COUNT).join(', ')}`,
     };
   }
 

@@ -74,7 +74,7 @@ export const accountTexts = {
     noProjectsHint: 'Add them from a project’s Team and clients.',
     roleDescriptions: {
       admin: 'Sees everything, and manages people, payments and time off.',
-      member: 'Works on all projects. Sees messages and invoices of their own.',
+      member: 'Works on every project. Sees messages and invoices where they are on the team.',
       client: 'Sees only their own projects, to approve, message and pay.',
     },
     changeRole: 'Change role',
