@@ -37,18 +37,21 @@ export function ItemSummary({ item }: { item: Item }) {
       ) : (
         <FileImage fileId={null} variant="print" icon="cube-outline" style={styles.placeholder} />
       )}
-      <Row wrap justify="space-between">
-        <Column gap="none">
-          {total !== undefined && (
-            <Text variant="title" isTabular>
-              {total}
-            </Text>
-          )}
-          <Text tone="muted">{breakdown}</Text>
+      <Column gap="xs">
+        <Row wrap>
+          <ItemStatusChip item={item} today={today} />
           <SyncMark recordId={item.id} />
-        </Column>
-        <ItemStatusChip item={item} today={today} />
-      </Row>
+        </Row>
+        <Text role="heading" variant="title" selectable>
+          {item.name}
+        </Text>
+        <Row wrap align="baseline" justify="space-between">
+          <Text tone="muted">{breakdown}</Text>
+          <Text variant="heading" tone="accent" isTabular>
+            {total}
+          </Text>
+        </Row>
+      </Column>
       {isStaff(user) && !item.priceVisible && (
         <Notice tone="neutral" icon="eye-off-outline" message={t('items.priceHidden')} />
       )}

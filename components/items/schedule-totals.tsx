@@ -5,11 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/flex';
 import { Text } from '@/components/ui/text';
+import { useStudio } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
 
 export function ScheduleTotals({ totals, items }: { totals: Money[]; items: readonly Item[] }) {
   const { t } = useTranslation();
   const { formatMoney, joinParts } = useFormat();
+  const { defaultCurrency } = useStudio();
+  const sortedTotals = [
+    ...totals.filter((total) => total.currency === defaultCurrency),
+    ...totals.filter((total) => total.currency !== defaultCurrency),
+  ];
 
   return (
     <Card gap="xs">
@@ -21,7 +27,7 @@ export function ScheduleTotals({ totals, items }: { totals: Money[]; items: read
           </Text>
         </Column>
         <Column gap="none" align="flex-end">
-          {totals.map(({ amountMinor, currency }) => (
+          {sortedTotals.map(({ amountMinor, currency }) => (
             <Text key={currency} variant="heading" tone="accent" isTabular>
               {formatMoney(amountMinor, currency)}
             </Text>

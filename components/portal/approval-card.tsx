@@ -1,6 +1,6 @@
 import type { Item } from '@traklin/domain/items/records';
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { FileImage } from '@/components/files/file-image';
 import { DecisionButtons } from '@/components/items/decision-buttons';
@@ -14,7 +14,7 @@ import { usePriceLabels } from '@/hooks/items/use-price-labels';
 import { useFormat } from '@/hooks/use-format';
 import { useRecord } from '@/hooks/use-records';
 
-export function ApprovalCard({ item, width }: { item: Item; width?: number }) {
+export function ApprovalCard({ item, width }: { item: Item; width: DimensionValue }) {
   const { joinParts } = useFormat();
   const { breakdown, total } = usePriceLabels(item);
   const room = useRecord('rooms', item.roomId);

@@ -21,31 +21,31 @@ export function ApprovalsSection({ projectId }: { projectId: string }) {
   const items = listAwaitingItems(useRecords('items', { projectId }));
   if (items.length === 0) return <Notice tone="success" message={t('portal.nothingAwaiting')} />;
 
-  const cardWidth = Math.min(windowWidth * CARD_WIDTH_RATIO, MAX_CARD_WIDTH);
   const hasSeveralItems = items.length > 1;
-  const cards = items
-    .slice(0, MAX_CARD_COUNT)
-    .map((item) => (
-      <ApprovalCard key={item.id} item={item} width={hasSeveralItems ? cardWidth : undefined} />
-    ));
-  if (!hasSeveralItems) return <Section title={t('portal.awaiting')}>{cards}</Section>;
+  const cardWidth = hasSeveralItems
+    ? Math.min(windowWidth * CARD_WIDTH_RATIO, MAX_CARD_WIDTH)
+    : '100%';
+  const seeAllAction = {
+    label: t('common.seeAll'),
+    onPress: () => router.push(`/work-list?filter=awaiting&projectId=${projectId}`),
+  };
 
   return (
     <Section
       title={t('portal.awaiting')}
       count={items.length}
-      action={{
-        label: t('common.seeAll'),
-        onPress: () => router.push(`/work-list?filter=awaiting&projectId=${projectId}`),
-      }}
+      action={hasSeveralItems ? seeAllAction : undefined}
     >
       <ScrollView
         horizontal
+        scrollEnabled={hasSeveralItems}
         showsHorizontalScrollIndicator={false}
         style={styles.scroller}
-        contentContainerStyle={styles.cards}
+        contentContainerStyle={[styles.cards, !hasSeveralItems && styles.singleCard]}
       >
-        {cards}
+        {items.slice(0, MAX_CARD_COUNT).map((item) => (
+          <ApprovalCard key={item.id} item={item} width={cardWidth} />
+        ))}
       </ScrollView>
     </Section>
   );
@@ -54,4 +54,5 @@ export function ApprovalsSection({ projectId }: { projectId: string }) {
 const styles = StyleSheet.create({
   scroller: { marginHorizontal: -SCREEN_PADDING },
   cards: { gap: SPACING.md, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xs },
+  singleCard: { width: '100%' },
 });

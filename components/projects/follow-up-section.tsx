@@ -13,9 +13,9 @@ import { useToday } from '@/hooks/use-clock';
 
 import { countWorkList } from './work-list-filters';
 
-const MAX_ROWS_PER_KIND = 3;
+const MAX_ROWS_PER_KIND = 2;
 
-/** Lists the first few rejected items, late orders and overdue tasks of a project. */
+/** Lists the first few rejected items, late orders, items to order and overdue tasks. */
 export function FollowUpSection({
   projectId,
   overview,
@@ -26,12 +26,11 @@ export function FollowUpSection({
   const { t } = useTranslation();
   const today = useToday();
   const [editedTask, setEditedTask] = useState<Task | null>(null);
-  const { rejectedItems, lateOrders, overdueTasks } = overview;
+  const { rejectedItems, lateOrders, approvedItems, overdueTasks } = overview;
   const totalCount = countWorkList(overview, 'followUp');
-  const items = [
-    ...rejectedItems.slice(0, MAX_ROWS_PER_KIND),
-    ...lateOrders.slice(0, MAX_ROWS_PER_KIND),
-  ];
+  const items = [rejectedItems, lateOrders, approvedItems].flatMap((itemsOfKind) =>
+    itemsOfKind.slice(0, MAX_ROWS_PER_KIND),
+  );
   const tasks = overdueTasks.slice(0, MAX_ROWS_PER_KIND);
   const seeAllAction = {
     label: t('common.seeAll'),

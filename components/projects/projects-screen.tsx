@@ -2,9 +2,9 @@ import { PROJECT_STATUSES, type Project } from '@traklin/domain/projects/records
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/button';
 import { FilterChips } from '@/components/ui/chip-group';
 import { EmptyState } from '@/components/ui/empty-state';
-import { IconButton } from '@/components/ui/icon-button';
 import { List } from '@/components/ui/list';
 import { Page } from '@/components/ui/page';
 import { SearchField } from '@/components/ui/search-field';
@@ -74,7 +74,12 @@ export function ProjectsScreen() {
       title={t('projects.title')}
       body="fixed"
       actions={
-        <IconButton icon="add" label={t('projects.new')} onPress={() => setIsCreating(true)} />
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('projects.new')}
+          onPress={() => setIsCreating(true)}
+        />
       }
     >
       <List

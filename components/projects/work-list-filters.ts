@@ -34,7 +34,7 @@ export function getWorkList(
     case 'followUp':
       return {
         tasks: overview.overdueTasks,
-        items: [...overview.rejectedItems, ...overview.lateOrders],
+        items: [...overview.rejectedItems, ...overview.lateOrders, ...overview.approvedItems],
       };
   }
 }

@@ -65,7 +65,6 @@ export const itemsTexts = {
   draftHint: 'The client doesn’t see drafts.',
   days: 'days',
   sections: {
-    price: 'Price',
     approval: 'Approval',
     specification: 'Specification',
     order: 'Order',

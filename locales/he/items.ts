@@ -69,7 +69,6 @@ export const itemsTexts: Translation<typeof english> = {
   draftHint: 'טיוטות אינן מוצגות ללקוח.',
   days: 'ימים',
   sections: {
-    price: 'מחיר',
     approval: 'אישור',
     specification: 'מפרט',
     order: 'הזמנה',

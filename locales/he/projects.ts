@@ -29,7 +29,7 @@ export const projectsTexts: Translation<typeof english> = {
   billing: 'פרטי חיוב',
   billingHint: 'מופיעה בחשבוניות של הפרויקט.',
   progress: 'התקדמות',
-  tasksDone_one: '{{doneCount}} מתוך משימה אחת',
+  tasksDone_one: '{{doneCount}} מתוך 1 משימות הושלמו',
   tasksDone_two: '{{doneCount}} מתוך 2 משימות הושלמו',
   tasksDone_other: '{{doneCount}} מתוך {{count}} משימות הושלמו',
   noTasks: 'עדיין אין משימות',

@@ -11,6 +11,8 @@ export interface ProjectOverview {
   lateOrders: Item[];
   awaitingItems: Item[];
   rejectedItems: Item[];
+  /** Approved and not yet ordered. */
+  approvedItems: Item[];
   overdueTasks: Task[];
   tasksDueThisWeek: Task[];
   ordersDueThisWeek: Item[];
@@ -34,6 +36,7 @@ export function buildProjectOverview(
     lateOrders: openOrders.filter((item) => isItemLate(item, today)),
     awaitingItems: listAwaitingItems(items),
     rejectedItems: sortItems(items.filter((item) => item.status === 'rejected')),
+    approvedItems: sortItems(items.filter((item) => item.status === 'approved')),
     overdueTasks: openTasks.filter((task) => isTaskOverdue(task, today)),
     tasksDueThisWeek: openTasks.filter((task) => isThisWeek(task.dueDate)),
     ordersDueThisWeek: openOrders.filter((item) => isThisWeek(item.expectedDate)),

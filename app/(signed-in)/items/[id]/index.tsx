@@ -14,12 +14,10 @@ import { MissingRecordPage } from '@/components/projects/missing-record-page';
 import { IconButton } from '@/components/ui/icon-button';
 import { Page } from '@/components/ui/page';
 import { useCurrentUser } from '@/hooks/use-account';
-import { useFormat } from '@/hooks/use-format';
 import { useRecord } from '@/hooks/use-records';
 
 export default function ItemScreen() {
   const { t } = useTranslation();
-  const { joinParts } = useFormat();
   const { id } = useLocalSearchParams<{ id: string }>();
   const isStaffUser = isStaff(useCurrentUser());
   const item = useRecord('items', id);
@@ -43,8 +41,8 @@ export default function ItemScreen() {
 
   return (
     <Page
-      title={item.name}
-      subtitle={joinParts(room?.name, project?.name)}
+      title={room?.name ?? t('items.item')}
+      subtitle={project?.name}
       actions={isStaffUser && staffActions}
       footer={footer}
     >
