@@ -1,22 +1,22 @@
-/** Packages that publish JSX, Flow or ES modules only. */
+import { readFileSync } from 'node:fs';
+
+const { dependencies } = JSON.parse(readFileSync(new URL('package.json', import.meta.url), 'utf8'));
+
+/** Name prefixes. The app's dependencies may publish only JSX, Flow or ES modules. */
 const TRANSFORMED_PACKAGES = [
-  '@?expo',
-  '@?react-native',
+  ...Object.keys(dependencies),
+  '@expo',
   '@notifee',
+  '@react-native',
   '@react-navigation',
-  '@reduxjs',
-  '@sentry/react-native',
-  '@shopify/flash-list',
-  'csv-stringify',
   'immer',
-  'react-redux',
-  'uuid',
-  'write-excel-file',
+  'yocto-queue',
 ];
 
 export default {
   // The first test of a file also pays for transforming everything that it imports.
   testTimeout: 120_000,
+  globalSetup: '<rootDir>/test/support/native/global-setup.cjs',
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     displayName: platform,

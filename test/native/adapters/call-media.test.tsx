@@ -4,9 +4,6 @@ import { RTCView } from 'react-native-webrtc';
 
 import { callMedia } from '@/lib/device/native/call-media';
 
-jest.mock('react-native-webrtc', () => ({ RTCView: jest.fn(() => null) }));
-jest.mock('react-native-incall-manager');
-
 const videoTrack = {
   stop: jest.fn(),
   applyConstraints: jest.fn(),

@@ -3,8 +3,6 @@ import * as Sentry from '@sentry/react-native';
 import { createCrashReporter } from '@/lib/device/native/crash-reporter';
 import { scrubCrashEvent } from '@/lib/device/scrub-crash-event';
 
-jest.mock('@sentry/react-native', () => ({ init: jest.fn(), setUser: jest.fn() }));
-
 const DSN = 'http://key@127.0.0.1/1';
 
 test('Sentry is not initialised without a DSN', () => {

@@ -8,7 +8,6 @@ import { printer } from '@/lib/device/native/printer';
 import { resetFileSystem, storedFiles } from '../../support/native/fake-file-system';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('react-native-webview', () => ({ WebView: jest.fn(() => null) }));
 
 const html = '<!doctype html><html><head></head><body>Loft</body></html>';
 const margins = { top: 36, right: 36, bottom: 36, left: 36 };
