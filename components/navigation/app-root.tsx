@@ -8,6 +8,7 @@ import { useLinkAfterSignIn } from '@/hooks/navigation/use-link-after-sign-in';
 import { useAppFonts } from '@/hooks/use-app-fonts';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useSession } from '@/hooks/use-session';
+import { useToast } from '@/hooks/use-toast';
 
 import { AppearanceProvider } from './appearance-provider';
 
@@ -30,7 +31,13 @@ export function AppRoot() {
 }
 
 function RootStack({ isSignedIn }: { isSignedIn: boolean }) {
+  const { dismissAll } = useToast();
   useLinkAfterSignIn(isSignedIn);
+
+  useEffect(() => {
+    // A banner's text or a toast's Undo must not reach the next user.
+    if (!isSignedIn) dismissAll();
+  }, [isSignedIn, dismissAll]);
 
   useEffect(() => {
     void SplashScreen.hideAsync();

@@ -17,7 +17,7 @@ export function HeroCard({ children }: { children: ReactNode }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, scheme }) => ({
   card: {
     gap: SPACING.md,
     padding: SPACING.xl,
@@ -30,8 +30,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     bottom: -SPACING.xxl,
     borderTopStartRadius: RADIUS.pill,
     borderTopEndRadius: RADIUS.pill,
-    backgroundColor: colors.surface,
-    opacity: 0.3,
+    backgroundColor: 'white',
+    opacity: scheme === 'light' ? 0.28 : 0.025,
   },
   outerArch: { top: 20, end: 20, width: 128 },
   innerArch: { top: 44, end: 44, width: 80 },

@@ -56,7 +56,7 @@ const useStyles = createThemedStyles(({ colors, shadows, scheme }) => ({
     flexGrow: 0,
     flexShrink: 0,
     borderRadius: RADIUS.control,
-    backgroundColor: colors.neutralTint,
+    backgroundColor: scheme === 'light' ? colors.neutralTint : colors.surface,
   },
   segments: { flexGrow: 1, flexDirection: 'row' },
   target: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, padding: SEGMENT_INSET },
@@ -68,7 +68,7 @@ const useStyles = createThemedStyles(({ colors, shadows, scheme }) => ({
     borderRadius: RADIUS.control - SEGMENT_INSET,
   },
   selected: {
-    backgroundColor: scheme === 'light' ? colors.surface : colors.background,
+    backgroundColor: scheme === 'light' ? colors.surface : colors.border,
     boxShadow: shadows.card,
   },
 }));

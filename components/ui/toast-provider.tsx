@@ -33,8 +33,13 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     return () => clearTimeout(timeout);
   }, [banner]);
 
+  function dismissAll() {
+    setToast(null);
+    setBanner(null);
+  }
+
   return (
-    <ToastContext value={{ showToast: setToast, showBanner: setBanner }}>
+    <ToastContext value={{ showToast: setToast, showBanner: setBanner, dismissAll }}>
       {children}
       {banner && (
         <View style={[styles.anchor, { top: insets.top + SPACING.sm }]}>
