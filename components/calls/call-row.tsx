@@ -26,11 +26,14 @@ interface CallRowProps {
 
 export function CallRow({ call, now, showsDate }: CallRowProps) {
   const { formatRelativeDay, joinParts } = useFormat();
-  const { formatCallTimes, formatList, getCallColor } = useCallFormat();
+  const { formatCallTimes, getCallColor } = useCallFormat();
   const user = useCurrentUser();
   const project = useRecord('projects', call.projectId);
   const others = useParticipants(call.participantIds).filter(({ id }) => id !== user.id);
 
+  const names = others.map(({ displayName }) =>
+    others.length > 1 ? displayName.split(' ')[0] : displayName,
+  );
   const icon = MEDIUM_ICONS[call.medium];
   const canJoin = call.medium === 'video' && isCallImminent(call, now);
   const dayText = formatRelativeDay(getLocalDate(call.startsAt), getLocalDate(now), 'withWeekday');
@@ -50,7 +53,7 @@ export function CallRow({ call, now, showsDate }: CallRowProps) {
     >
       {others.length > 0 && (
         <Text variant="caption" tone="muted" numberOfLines={1}>
-          {formatList(others.map(({ displayName }) => displayName))}
+          {joinParts(...names)}
         </Text>
       )}
       <CallStatusChip call={call} now={now} />

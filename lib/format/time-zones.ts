@@ -7,7 +7,7 @@ import { getFormats } from './formats';
 
 export const MAX_CITY_COUNT = 2;
 
-function getZoneCity(timeZone: string): string {
+export function getZoneCity(timeZone: string): string {
   return timeZone.replace(/.*\//, '').replaceAll('_', ' ');
 }
 

@@ -52,7 +52,7 @@ export const callsTexts: Translation<typeof english> = {
     offline: 'כדי לקבוע שיחה נדרש חיבור לאינטרנט.',
     booked: 'השיחה נקבעה',
     title: 'נושא',
-    titlePlaceholder: 'על מה נדבר?',
+    titlePlaceholder: 'למשל: בחירת אריחים',
     project: 'פרויקט',
     noProject: 'ללא פרויקט',
     participants: 'משתתפים',

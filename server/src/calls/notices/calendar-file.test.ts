@@ -46,6 +46,10 @@ test("the alarm follows the reader's reminder lead time", () => {
   assert.equal(alarm.getFirstPropertyValue('trigger').toSeconds(), -30 * 60);
 });
 
+test("the alarm follows all of the event's properties", () => {
+  assert.ok(buildFile().includes('END:VALARM\r\nEND:VEVENT'));
+});
+
 test('the file ends with CRLF', () => {
   assert.ok(buildFile().endsWith('END:VCALENDAR\r\n'));
 });

@@ -9,6 +9,7 @@ import createCalendar, {
 
 const DEFAULT_ALARM_MIN = 10;
 const HEBREW_ACRONYM_QUOTE = /(?<=\p{Script=Hebrew})"(?=\p{Script=Hebrew})/gu;
+const ALARM_BEFORE_PROPERTIES = /(\r\nBEGIN:VALARM.*\r\nEND:VALARM)(.*)(?=\r\nEND:VEVENT)/s;
 const CONTROL_CHARACTER = /[^\P{Cc}\n\t]/gu;
 
 export interface CalendarFileOptions {
@@ -69,6 +70,6 @@ export function buildCalendarFile(options: CalendarFileOptions): string {
     const leadSeconds = (options.alarmMin || DEFAULT_ALARM_MIN) * 60;
     event.createAlarm({ type: ICalAlarmType.display, trigger: leadSeconds });
   }
-  // ical-generator omits the CRLF that must end the last line.
-  return `${calendar.toString()}\r\n`;
+  // RFC 5545 requires alarms after all properties and a final CRLF; ical-generator does neither.
+  return `${calendar.toString().replace(ALARM_BEFORE_PROPERTIES, '$2$1')}\r\n`;
 }
