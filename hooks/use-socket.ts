@@ -1,5 +1,5 @@
 import type { ServerToClientEvents } from '@traklin/domain/socket-events';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import type { Socket } from 'socket.io-client';
 
 import type { EmitEvent } from '@/lib/api/socket';
@@ -13,13 +13,11 @@ export function useSocketEvent<Event extends keyof ServerToClientEvents>(
 ): void {
   // Socket.IO's listener types do not resolve for a generic event name.
   const socket: Socket = useAppClient().socket;
-  const handleEvent = useEffectEvent(handler);
 
   useEffect(() => {
-    const listener: typeof handler = (...payload) => handleEvent(...payload);
-    socket.on<string>(event, listener);
-    return () => void socket.off<string>(event, listener);
-  }, [socket, event]);
+    socket.on<string>(event, handler);
+    return () => void socket.off<string>(event, handler);
+  }, [socket, event, handler]);
 }
 
 export function useIsSocketConnected(): boolean {

@@ -4,7 +4,7 @@ import { endSession } from '@/store/session/slice';
 
 import type { OutboxEntry } from './entry';
 
-export interface OutboxState {
+interface OutboxState {
   /** In ascending `sequence`. */
   entries: OutboxEntry[];
   /** Not stored: after a restart the entry is sent again, and the server ignores its key. */

@@ -7,7 +7,7 @@ import type { Account } from './slice';
 
 type SessionStatus = 'starting' | 'signedOut' | 'signedIn' | 'signedInOffline';
 
-export function selectAccount({ session }: RootState): Account {
+function selectAccount({ session }: RootState): Account {
   if (!session.account) throw new Error(`No account exists while status is ${session.status}`);
   return session.account;
 }

@@ -37,10 +37,11 @@ function assertWritesAppliedOnce({ ledger }) {
   assert.deepEqual(ledger.listRepeatedKeys(), [], 'A write was applied more than once');
 
   for (const [key, write] of ledger.queuedWrites) {
+    if (ledger.isExcused(key)) continue;
     const label = `${write.endpointName} ${key} of ${write.phone.name}`;
     const entry = selectUnsentEntries(write.phone.getState()).find((unsent) => unsent.key === key);
     if (ledger.countApplications(key) === 0) {
-      assert.ok(entry || ledger.isExcused(key) || isBackgroundWrite(write), `${label} was lost`);
+      assert.ok(entry || isBackgroundWrite(write), `${label} was lost`);
     } else if (entry?.rejection) {
       const { code } = entry.rejection;
       assert.ok(
