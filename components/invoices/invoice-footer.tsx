@@ -19,10 +19,11 @@ export function InvoiceFooter({ invoice, project }: { invoice: Invoice; project:
   const isPayable = usePayableAmount(invoice) > 0;
   const [openSheet, setOpenSheet] = useState<'pay' | 'record' | null>(null);
   const closeSheet = () => setOpenSheet(null);
+  const hasMainAction = invoice.status === 'draft' || (isPayable && role !== 'member');
 
   return (
     <Row>
-      <Column fill>
+      <Column fill={!hasMainAction}>
         <InvoiceExportButton invoiceId={invoice.id} />
       </Column>
       {invoice.status === 'draft' && <SendInvoiceButton invoice={invoice} project={project} />}

@@ -12,7 +12,7 @@ import { InvoiceChips } from './invoice-chips';
 
 export function InvoiceSummary({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();
-  const { formatMoney, formatDate, joinParts } = useFormat();
+  const { formatMoney, formatDate } = useFormat();
   const { currency, paidMinor, totalMinor } = invoice;
   const balanceMinor = getInvoiceBalance(invoice);
   const isUnpaid = balanceMinor > 0;
@@ -30,12 +30,13 @@ export function InvoiceSummary({ invoice }: { invoice: Invoice }) {
         <Text variant="display" isTabular isStruck={invoice.status === 'void'}>
           {formatMoney(isUnpaid ? balanceMinor : totalMinor, currency)}
         </Text>
+        {invoice.status !== 'draft' && (
+          <Text variant="caption" tone="muted">
+            {t('invoices.issuedOn', { date: formatDate(invoice.issueDate) })}
+          </Text>
+        )}
         <Text variant="caption" tone="muted">
-          {joinParts(
-            invoice.status !== 'draft' &&
-              t('invoices.issuedOn', { date: formatDate(invoice.issueDate) }),
-            t('invoices.dueOn', { date: formatDate(invoice.dueDate) }),
-          )}
+          {t('invoices.dueOn', { date: formatDate(invoice.dueDate) })}
         </Text>
       </Column>
       <InvoiceChips invoice={invoice} />

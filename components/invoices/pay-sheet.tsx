@@ -64,7 +64,6 @@ export function PaySheet({ invoice, onClose }: { invoice: Invoice; onClose: () =
     <FormSheet
       title={t('invoices.pay.title', { number: invoice.number })}
       form={form}
-      footer={<Notice message={methodDescription} />}
       submitLabel={t(isTransfer ? 'invoices.pay.transferMade' : 'invoices.pay.payNow')}
       onSubmit={handleSubmit}
       onClose={onClose}
@@ -102,6 +101,7 @@ export function PaySheet({ invoice, onClose }: { invoice: Invoice; onClose: () =
           options={methodOptions}
         />
       )}
+      <Notice message={methodDescription} />
       {isTransfer && <TransferDetails invoice={invoice} />}
     </FormSheet>
   );

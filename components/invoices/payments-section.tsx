@@ -49,7 +49,7 @@ function PaymentRow({ payment, currency }: { payment: Payment; currency: string 
 
   return (
     <Column padding="lg">
-      <Column accessible gap="none">
+      <Column accessible gap="xs">
         <Row wrap justify="space-between">
           <Text variant="bodyStrong" isTabular isStruck={status === 'failed'}>
             {amount}

@@ -39,7 +39,7 @@ function RunningTimerBar({ timer }: { timer: TimeEntry }) {
     <View style={isTooLong ? styles.warningBar : styles.bar}>
       <Row gap="none" style={styles.content}>
         <Touchable
-          aria-label={t('time.timer.open', { project: project?.name })}
+          accessibilityHint={t('time.timer.open')}
           onPress={() => router.push('/time')}
           style={styles.summary}
         >

@@ -18,7 +18,7 @@ export const invoicesTexts = {
   balanceLeft: '{{amount}} left',
   list: {
     filters: { all: 'All', unpaid: 'Unpaid', pastDue: 'Past due', draft: 'Drafts', paid: 'Paid' },
-    search: 'Search by number, project or client',
+    search: 'Search invoices',
     owed: 'Owed to the studio',
     toPay: 'Left to pay',
     nothingOwed: 'All paid up',
@@ -103,7 +103,6 @@ export const invoicesTexts = {
     confirm: 'Confirm',
     confirmTitle: 'Has the money arrived?',
     confirmMessage: '{{amount}} will be credited to this invoice. This cannot be undone.',
-    confirmAction: 'Yes, received',
     decline: 'Decline',
     declineTitle: 'Decline this payment?',
     declineMessage: 'The client will be told that {{amount}} was not received.',

@@ -5,7 +5,7 @@ export const timeTexts = {
     start: 'Start timer',
     stop: 'Stop timer',
     edit: 'Edit timer',
-    open: 'Timer running on {{project}}',
+    open: 'Opens the running timer',
     startedAt: 'Started at {{time}}',
     startedOn: 'Started {{dateTime}}',
     replacesRunning: 'Starting this timer stops the one on {{project}}.',

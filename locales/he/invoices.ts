@@ -21,7 +21,7 @@ export const invoicesTexts: Translation<typeof english> = {
   balanceLeft: 'יתרה {{amount}}',
   list: {
     filters: { all: 'הכול', unpaid: 'פתוחות', pastDue: 'באיחור', draft: 'טיוטות', paid: 'שולמו' },
-    search: 'חיפוש לפי מספר, פרויקט או לקוח',
+    search: 'חיפוש חשבוניות',
     owed: 'יתרה לגבייה',
     toPay: 'יתרה לתשלום',
     nothingOwed: 'הכול שולם',
@@ -109,7 +109,6 @@ export const invoicesTexts: Translation<typeof english> = {
     confirm: 'אישור',
     confirmTitle: 'הכסף התקבל?',
     confirmMessage: 'תשלום של {{amount}} יירשם בחשבונית. הפעולה סופית.',
-    confirmAction: 'כן, התקבל',
     decline: 'דחייה',
     declineTitle: 'לדחות את התשלום?',
     declineMessage: 'תישלח ללקוח הודעה שהסכום {{amount}} לא התקבל.',

@@ -8,7 +8,7 @@ export const timeTexts: Translation<typeof english> = {
     start: 'הפעלת טיימר',
     stop: 'עצירת הטיימר',
     edit: 'עריכת הטיימר',
-    open: 'טיימר פועל בפרויקט {{project}}',
+    open: 'פתיחת הטיימר הפעיל',
     startedAt: 'הופעל בשעה {{time}}',
     startedOn: 'הופעל: {{dateTime}}',
     replacesRunning: 'הפעלת הטיימר תעצור את הטיימר שפועל בפרויקט {{project}}.',
