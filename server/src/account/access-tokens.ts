@@ -2,9 +2,16 @@ import { subtle } from 'node:crypto';
 
 import { DomainError } from '@traklin/domain/core/domain-error';
 import { jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 
 const ALGORITHM = 'HS256';
 const LIFETIME = '15 minutes';
+const VERIFIED_TOKEN_CACHE_SIZE = 10_000;
+
+interface Claims {
+  sid: string;
+  exp: number;
+}
 
 export interface AccessTokens {
   issueToken(sessionId: string): Promise<string>;
@@ -21,6 +28,8 @@ export async function createAccessTokens(authSecret: string): Promise<AccessToke
     false,
     ['sign', 'verify'],
   );
+  const claimsByVerifiedToken = new LRUCache<string, Claims>({ max: VERIFIED_TOKEN_CACHE_SIZE });
+
   return {
     issueToken: (sessionId) =>
       new SignJWT({ sid: sessionId })
@@ -29,11 +38,14 @@ export async function createAccessTokens(authSecret: string): Promise<AccessToke
         .setExpirationTime(LIFETIME)
         .sign(key),
     async getSessionId(token) {
+      const claims = claimsByVerifiedToken.get(token);
+      if (claims && claims.exp * 1_000 > Date.now()) return claims.sid;
       try {
-        const { payload } = await jwtVerify<{ sid: string }>(token, key, {
+        const { payload } = await jwtVerify<Claims>(token, key, {
           algorithms: [ALGORITHM],
           requiredClaims: ['sid', 'exp'],
         });
+        claimsByVerifiedToken.set(token, payload);
         return payload.sid;
       } catch {
         throw new DomainError('unauthenticated', 'The access token is missing, invalid or expired');

@@ -1,12 +1,20 @@
 import type { Studio, User } from '@traklin/domain/account/records';
 import { DomainError } from '@traklin/domain/core/domain-error';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import type { RecordKind, RecordOf } from '@traklin/domain/records';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../database/connection';
 import { prepareQuery } from '../database/prepared-query';
+import { buildRecordQuery } from '../records/record-query';
 import { sessions, studios, users } from './tables';
 
-const { accessCounter: _accessCounter, ...userColumns } = getTableColumns(users);
+const sessionUser = alias(users, 'session_owner');
+
+function selectRecord<Kind extends RecordKind>(kind: Kind, condition?: SQL) {
+  const recordQuery = buildRecordQuery(kind, undefined, sessionUser, condition);
+  return sql<RecordOf<Kind>>`(select to_json(record) from (${recordQuery}) record)`;
+}
 
 /** Loads a session's user and studio, or throws `unauthenticated` when the session has ended. */
 export async function loadSession(
@@ -15,11 +23,13 @@ export async function loadSession(
 ): Promise<{ actor: User; studio: Studio }> {
   const [session] = await prepareQuery(db, 'load_session', () =>
     db
-      .select({ actor: userColumns, studio: studios })
+      .select({
+        actor: selectRecord('users', eq(users.id, sessionUser.id)),
+        studio: selectRecord('studios'),
+      })
       .from(sessions)
-      .innerJoin(users, eq(users.id, sessions.userId))
-      .innerJoin(studios, eq(studios.id, users.studioId))
-      .where(and(eq(sessions.id, sql.placeholder('sessionId')), eq(users.status, 'active'))),
+      .innerJoin(sessionUser, eq(sessionUser.id, sessions.userId))
+      .where(and(eq(sessions.id, sql.placeholder('sessionId')), eq(sessionUser.status, 'active'))),
   ).execute({ sessionId });
   if (!session) throw new DomainError('unauthenticated', 'The session has ended');
   return session;

@@ -4,10 +4,10 @@ import { RECORD_KINDS, type RecordKind } from '@traklin/domain/records';
 export function listEntriesByKind<Element>(
   listsByKind: Partial<Record<RecordKind, Element[]>> = {},
 ): [RecordKind, Element[]][] {
-  return RECORD_KINDS.flatMap((kind) => {
-    const list = listsByKind[kind];
-    return list?.length ? [[kind, list] satisfies [RecordKind, Element[]]] : [];
-  });
+  return RECORD_KINDS.filter((kind) => listsByKind[kind]?.length).map((kind) => [
+    kind,
+    listsByKind[kind] ?? [],
+  ]);
 }
 
 export function listIds(records: readonly { id: string }[] = []): string[] {

@@ -1,12 +1,18 @@
 import { getDateInZone } from '@traklin/domain/core/dates';
 import type { Role } from '@traklin/domain/core/roles';
-import type { RecordKind, RecordOf } from '@traklin/domain/records';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import {
+  RECORD_KINDS,
+  type RecordKind,
+  type RecordOf,
+  type RecordsByKind,
+} from '@traklin/domain/records';
+import { sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../database/connection';
 import { prepareQuery } from '../database/prepared-query';
-import { NO_ROWS, type ReadScope, type RecordSource, type Viewer } from './record-source';
-import { getRecordColumns, getStudioColumn, getTable, recordSources } from './sources';
+import { buildRecordQuery } from './record-query';
+import type { ReadScope, RecordSource, Viewer } from './record-source';
+import { getTable, recordSources } from './sources';
 
 /** A list of ids, a condition on the kind's table, or undefined for every record. */
 type Selection = readonly string[] | SQL | undefined;
@@ -16,57 +22,30 @@ const PLACEHOLDER_VIEWER: Viewer = {
   studioId: sql.placeholder('studioId'),
 };
 
-/** Limits a query to the viewer's studio and, unless `role` is undefined, to the rows they may see. */
-export function buildVisibilityCondition(
-  kind: RecordKind,
-  role: Role | undefined,
-  viewer: Viewer,
-): SQL {
-  const isInStudio = eq(getStudioColumn(kind), viewer.studioId);
-  return role
-    ? sql`${isInStudio} and (${recordSources[kind].visibility[role](viewer)})`
-    : isInStudio;
+/** Builds a query of one row, with a JSON array of records for each of `kinds`. */
+function buildQuery(db: Database, kinds: RecordKind[], role: Role | undefined, condition?: SQL) {
+  const columns = kinds.map((kind) => {
+    const recordQuery = buildRecordQuery(kind, role, PLACEHOLDER_VIEWER, condition);
+    return [
+      kind,
+      sql<RecordOf<RecordKind>[] | null>`(select json_agg(record) from (${recordQuery}) record)`,
+    ] as const;
+  });
+  return db.select(Object.fromEntries(columns)).from(sql`(select) single_row`);
 }
 
-function buildQuery(db: Database, kind: RecordKind, role: Role | undefined, condition?: SQL) {
-  const isVisible = buildVisibilityCondition(kind, role, PLACEHOLDER_VIEWER);
-  return db
-    .select(getRecordColumns(kind))
-    .from(getTable(kind))
-    .where(and(isVisible, condition && sql`(${condition})`));
-}
-
-async function selectRows(
-  { db, studio, actor }: ReadScope,
-  kind: RecordKind,
-  selection: Selection,
-): Promise<unknown[]> {
+function selectRecords({ db, studio, actor }: ReadScope, kind: RecordKind, selection: Selection) {
   const role = actor?.role;
-  if (role && recordSources[kind].visibility[role] === NO_ROWS) return [];
-
   const parameters = { studioId: studio.id, userId: actor?.id };
   const queryName = `${kind}_for_${role ?? 'server'}`;
   if (selection === undefined) {
-    return prepareQuery(db, queryName, () => buildQuery(db, kind, role)).execute(parameters);
+    return prepareQuery(db, queryName, () => buildQuery(db, [kind], role)).execute(parameters);
   }
-  if (!('length' in selection)) return buildQuery(db, kind, role, selection).execute(parameters);
+  if (!('length' in selection)) return buildQuery(db, [kind], role, selection).execute(parameters);
   if (selection.length === 0) return [];
   return prepareQuery(db, `${queryName}_by_id`, () =>
-    buildQuery(db, kind, role, sql`${getTable(kind).id} = any(${sql.placeholder('ids')})`),
+    buildQuery(db, [kind], role, sql`${getTable(kind).id} = any(${sql.placeholder('ids')})`),
   ).execute({ ...parameters, ids: selection });
-}
-
-/** Loads the rows that the actor may see, with every field. For decisions on the server only. */
-export async function loadUnredactedRecords<Kind extends RecordKind>(
-  scope: ReadScope,
-  kind: Kind,
-  selection?: Selection,
-): Promise<RecordOf<Kind>[]> {
-  return deriveRecordFields(
-    scope,
-    kind,
-    (await selectRows(scope, kind, selection)) as RecordOf<Kind>[],
-  );
 }
 
 export function deriveRecordFields<Kind extends RecordKind>(
@@ -78,6 +57,16 @@ export function deriveRecordFields<Kind extends RecordKind>(
   if (!deriveFields) return records;
   const today = getDateInZone(new Date().toISOString(), scope.studio.timeZone);
   return records.map((record) => deriveFields(record, today));
+}
+
+/** Loads the rows that the actor may see, with every field. For decisions on the server only. */
+export async function loadUnredactedRecords<Kind extends RecordKind>(
+  scope: ReadScope,
+  kind: Kind,
+  selection?: Selection,
+): Promise<RecordOf<Kind>[]> {
+  const [row] = await selectRecords(scope, kind, selection);
+  return deriveRecordFields(scope, kind, (row?.[kind] ?? []) as RecordOf<Kind>[]);
 }
 
 /** Returns `records`, which the actor may see, without the fields that are hidden from them. */
@@ -98,4 +87,18 @@ export async function loadRecords<Kind extends RecordKind>(
   selection?: Selection,
 ): Promise<RecordOf<Kind>[]> {
   return redactRecords(scope, kind, await loadUnredactedRecords(scope, kind, selection));
+}
+
+/** Like `loadRecords` for every kind, but in one query. */
+export async function loadAllRecords(scope: ReadScope): Promise<Required<RecordsByKind>> {
+  const { db, studio, actor } = scope;
+  const [row] = await prepareQuery(db, `all_for_${actor?.role ?? 'server'}`, () =>
+    buildQuery(db, RECORD_KINDS, actor?.role),
+  ).execute({ studioId: studio.id, userId: actor?.id });
+  const entries = [];
+  for (const kind of RECORD_KINDS) {
+    const records = deriveRecordFields(scope, kind, row?.[kind] ?? []);
+    entries.push([kind, await redactRecords(scope, kind, records)]);
+  }
+  return Object.fromEntries(entries);
 }

@@ -3,7 +3,7 @@ import { hash } from 'node:crypto';
 import { compareStrings } from '@traklin/domain/core/compare';
 import { RECORD_KINDS } from '@traklin/domain/records';
 
-import { loadRecords } from '../records/load-records';
+import { loadAllRecords } from '../records/load-records';
 import type { ReadScope } from '../records/record-source';
 import { clientCursorSchema, decodeCursor, encodeCursor } from './cursor';
 import type { SerializedPage } from './serialized-page';
@@ -19,13 +19,14 @@ export async function readClientPage(
   scope: ReadScope,
   cursor: string | undefined,
 ): Promise<SerializedPage> {
+  const recordsByKind = await loadAllRecords(scope);
   const knownHashes = decodeCursor(clientCursorSchema, cursor);
   const hashes: string[] = [];
   const replace: SerializedPage['replace'] = [];
   const recordsJson: SerializedPage['recordsJson'] = {};
 
   for (const [index, kind] of RECORD_KINDS.entries()) {
-    const records = await loadRecords(scope, kind);
+    const records = recordsByKind[kind];
     const json = JSON.stringify(
       records.sort((first, second) => compareStrings(first.id, second.id)),
     );

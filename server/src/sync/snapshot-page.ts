@@ -1,11 +1,11 @@
 import type { Actor } from '@traklin/domain/core/roles';
 import { RECORD_KINDS, type RecordKind } from '@traklin/domain/records';
-import { and, gt, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { gt, sql } from 'drizzle-orm';
 
-import { buildVisibilityCondition, deriveRecordFields } from '../records/load-records';
+import { deriveRecordFields } from '../records/load-records';
+import { buildRecordQuery } from '../records/record-query';
 import type { ReadScope } from '../records/record-source';
-import { getRecordColumns, getTable, recordSources } from '../records/sources';
+import { getTable, recordSources } from '../records/sources';
 import { encodeCursor, getChangePosition, type StaffCursor } from './cursor';
 import type { SerializedPage } from './serialized-page';
 
@@ -15,12 +15,6 @@ type StaffScope = ReadScope & { actor: Actor };
 
 type Batch = { json: string | null; recordCount: number; lastId: string };
 
-function formatColumn(column: PgColumn): SQL {
-  return column.getSQLType().startsWith('timestamp')
-    ? sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
-    : sql`${column}`;
-}
-
 /** Reads the next `limit` visible records in id order, serialised by PostgreSQL. */
 async function readBatch(
   scope: StaffScope,
@@ -29,20 +23,12 @@ async function readBatch(
   limit: number,
 ): Promise<Batch> {
   const table = getTable(kind);
-  const fields = Object.entries(getRecordColumns(kind)).map(
-    ([field, column]) => sql`${formatColumn(column)} as ${sql.identifier(field)}`,
-  );
-  const condition = and(
-    buildVisibilityCondition(kind, scope.actor.role, scope.actor),
-    afterId === undefined ? undefined : gt(table.id, afterId),
-  );
+  const condition = afterId === undefined ? undefined : gt(table.id, afterId);
+  const recordQuery = buildRecordQuery(kind, scope.actor.role, scope.actor, condition);
   const { rows } = await scope.db.execute<Batch>(sql`
     select json_agg(record)::text as json, count(*)::int as "recordCount",
       max(record.id::text collate "C") as "lastId"
-    from (
-      select ${sql.join(fields, sql`, `)} from ${table}
-      where ${condition} order by ${table.id} limit ${limit}
-    ) record`);
+    from (${recordQuery} order by ${table.id} limit ${limit}) record`);
   const [batch] = rows as [Batch];
   if (batch.json === null || !recordSources[kind].deriveFields) return batch;
   return {
@@ -53,16 +39,15 @@ async function readBatch(
 
 async function countVisibleRecords({ db, actor }: StaffScope): Promise<number> {
   const counts = RECORD_KINDS.map(
-    (kind) => sql`(select count(*) from ${getTable(kind)}
-      where ${buildVisibilityCondition(kind, actor.role, actor)})`,
+    (kind) => sql`(select count(*) from (${buildRecordQuery(kind, actor.role, actor)}) record)`,
   );
   const { rows } = await db.execute(sql`select ${sql.join(counts, sql` + `)} as total`);
   return Number(rows[0]?.total);
 }
 
 /**
- * Reads one page of a full replacement straight from the tables, kind after kind. The cursor keeps
- * the version of the first page, so whatever changes meanwhile arrives in the pages after the last.
+ * Reads one page of a full replacement straight from the tables, kind after kind. Changes resume
+ * from the first page's version, so whatever changes meanwhile arrives after the last page.
  */
 export async function readSnapshotPage(
   scope: StaffScope,

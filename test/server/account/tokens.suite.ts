@@ -101,6 +101,13 @@ test('an access token lasts 15 minutes', () => {
   assert.equal(Math.round((expiresAt - issuedAt) / 60), 15);
 });
 
+test('an access token that has been accepted is refused once it expires', async (context) => {
+  const { getSessionId } = server.services.accessTokens;
+  await getSessionId(member.accessToken);
+  context.mock.timers.enable({ apis: ['Date'], now: decodeJwt(member.accessToken).exp * 1_000 });
+  await assert.rejects(getSessionId(member.accessToken), { code: 'unauthenticated' });
+});
+
 test('an expired, unsigned or wrongly signed access token is refused', async () => {
   const claims = decodeJwt(member.accessToken);
   const signToken = (payload, secret) =>
