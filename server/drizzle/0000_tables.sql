@@ -73,6 +73,21 @@ CREATE TABLE "assistant_turns" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "call_members" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"call_id" uuid NOT NULL,
+	"room_id" uuid NOT NULL,
+	"peer_id" uuid NOT NULL,
+	"entry_order" bigserial NOT NULL,
+	"socket_id" text,
+	"is_microphone_on" boolean NOT NULL,
+	"is_camera_on" boolean NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "call_members_peerId_unique" UNIQUE("peer_id")
+);
+--> statement-breakpoint
 CREATE TABLE "calls" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"studio_id" uuid NOT NULL,
@@ -360,6 +375,10 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "users" ADD CONSTRAINT "users_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assistant_turns" ADD CONSTRAINT "assistant_turns_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assistant_turns" ADD CONSTRAINT "assistant_turns_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_members" ADD CONSTRAINT "call_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_members" ADD CONSTRAINT "call_members_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_members" ADD CONSTRAINT "call_members_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_members" ADD CONSTRAINT "call_members_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "calls_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "calls_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "calls_organizer_id_users_id_fk" FOREIGN KEY ("organizer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -418,6 +437,10 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "users_studio_id_id_index" ON "users" USING btree ("studio_id","id");--> statement-breakpoint
 CREATE INDEX "assistant_turns_studio_id_id_index" ON "assistant_turns" USING btree ("studio_id","id");--> statement-breakpoint
 CREATE INDEX "assistant_turns_user_id_at_index" ON "assistant_turns" USING btree ("user_id","at");--> statement-breakpoint
+CREATE INDEX "call_members_studio_id_index" ON "call_members" USING btree ("studio_id");--> statement-breakpoint
+CREATE INDEX "call_members_session_id_index" ON "call_members" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "call_members_call_id_index" ON "call_members" USING btree ("call_id");--> statement-breakpoint
+CREATE INDEX "call_members_socket_id_index" ON "call_members" USING btree ("socket_id");--> statement-breakpoint
 CREATE INDEX "calls_studio_id_id_index" ON "calls" USING btree ("studio_id","id");--> statement-breakpoint
 CREATE INDEX "calls_studio_id_starts_at_index" ON "calls" USING btree ("studio_id","starts_at");--> statement-breakpoint
 CREATE INDEX "calls_project_id_index" ON "calls" USING btree ("project_id");--> statement-breakpoint
