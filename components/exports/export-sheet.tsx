@@ -23,7 +23,6 @@ import { SegmentedField } from './segmented-field';
 interface ExportSheetProps {
   /** The first is the default. */
   targets: [ExportTarget, ...ExportTarget[]];
-  /** Defaults to the name of the only document. */
   subtitle?: string;
   onClose: () => void;
 }
@@ -66,9 +65,7 @@ export function ExportSheet({ targets, subtitle, onClose }: ExportSheetProps) {
   return (
     <Sheet
       title={t('exports.title')}
-      subtitle={
-        subtitle ?? (targets.length === 1 ? t(`exports.documents.${target.kind}`) : undefined)
-      }
+      subtitle={subtitle}
       onClose={onClose}
       toolbar={
         targets.length > 1 && (

@@ -51,9 +51,10 @@ export function FileCard({
             )}
           </View>
           <Column fill gap="xs">
-            <Text variant="bodyStrong" numberOfLines={3}>
-              {preview?.fileName ?? t('common.loading')}
-            </Text>
+            <Column gap="none">
+              <Text variant="subheading">{preview?.title ?? t('common.loading')}</Text>
+              {preview?.subject ? <Text numberOfLines={2}>{preview.subject}</Text> : null}
+            </Column>
             {format !== 'pdf' && (
               <Text variant="caption" tone="muted">
                 {t(`exports.formatHints.${format}`)}

@@ -6,8 +6,11 @@ import type { Screen } from './screen';
 const PROJECT_ROUTE = `/projects/${SAMPLE_PROJECT_IDS.penthouse}`;
 const ITEMS_ROUTE = `${PROJECT_ROUTE}?tab=items`;
 
-function waitForPreview({ page }: BrowserDevice) {
-  return page.getByText(/\.(pdf|xlsx)/).waitFor();
+function waitForPreview({ page, t }: BrowserDevice) {
+  return page
+    .getByText(t('exports.previewPages'))
+    .or(page.getByText(t('exports.formatHints.xlsx')))
+    .waitFor();
 }
 
 async function openExportSheet(device: BrowserDevice) {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useDevice } from '@/hooks/use-device';
 import type { ExportJob } from '@/lib/exports/export-job';
@@ -15,34 +15,40 @@ export interface PreviewState {
 }
 
 /** Keeps the previous preview on screen while the next one is prepared. */
-export function useExportPreview(job: ExportJob, services: ExportServices): PreviewState {
+export function useExportPreview(
+  { source, ...choices }: ExportJob,
+  services: ExportServices,
+): PreviewState {
   const { crashReporter } = useDevice();
   const [state, setState] = useState<PreviewState>({ preview: null, hasFailed: false });
-  const jobKey = JSON.stringify([job.target, job.options]);
-
-  const updatePreview = useEffectEvent(async (signal: AbortSignal) => {
-    const preview = await preparePreview(job, services, {
-      signal,
-      onSummary: (summary) =>
-        setState((previous) => ({
-          preview: { ...previous.preview, ...summary },
-          hasFailed: false,
-        })),
-    }).catch((error: unknown) => {
-      crashReporter.captureError(error);
-      return null;
-    });
-    if (!signal.aborted) setState({ preview, hasFailed: preview === null });
-  });
+  // The choices are new objects on each render, so the effect depends on their JSON.
+  const choicesJson = JSON.stringify(choices);
 
   useEffect(() => {
+    const job: ExportJob = { ...JSON.parse(choicesJson), source };
     const controller = new AbortController();
-    const timer = setTimeout(() => void updatePreview(controller.signal), PREVIEW_DEBOUNCE_MS);
+    const { signal } = controller;
+
+    function handleSummary(summary: ExportPreview) {
+      setState((previous) => ({ preview: { ...previous.preview, ...summary }, hasFailed: false }));
+    }
+
+    async function updatePreview() {
+      const preview = await preparePreview(job, services, { signal, onSummary: handleSummary });
+      if (!signal.aborted) setState({ preview, hasFailed: false });
+    }
+
+    function handleError(error: unknown) {
+      crashReporter.captureError(error);
+      if (!signal.aborted) setState({ preview: null, hasFailed: true });
+    }
+
+    const timer = setTimeout(() => updatePreview().catch(handleError), PREVIEW_DEBOUNCE_MS);
     return () => {
       clearTimeout(timer);
       controller.abort();
     };
-  }, [jobKey]);
+  }, [choicesJson, source, services, crashReporter]);
 
   return state;
 }

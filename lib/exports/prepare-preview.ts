@@ -1,6 +1,5 @@
 import { buildJobDocument, type ExportJob, type PictureOverflow } from './export-job';
-import { buildFileName } from './file-name';
-import type { Omission } from './model';
+import type { ExportDocument } from './model';
 import { layoutPages } from './pdf/layout-pages';
 import { getPageGeometry } from './pdf/page-geometry';
 import type { PagedDocument } from './pdf/render-html';
@@ -8,9 +7,7 @@ import { countMissingPictures, loadPictures, planPictures } from './pictures';
 import type { ExportServices } from './write-export';
 
 /** What is known about the file before any picture is read. */
-interface ExportSummary {
-  fileName: string;
-  omissions: Omission[];
+interface ExportSummary extends Pick<ExportDocument, 'title' | 'subject' | 'omissions'> {
   /** Set when there are too many pictures. The preview then shows the document without them. */
   pictureOverflow: PictureOverflow | null;
 }
@@ -32,8 +29,8 @@ export async function preparePreview(
 ): Promise<ExportPreview> {
   const { format, paper } = job.options;
   const { document, pictureOverflow } = buildJobDocument(job);
-  const fileName = buildFileName(document.fileNameParts, format);
-  const summary = { fileName, omissions: document.omissions, pictureOverflow };
+  const { title, subject, omissions } = document;
+  const summary = { title, subject, omissions, pictureOverflow };
   onSummary?.(summary);
 
   // Thumbnails are enough for a preview, and large pictures would be downloaded on every open.

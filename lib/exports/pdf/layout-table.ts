@@ -1,4 +1,4 @@
-import type { Pictures, RowGroup, Table, TotalRow } from '../model';
+import type { RowGroup, Table, TotalRow } from '../model';
 import { joinFragments, layoutBox, type FlowFragment, type Fragment } from './fragment';
 import {
   layoutColumnHeadings,
