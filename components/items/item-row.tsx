@@ -40,7 +40,7 @@ export function ItemRow({ item, today, showsProject }: ItemRowProps) {
         </Text>
       </Row>
       {isRejected && (
-        <Text variant="caption" isUserText numberOfLines={2}>
+        <Text variant="caption" isUserText numberOfLines={4}>
           {item.approvalComment}
         </Text>
       )}

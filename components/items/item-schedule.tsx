@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { RoomExportSheet } from '@/components/exports/room-export-sheet';
 import { RoomFooter } from '@/components/rooms/room-footer';
+import { RoomHeader } from '@/components/rooms/room-header';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Column, Row } from '@/components/ui/flex';
+import { Row } from '@/components/ui/flex';
 import { IconButton } from '@/components/ui/icon-button';
 import { GroupedList } from '@/components/ui/list';
 import { SearchField } from '@/components/ui/search-field';
-import { SectionHeader } from '@/components/ui/section';
 import { useToday } from '@/hooks/use-clock';
-import { useFormat } from '@/hooks/use-format';
 import { useRecords } from '@/hooks/use-records';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { matchesSearch } from '@/lib/format/search';
@@ -30,7 +29,6 @@ interface ItemScheduleProps {
 
 export function ItemSchedule({ projectId, isEditable }: ItemScheduleProps) {
   const { t } = useTranslation();
-  const { formatMoney, joinParts } = useFormat();
   const today = useToday();
   const items = useRecords('items', { projectId });
   const schedule = useStoreSelector((state) => selectSchedule(state, projectId));
@@ -83,15 +81,7 @@ export function ItemSchedule({ projectId, isEditable }: ItemScheduleProps) {
         header={items.length > 0 && header}
         renderGroupHeader={(group) => (
           <Row gap="none">
-            <Column fill>
-              <SectionHeader
-                title={group.room.name}
-                count={group.items.length}
-                detail={joinParts(
-                  ...group.totals.map((total) => formatMoney(total.amountMinor, total.currency)),
-                )}
-              />
-            </Column>
+            <RoomHeader room={group.room} items={group.items} totals={group.totals} />
             {isEditable && group.items.length > 0 && (
               <IconButton
                 icon="share-outline"

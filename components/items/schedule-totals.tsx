@@ -1,6 +1,7 @@
 import type { Item } from '@traklin/domain/items/records';
 import type { Money } from '@traklin/domain/money/totals';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/flex';
@@ -26,7 +27,7 @@ export function ScheduleTotals({ totals, items }: { totals: Money[]; items: read
             {joinParts(t('items.itemCount', { count: items.length }), t('items.beforeTax'))}
           </Text>
         </Column>
-        <Column gap="none" align="flex-end">
+        <Column gap="none" align="flex-end" style={styles.amounts}>
           {sortedTotals.map(({ amountMinor, currency }) => (
             <Text key={currency} variant="heading" tone="accent" isTabular>
               {formatMoney(amountMinor, currency)}
@@ -47,3 +48,5 @@ export function ScheduleTotals({ totals, items }: { totals: Money[]; items: read
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ amounts: { flexGrow: 1 } });

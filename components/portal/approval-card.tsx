@@ -26,7 +26,7 @@ export function ApprovalCard({ item, width }: { item: Item; width: DimensionValu
           fileId={item.imageFileId}
           variant="print"
           icon="cube-outline"
-          style={styles.picture}
+          style={item.imageFileId ? styles.picture : styles.placeholder}
         />
         <Column gap="none" style={styles.texts}>
           <Text variant="heading" numberOfLines={2}>
@@ -55,7 +55,9 @@ export function ApprovalCard({ item, width }: { item: Item; width: DimensionValu
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  picture: { width: '100%', aspectRatio: 5 / 4, borderRadius: 0 },
+  picture: { width: '100%', aspectRatio: 5 / 4 },
+  // Grows to match the neighbouring cards that have a picture.
+  placeholder: { flexGrow: 1, minHeight: 112 },
   texts: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   actions: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

@@ -93,5 +93,5 @@ export function ProjectCard({ project, today }: { project: Project; today: strin
 
 const styles = StyleSheet.create({
   pictures: { flexDirection: 'row', gap: 2 },
-  picture: { flex: 1, height: PICTURE_HEIGHT, borderRadius: 0 },
+  picture: { flex: 1, height: PICTURE_HEIGHT },
 });

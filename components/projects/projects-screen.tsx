@@ -77,7 +77,8 @@ export function ProjectsScreen() {
         <Button
           isCompact
           variant="secondary"
-          label={t('projects.new')}
+          label={t('projects.newShort')}
+          accessibilityLabel={t('projects.new')}
           onPress={() => setIsCreating(true)}
         />
       }

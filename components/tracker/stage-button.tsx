@@ -12,7 +12,7 @@ import { createThemedStyles } from '@/hooks/use-theme';
 
 import { StageBar } from './stage-bar';
 
-const STAGE_BAR_WIDTH = 84;
+const STAGE_BAR_WIDTH = 64;
 
 /** Shows an order's stage. Pressing it moves the order to the next stage. */
 export function StageButton({ item }: { item: Item }) {

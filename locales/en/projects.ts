@@ -3,6 +3,7 @@ export const projectsTexts = {
   project: 'Project',
   create: 'Create project',
   new: 'New project',
+  newShort: 'New',
   edit: 'Edit project',
   search: 'Search by project or client',
   empty: 'No projects yet',

@@ -6,6 +6,7 @@ export const projectsTexts: Translation<typeof english> = {
   project: 'פרויקט',
   create: 'יצירת פרויקט',
   new: 'פרויקט חדש',
+  newShort: 'חדש',
   edit: 'עריכת הפרויקט',
   search: 'חיפוש לפי פרויקט או לקוח',
   empty: 'עדיין אין פרויקטים',
