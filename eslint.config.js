@@ -59,7 +59,13 @@ const WEBRTC_GLOBALS = [
   'RTCPeerConnection',
   'RTCSessionDescription',
 ];
-const MISSING_METHODS = ['toSorted', 'isWellFormed', 'toWellFormed', 'formatRange'];
+const MISSING_METHODS = [
+  'toSorted',
+  'isWellFormed',
+  'toWellFormed',
+  'formatRange',
+  'throwIfAborted',
+];
 const MISSING_STATICS = {
   AbortSignal: ['any', 'timeout'],
   Array: ['fromAsync'],

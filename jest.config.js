@@ -16,6 +16,8 @@ const TRANSFORMED_PACKAGES = [
 export default {
   // The first test of a file also pays for transforming everything that it imports.
   testTimeout: 120_000,
+  // The default on two cores is one worker, which runs the presets one after the other.
+  maxWorkers: 2,
   globalSetup: '<rootDir>/test/support/native/global-setup.cjs',
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,

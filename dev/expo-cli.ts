@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
@@ -14,6 +15,12 @@ export const EXPO_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
 };
+
+/** Metro's default on two cores is one worker. */
+export const METRO_WORKER_ARGUMENTS = [
+  '--max-workers',
+  String(Math.min(availableParallelism(), 6)),
+];
 
 export function spawnExpo(
   projectDirectory: string,

@@ -25,7 +25,7 @@ export function FileViewer({ file }: { file: StoredFile }) {
   const { formatDateTime, formatFileSize, joinParts } = useFormat();
   const submitWrite = useWrite();
   const { runConfirmedAction } = useConfirmedAction();
-  const { shareFile, isPreparing } = useShareFile(file);
+  const { shareFile, openFile, isPreparing } = useShareFile(file);
   const uploader = useRecord('users', file.uploadedBy);
   const item = useRecord('items', file.itemId);
   const canDelete = isStaff(useCurrentUser()) && !file.messageId;
@@ -92,7 +92,7 @@ export function FileViewer({ file }: { file: StoredFile }) {
             icon="open-outline"
             label={t('files.open')}
             isLoading={isPreparing}
-            onPress={() => void shareFile()}
+            onPress={() => void openFile()}
           />
         </EmptyState>
       )}

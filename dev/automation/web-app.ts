@@ -4,12 +4,18 @@ import path from 'node:path';
 
 import express, { Router, type RequestHandler } from 'express';
 
-import { DEV_DIRECTORY, runExpo } from '../expo-cli';
+import { DEV_DIRECTORY, METRO_WORKER_ARGUMENTS, runExpo } from '../expo-cli';
 
 const EXPORT_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');
 
 async function createExportHandler(): Promise<RequestHandler> {
-  await runExpo(DEV_DIRECTORY, ['export', '--platform', 'web', '--no-minify']);
+  await runExpo(DEV_DIRECTORY, [
+    'export',
+    '--platform',
+    'web',
+    '--no-minify',
+    ...METRO_WORKER_ARGUMENTS,
+  ]);
   return Router()
     .use(express.static(EXPORT_DIRECTORY))
     .use((_request, response) => response.sendFile('index.html', { root: EXPORT_DIRECTORY }));

@@ -1,5 +1,5 @@
 import type { LocalFiles } from '@/lib/device/local-files';
-import type { IncomingShares, ShareSheet } from '@/lib/device/sharing';
+import type { IncomingShares, ShareRequest, ShareSheet } from '@/lib/device/sharing';
 
 import { createElement, showSystemDialog } from './dialog';
 import { addListener } from './events';
@@ -8,19 +8,19 @@ const SHARED_TEXT_KEY = 'sharedText';
 const SHARED_TEXT_EVENT = 'sharedtextchange';
 
 export function createShareSheet(files: LocalFiles): ShareSheet {
-  return {
-    async shareFile({ path, mimeType }) {
-      const uri = await files.getUri(path);
-      if (!uri) throw new Error(`File ${path} does not exist`);
+  async function shareFile({ path, mimeType }: ShareRequest): Promise<void> {
+    const uri = await files.getUri(path);
+    if (!uri) throw new Error(`File ${path} does not exist`);
 
-      const response = await fetch(uri);
-      const href = URL.createObjectURL(new Blob([await response.blob()], { type: mimeType }));
-      const fileName = path.slice(path.lastIndexOf('/') + 1);
-      const openLink = createElement('a', { href, target: '_blank' }, 'Open');
-      const saveLink = createElement('a', { href, download: fileName, type: mimeType }, 'Save');
-      await showSystemDialog('Share sheet', [fileName, openLink, saveLink], ['Close']);
-    },
-  };
+    const response = await fetch(uri);
+    const href = URL.createObjectURL(new Blob([await response.blob()], { type: mimeType }));
+    const fileName = path.slice(path.lastIndexOf('/') + 1);
+    const openLink = createElement('a', { href, target: '_blank' }, 'Open');
+    const saveLink = createElement('a', { href, download: fileName, type: mimeType }, 'Save');
+    await showSystemDialog('Share sheet', [fileName, openLink, saveLink], ['Close']);
+  }
+
+  return { shareFile, openFile: shareFile };
 }
 
 /** Does what another app does when it shares `text` to Traklin. */

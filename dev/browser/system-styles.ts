@@ -1,4 +1,9 @@
 const STYLES = `
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .system-ui {
   color-scheme: light dark;
   box-sizing: border-box;

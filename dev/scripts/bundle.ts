@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { ROOT_DIRECTORY, runExpo } from '../expo-cli';
+import { METRO_WORKER_ARGUMENTS, ROOT_DIRECTORY, runExpo } from '../expo-cli';
 import { findDevelopmentSources } from './find-development-sources';
 
 const PLATFORMS = ['ios', 'android'];
@@ -16,6 +16,7 @@ if (!hasHermesCompiler) console.warn('Linux on Arm has no Hermes compiler: expor
 await runExpo(ROOT_DIRECTORY, [
   'export',
   '--source-maps',
+  ...METRO_WORKER_ARGUMENTS,
   ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
   ...(hasHermesCompiler ? [] : ['--no-bytecode']),
 ]);

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createDatabaseIfMissing, getDatabaseUrl } from '../database';
-import { DEV_DIRECTORY, ROOT_DIRECTORY, spawnExpo } from '../expo-cli';
+import { DEV_DIRECTORY, METRO_WORKER_ARGUMENTS, ROOT_DIRECTORY, spawnExpo } from '../expo-cli';
 import { SAMPLE_PASSWORD, SAMPLE_PEOPLE } from '../sample/people';
 import { seedSampleData } from '../sample/seed-sample-data';
 import { startDevServer } from '../server/dev-server';
@@ -31,7 +31,13 @@ async function assertPortIsFree(port: string, address: string, settingName: stri
 
 function startMetro(apiUrl: string) {
   const environment = { EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL || apiUrl };
-  const startArguments = ['start', '--port', appPort, host === LOOPBACK ? '--localhost' : '--lan'];
+  const startArguments = [
+    'start',
+    '--port',
+    appPort,
+    host === LOOPBACK ? '--localhost' : '--lan',
+    ...METRO_WORKER_ARGUMENTS,
+  ];
   return isForPhone
     ? spawnExpo(path.join(DEV_DIRECTORY, 'phone'), [...startArguments, '--dev-client'], environment)
     : spawnExpo(DEV_DIRECTORY, startArguments, environment);

@@ -3,6 +3,7 @@ import type { StoredFile } from '@traklin/domain/files/records';
 import { useAction } from '@/hooks/use-action';
 import { useDevice } from '@/hooks/use-device';
 import type { LocalPath } from '@/lib/device/local-files';
+import type { ShareSheet } from '@/lib/device/sharing';
 import { sanitizeFileName } from '@/lib/files/file-name';
 
 import { useFileCache } from './use-file-cache';
@@ -22,12 +23,14 @@ export function useShareFile(file: StoredFile) {
     await files.copyFromUri(uri, path);
   }
 
-  async function shareFile(): Promise<void> {
+  async function sendFile(send: ShareSheet['shareFile']): Promise<void> {
     if (!(await copyAction.runAction(copyToNamedPath))) return;
-    await sheetAction.runAction(() =>
-      shareSheet.shareFile({ path, mimeType: file.mime, title: file.name }),
-    );
+    await sheetAction.runAction(() => send({ path, mimeType: file.mime, title: file.name }));
   }
 
-  return { shareFile, isPreparing: copyAction.isPending };
+  return {
+    shareFile: () => sendFile(shareSheet.shareFile),
+    openFile: () => sendFile(shareSheet.openFile),
+    isPreparing: copyAction.isPending,
+  };
 }

@@ -15,6 +15,8 @@ export interface ShareSheet {
    * whether the file was sent, so no busy state may wait for it.
    */
   shareFile(request: ShareRequest): Promise<void>;
+  /** Opens the file in a viewer on Android. Without one, and on iOS, it is `shareFile`. */
+  openFile(request: ShareRequest): Promise<void>;
 }
 
 export interface IncomingShares {

@@ -1,21 +1,34 @@
+import { getContentUriAsync } from 'expo-file-system/legacy';
+import { startActivityAsync } from 'expo-intent-launcher';
 import * as Linking from 'expo-linking';
 import * as Sharing from 'expo-sharing';
-import { AppState, Dimensions } from 'react-native';
+import { AppState, Dimensions, Platform } from 'react-native';
 
-import type { IncomingShares, ShareSheet } from '../sharing';
+import type { IncomingShares, ShareRequest, ShareSheet } from '../sharing';
 import { getFileUri } from './file-uris';
 
-export const shareSheet: ShareSheet = {
-  shareFile({ path, mimeType, title }) {
-    const { width, height } = Dimensions.get('window');
-    return Sharing.shareAsync(getFileUri(path), {
-      mimeType,
-      dialogTitle: title,
-      // An iPad shows the sheet as a popover at this point.
-      anchor: { x: width / 2, y: height / 2 },
-    });
-  },
-};
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
+
+function shareFile({ path, mimeType, title }: ShareRequest): Promise<void> {
+  const { width, height } = Dimensions.get('window');
+  return Sharing.shareAsync(getFileUri(path), {
+    mimeType,
+    dialogTitle: title,
+    // An iPad shows the sheet as a popover at this point.
+    anchor: { x: width / 2, y: height / 2 },
+  });
+}
+
+async function openFile(request: ShareRequest): Promise<void> {
+  if (Platform.OS !== 'android') return shareFile(request);
+
+  const data = await getContentUriAsync(getFileUri(request.path));
+  const intent = { data, type: request.mimeType, flags: FLAG_GRANT_READ_URI_PERMISSION };
+  // This rejects when no installed app views the type.
+  await startActivityAsync('android.intent.action.VIEW', intent).catch(() => shareFile(request));
+}
+
+export const shareSheet: ShareSheet = { shareFile, openFile };
 
 export const incomingShares: IncomingShares = {
   getSharedText() {

@@ -36,6 +36,7 @@ export const fakeFileSystem = {
   async deleteAsync(uri, options) {
     if (!storedFiles.delete(uri) && !options?.idempotent) throw new Error(`${uri} does not exist`);
   },
+  getContentUriAsync: async (uri) => uri.replace('file:///', 'content://'),
   createDownloadResumable: jest.fn(),
   createUploadTask: jest.fn(),
 };
