@@ -17,6 +17,7 @@ function selectFirstSlot({ page, t }: BrowserDevice) {
 }
 
 export const callScreens: Screen[] = [
+  { name: 'calls-month-client', role: 'client', route: '/calls' },
   { name: 'calls-month', role: 'admin', route: '/calls' },
   {
     name: 'calls-week',

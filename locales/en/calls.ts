@@ -157,7 +157,7 @@ export const callsTexts = {
     removeHours: 'Remove these hours',
     copyToWorkingDays: 'Use on all my working days',
     zoneMismatch:
-      'Your hours and emails use {{accountZone}} time, but this phone is on {{phoneZone}} time.',
+      'Your invitations and availability use {{accountZone}} time, but this phone is on {{phoneZone}} time.',
     usePhoneZone: 'Use this phone’s time zone',
     rules: 'Booking rules',
     buffer: 'Buffer between calls',

@@ -162,7 +162,7 @@ export const callsTexts: Translation<typeof english> = {
     removeHours: 'הסרת טווח השעות',
     copyToWorkingDays: 'אותן שעות בכל ימי העבודה שלי',
     zoneMismatch:
-      'השעות והמיילים שלך לפי שעון {{accountZone}}, אבל הטלפון מכוון לשעון {{phoneZone}}.',
+      'הזימונים והזמינות שלך לפי שעון {{accountZone}}, אבל הטלפון מכוון לשעון {{phoneZone}}.',
     usePhoneZone: 'מעבר לאזור הזמן של הטלפון',
     rules: 'כללי קביעה',
     buffer: 'מרווח בין שיחות',

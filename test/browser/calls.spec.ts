@@ -179,3 +179,20 @@ test('working hours and a time block shape the slots that a client is offered', 
     .poll(() => client.call('getCallAvailability', query))
     .toEqual({ slots: [getInstant('12:00')] });
 });
+
+test("choosing a day with calls folds the month and shows that day's agenda", async ({
+  server,
+  openDevice,
+}) => {
+  const { member, client } = await createCallStudio(server);
+  await bookCalls(member, [client]);
+  const device = await openDevice(member);
+  await device.openRoute('/calls');
+  await pickValue(device, /^Choose a date/, `${BOOKING_DATE.slice(0, 7)}-01`);
+  await device.page.getByRole('radio', { name: '1 call' }).click();
+
+  await expect(device.page.getByRole('radio')).toHaveCount(7);
+  await expect(
+    device.page.getByRole('button', { name: /^10:00.*Kitchen review/ }),
+  ).toBeInViewport();
+});

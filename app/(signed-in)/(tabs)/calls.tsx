@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ZoneNotice } from '@/components/calls/availability/zone-notice';
 import { CalendarCard } from '@/components/calls/calendar/calendar-card';
 import { DayAgenda } from '@/components/calls/calendar/day-agenda';
 import { CallList } from '@/components/calls/call-list';
@@ -64,6 +65,7 @@ export default function CallsScreen() {
     >
       {view === 'calendar' && (
         <ScrollArea>
+          {user.role === 'client' && <ZoneNotice />}
           {nextCall && <NextCallCard call={nextCall} now={now} />}
           <CalendarCard
             calls={calls}

@@ -4,31 +4,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { useCallFormat } from '@/hooks/calls/use-call-format';
 import { useCurrentUser, useStudio } from '@/hooks/use-account';
-import { useAction } from '@/hooks/use-action';
-import { useNow, useToday } from '@/hooks/use-clock';
-import { useDevice } from '@/hooks/use-device';
+import { useToday } from '@/hooks/use-clock';
 import { useFormat } from '@/hooks/use-format';
-import { useWrite } from '@/hooks/use-write';
 import { getZoneCity } from '@/lib/format/time-zones';
 
 import { WorkingDaySheet } from './working-day-sheet';
+import { ZoneNotice } from './zone-notice';
 
 export function WorkingHoursSection() {
   const { t } = useTranslation();
   const { formatDate, formatMinuteOfDay } = useFormat();
-  const { formatForeignTime } = useCallFormat();
-  const { runAction } = useAction();
-  const submitWrite = useWrite();
   const user = useCurrentUser();
   const studio = useStudio();
-  const now = useNow();
-  const phoneZone = useDevice().system.getTimeZone();
   const firstDate = getWeekStartDate(useToday(), studio.weekStart);
   const [editedDate, setEditedDate] = useState<string | null>(null);
   const workingHours = getWorkingHours(user, studio);
@@ -46,20 +37,7 @@ export function WorkingHoursSection() {
 
   return (
     <Section title={t('calls.availability.workingHours')} detail={getZoneCity(user.timeZone)}>
-      {formatForeignTime(now, user.timeZone) !== null && (
-        <Notice
-          tone="info"
-          icon="globe-outline"
-          message={t('calls.availability.zoneMismatch', {
-            accountZone: getZoneCity(user.timeZone),
-            phoneZone: getZoneCity(phoneZone),
-          })}
-          action={{
-            label: t('calls.availability.usePhoneZone'),
-            onPress: () => runAction(() => submitWrite('updateMe', { timeZone: phoneZone })),
-          }}
-        />
-      )}
+      <ZoneNotice />
       <RowGroup>
         {dates.map((date) => (
           <ListRow

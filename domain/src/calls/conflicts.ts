@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema, instantSchema } from '../core/fields';
 
-export const conflictSchema = z.object({
+const conflictSchema = z.object({
   /** Null when the whole studio is closed. */
   userId: idSchema.nullable(),
   /**

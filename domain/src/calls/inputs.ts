@@ -11,7 +11,7 @@ import {
 } from './records';
 
 export const DEFAULT_DURATION_MIN = 30;
-export const MAX_AVAILABILITY_DAY_COUNT = 42;
+const MAX_AVAILABILITY_DAY_COUNT = 42;
 
 /** Which occurrences of a series a change applies to. */
 export const scopeSchema = z.enum(['this', 'following']);

@@ -11,9 +11,9 @@ import {
   timeZoneSchema,
 } from '../core/fields';
 
-export const MAX_PARTICIPANT_COUNT = 30;
+const MAX_PARTICIPANT_COUNT = 30;
 export const MAX_VIDEO_PARTICIPANT_COUNT = 6;
-export const MAX_DURATION_MIN = 480;
+const MAX_DURATION_MIN = 480;
 export const MAX_OCCURRENCE_COUNT = 26;
 
 export const callReplySchema = z.object({

@@ -31,7 +31,7 @@ export function isUpcomingCall(call: Call, now: string): boolean {
   return getCallStatus(call, now) === 'scheduled';
 }
 
-export type JoinRefusal = 'not_participant' | 'cancelled' | 'phone_call' | 'ended';
+type JoinRefusal = 'not_participant' | 'cancelled' | 'phone_call' | 'ended';
 
 /** Returns why `userId` cannot enter the call's room, or null. Joining early is allowed. */
 export function getJoinRefusal(call: Call, userId: string, now: string): JoinRefusal | null {

@@ -46,7 +46,7 @@ export const callsFeature: Feature = {
     createCall: (input, context) => runBookingWrite(context, (write) => createCall(write, input)),
     updateCall: (input, context) => runBookingWrite(context, (write) => updateCall(write, input)),
     replyToCall: (input, context) =>
-      runWrite(context, async (write) => {
+      runBookingWrite(context, async (write) => {
         const { updated } = await applyRule(write, replyToCall, input);
         await announceReply(write, updated?.calls ?? []);
       }),

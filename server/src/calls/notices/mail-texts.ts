@@ -29,6 +29,7 @@ const englishTexts = {
     proposed: (name: string) => `${name} proposed another time.`,
   },
   labels: {
+    title: 'What',
     when: 'When',
     previousTime: 'Previous time',
     proposedTime: 'Proposed time',
@@ -42,6 +43,7 @@ const englishTexts = {
   },
   media: { video: 'Video call in Traklin', phone: 'By phone' },
   actions: { reply: 'Reply or join in Traklin', open: 'Open the call' },
+  seriesIntroduction: 'This applies to all the dates below.',
   seriesFootnote: 'The calendar invitation for each later call arrives two weeks before it.',
 };
 
@@ -76,6 +78,7 @@ export const callMailTexts: Record<Language, typeof englishTexts> = {
       proposed: (name) => `התקבלה הצעה למועד אחר מאת ${name}.`,
     },
     labels: {
+      title: 'נושא',
       when: 'מתי',
       previousTime: 'המועד הקודם',
       proposedTime: 'המועד המוצע',
@@ -89,6 +92,7 @@ export const callMailTexts: Record<Language, typeof englishTexts> = {
     },
     media: { video: 'שיחת וידאו ב־Traklin', phone: 'בטלפון' },
     actions: { reply: 'מענה או הצטרפות ב־Traklin', open: 'פתיחת השיחה' },
+    seriesIntroduction: 'ההודעה מתייחסת לכל המועדים שברשימה.',
     seriesFootnote: 'זימון ליומן לכל אחת מהשיחות הבאות יישלח שבועיים לפניה.',
   },
 };

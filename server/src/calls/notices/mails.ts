@@ -1,6 +1,6 @@
 import type { Call } from '@traklin/domain/calls/records';
 
-import { isolateText, type MailContent } from '../../mail/content';
+import type { MailContent } from '../../mail/content';
 import type { Services } from '../../services';
 import { buildViewCalendarFile, getCallPath, type CallView } from './call-view';
 import { callMailTexts } from './mail-texts';
@@ -22,21 +22,24 @@ export function buildCallMail(view: CallView, options: CallMailOptions): MailCon
   const { formatStart, formatDateAndTimes, formatZoneName } = createTimeFormats(recipient);
   const starts = [call, ...followingCalls].map(({ startsAt }) => formatStart(startsAt));
 
+  const isCancelled = call.status === 'cancelled';
+
   const details = [
+    { label: labels.title, value: call.title },
     starts.length > 1
       ? { label: labels.dates, value: starts.join('\n') }
       : { label: labels.when, value: formatDateAndTimes(call) },
     ...timeDetails,
     { label: labels.timeZone, value: formatZoneName() },
     { label: labels.reason, value: call.cancelReason },
-    { label: labels.medium, value: media[call.medium] },
+    { label: labels.medium, value: isCancelled ? '' : media[call.medium] },
     { label: labels.participants, value: view.participantNames.join('\n') },
     { label: labels.project, value: view.projectName },
-    { label: labels.agenda, value: call.agenda },
+    { label: labels.agenda, value: isCancelled ? '' : call.agenda },
   ];
   return {
     subject: `${headline}: ${call.title} · ${formatStart(call.startsAt)}`,
-    heading: isolateText(call.title),
+    heading: headline,
     paragraphs: [introduction],
     details: details.filter(({ value }) => value !== ''),
     action: { label: actions.open, path: getCallPath(call) },
@@ -56,7 +59,7 @@ export function buildNoticeMail(
 
   const mail = buildCallMail(view, {
     headline: texts.headlines[kind],
-    introduction: texts.introductions[kind],
+    introduction: followingCalls.length > 0 ? texts.seriesIntroduction : texts.introductions[kind],
     timeDetails: [{ label: texts.labels.previousTime, value: previousTime }],
     followingCalls,
   });
@@ -71,5 +74,6 @@ export function buildNoticeMail(
     mail.action = { label: texts.actions.reply, path: getCallPath(call) };
     mail.footnote = hasDelayedInvitations ? texts.seriesFootnote : undefined;
   }
+  if (kind === 'removed') mail.action = undefined;
   return mail;
 }

@@ -8,8 +8,7 @@ export interface CallChange {
 }
 
 /** `occurrence` is the delayed invitation to a later call of a series. */
-export type NoticeKind =
-  'invited' | 'occurrence' | 'rescheduled' | 'updated' | 'cancelled' | 'removed';
+type NoticeKind = 'invited' | 'occurrence' | 'rescheduled' | 'updated' | 'cancelled' | 'removed';
 
 export interface CallNotice {
   kind: NoticeKind;
