@@ -15,6 +15,11 @@ async function runServer(): Promise<void> {
   const environment = parseEnvironment(serverEnvironmentSchema, loadEnvironment());
   const settings = buildSettings(environment);
   const logger = createLogger(environment.LOG_LEVEL);
+  // Node would print the error whole, with the parameters of a failed query.
+  process.on('uncaughtException', (error) => {
+    logger.fatal({ error }, 'Uncaught exception');
+    process.exit(1);
+  });
   const mailer = createTransport({
     url: environment.SMTP_URL,
     connectionTimeout: SMTP_TIMEOUT_MS,

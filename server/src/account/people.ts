@@ -79,6 +79,8 @@ export function reactivateUser({ id }: ParsedInput<'reactivateUser'>, context: C
   return runWrite(context, async (write) => {
     const user = await write.read((records) => peopleRules.requireUndeletedUser(records, id));
     if (user.status !== 'deactivated') return;
+    // A login that raced the deactivation can have left a session behind.
+    await endUserSessions(write, id);
     const [account] = await write.db.select().from(accounts).where(eq(accounts.userId, id));
     const status = account?.passwordHash ? 'active' : 'invited';
     await write.save({ updated: { users: [{ ...user, status }] } });

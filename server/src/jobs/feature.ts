@@ -5,7 +5,7 @@ import type { Job } from './job';
 
 /**
  * A job stays locked when its process is killed or loses the database, and graphile-worker frees
- * it only after four hours. No job runs for as long as this one waits.
+ * it only after four hours. Every job must finish within the three minutes allowed here.
  */
 const unlockAbandonedJobsJob: Job<unknown> = {
   name: 'unlock_abandoned_jobs',

@@ -10,6 +10,8 @@ import { createWorkerLogger } from './worker-logger';
 
 const CONCURRENT_JOB_COUNT = 2;
 const RESTART_DELAY_MS = 1_000;
+/** The priority keeps scheduled jobs ahead of mail that waits on a slow SMTP server. */
+const CRON_OPTIONS = { backfillPeriod: 0, maxAttempts: 1, priority: -1 };
 
 function createTask(job: Job<never>, services: Services): Task {
   return async (payload) => {
@@ -34,7 +36,7 @@ function startRunner(services: Services, pool: pg.Pool): Promise<Runner> {
     taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(job, services)])),
     parsedCronItems: parseCronItems(
       jobs.flatMap(({ name, cron }) =>
-        cron ? [{ task: name, match: cron, options: { backfillPeriod: 0, maxAttempts: 1 } }] : [],
+        cron ? [{ task: name, match: cron, options: CRON_OPTIONS }] : [],
       ),
     ),
   });

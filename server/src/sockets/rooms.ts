@@ -2,7 +2,7 @@ import { isStaff, type Actor } from '@traklin/domain/core/roles';
 import type { ClientToServerEvents, ServerToClientEvents } from '@traklin/domain/socket-events';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 
-export interface SocketData {
+interface SocketData {
   userId: string;
   studioId: string;
   sessionId: string;
