@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/layout';
@@ -9,6 +9,9 @@ import { Icon } from './icon';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+/** Below this window width, divided by the font scale, `value` and `trailing` move under the title. */
+const MIN_INLINE_WIDTH = 330;
 
 interface ListRowProps {
   title: string;
@@ -68,6 +71,21 @@ export function ListRow(props: ListRowProps) {
 function RowContent(props: ListRowProps) {
   const { title, subtitle, value, icon, leading, trailing, isDestructive, isDone } = props;
   const titleTone = isDestructive ? 'danger' : 'text';
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+
+  const details = (
+    <>
+      {value ? (
+        <Text tone="muted" numberOfLines={2} style={!isStacked && styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing && (
+        <View style={isStacked ? styles.stackedTrailing : styles.trailing}>{trailing}</View>
+      )}
+    </>
+  );
 
   return (
     <>
@@ -88,13 +106,9 @@ function RowContent(props: ListRowProps) {
           </Text>
         ) : null}
         {props.children}
+        {isStacked && details}
       </View>
-      {value ? (
-        <Text tone="muted" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {!isStacked && details}
       {props.hasChevron && <Icon name="chevron-forward" size={18} tone="muted" />}
     </>
   );
@@ -118,5 +132,11 @@ const styles = StyleSheet.create({
   trailingAction: { flexDirection: 'row', alignItems: 'center', paddingEnd: SPACING.md },
   texts: { flex: 1, gap: 2 },
   value: { maxWidth: '45%' },
+  stackedTrailing: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
   trailing: { maxWidth: '45%', alignItems: 'flex-end', gap: SPACING.xs },
 });

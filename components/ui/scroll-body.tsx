@@ -23,6 +23,7 @@ export function ScrollBody({ children, footer, bottomInset, refreshControl }: Sc
     <>
       <KeyboardAwareScrollView
         bottomOffset={FOCUSED_FIELD_MARGIN + (footer ? footerHeight - bottomInset : 0)}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={Boolean(refreshControl)}
         refreshControl={refreshControl}

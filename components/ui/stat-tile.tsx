@@ -20,13 +20,7 @@ interface StatTileProps {
 /** One figure with its label. Tiles in a Row share its width and height. */
 export function StatTile({ label, value, icon, tone, onPress }: StatTileProps) {
   return (
-    <Card
-      padding="md"
-      gap="none"
-      onPress={onPress}
-      accessibilityLabel={`${label}: ${value}`}
-      style={styles.tile}
-    >
+    <Card padding="md" gap="none" onPress={onPress} style={styles.tile}>
       <Row justify="space-between">
         <Text variant={typeof value === 'number' ? 'title' : 'heading'} tone={tone} isTabular>
           {value}

@@ -1,6 +1,6 @@
-import { Pressable, StyleSheet, Switch } from 'react-native';
+import { Platform, Pressable, StyleSheet, Switch, type SwitchProps } from 'react-native';
 
-import { THEMES } from '@/constants/colors';
+import type { Colors } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { CONTROL_HEIGHT, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/use-theme';
@@ -9,7 +9,20 @@ import { Column } from './flex';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
 
-const THUMB_COLOR = THEMES.light.colors.surface;
+const TRACK_ALPHA_HEX = '66';
+
+/** iOS tints a track that contains the thumb; Android tints a thumb that overhangs its track. */
+function getSwitchColors(colors: Colors, isOn: boolean): SwitchProps {
+  if (Platform.OS === 'ios') return { trackColor: { true: colors.accent } };
+  return {
+    trackColor: {
+      false: colors.controlBorder + TRACK_ALPHA_HEX,
+      true: colors.accent + TRACK_ALPHA_HEX,
+    },
+    thumbColor: isOn ? colors.accent : colors.controlBorder,
+    activeThumbColor: colors.accent,
+  };
+}
 
 interface SwitchRowProps {
   label: string;
@@ -56,9 +69,7 @@ export function SwitchRow({
         value={value}
         onValueChange={onChange}
         disabled={disabled}
-        trackColor={{ false: colors.controlBorder, true: colors.accent }}
-        thumbColor={THUMB_COLOR}
-        activeThumbColor={THUMB_COLOR}
+        {...getSwitchColors(colors, value)}
         style={styles.switch}
       />
     </Column>

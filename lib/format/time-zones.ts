@@ -5,7 +5,7 @@ import type { Language } from '@/lib/i18n/languages';
 import { getCountryName } from './countries';
 import { getFormats } from './formats';
 
-export const MAX_CITY_COUNT = 2;
+const MAX_CITY_COUNT = 2;
 
 export function getZoneCity(timeZone: string): string {
   return timeZone.replace(/.*\//, '').replaceAll('_', ' ');

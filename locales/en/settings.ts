@@ -5,7 +5,7 @@ export const settingsTexts = {
   account: 'Account',
   language: 'Language',
   appearance: 'Appearance',
-  followDevice: 'Follow the device',
+  followDevice: 'Follow device',
   light: 'Light',
   dark: 'Dark',
   version: 'Version {{version}}',
