@@ -35,6 +35,7 @@ CREATE TABLE "studios" (
 	"time_zone" text NOT NULL,
 	"logo_file_id" uuid,
 	"address" text NOT NULL,
+	"phone" text NOT NULL,
 	"country" text,
 	"tax_number" text NOT NULL,
 	"bank_details" text NOT NULL,
