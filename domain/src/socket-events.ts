@@ -1,5 +1,14 @@
 import type { ErrorBody } from './core/error-body';
 import type { ItemStatus } from './items/records';
+import type {
+  Ejection,
+  EnterRoomInput,
+  EnterRoomReply,
+  MediaState,
+  ReceivedSignal,
+  Roster,
+  Signal,
+} from './call-room/protocol';
 import type { Call } from './calls/records';
 import type { Message, ReadMarker } from './messages/records';
 import type { Banner } from './notifications/banner';
@@ -16,6 +25,9 @@ export interface ServerToClientEvents {
   'message:read'(readMarker: ReadMarker): void;
   'item:stage'(event: { itemId: string; status: ItemStatus }): void;
   'call:updated'(call: Call): void;
+  'call-room:roster'(roster: Roster): void;
+  'call-room:signal'(event: ReceivedSignal): void;
+  'call-room:ejected'(event: Ejection): void;
 }
 
 /** Each event takes one payload and an acknowledgement. */
@@ -23,5 +35,12 @@ export interface ClientToServerEvents {
   'message:send'(
     input: { id: string; threadId: string; body: string; idempotencyKey?: string },
     acknowledge: Acknowledge<WriteReply>,
+  ): void;
+  'call-room:enter'(input: EnterRoomInput, acknowledge: Acknowledge<EnterRoomReply>): void;
+  'call-room:leave'(input: { peerId: string }, acknowledge: Acknowledge<object>): void;
+  'call-room:media'(input: MediaState & { peerId: string }, acknowledge: Acknowledge<object>): void;
+  'call-room:signal'(
+    input: { toPeerId: string; signal: Signal },
+    acknowledge: Acknowledge<object>,
   ): void;
 }

@@ -1,4 +1,5 @@
 import { accountFeature } from './account/feature';
+import { callRoomFeature } from './call-room/feature';
 import { callsFeature } from './calls/feature';
 import type { Feature } from './feature';
 import { filesFeature } from './files/feature';
@@ -15,6 +16,7 @@ export const features: Feature[] = [
   // `onSave` hooks run in this order.
   accountFeature,
   callsFeature,
+  callRoomFeature,
   filesFeature,
   invoicesFeature,
   itemsFeature,
