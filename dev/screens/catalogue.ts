@@ -1,4 +1,5 @@
 import { accountScreens } from './account';
+import { callRoomScreens } from './call-room';
 import { callScreens } from './calls';
 import { exportScreens } from './exports';
 import { fileScreens } from './files';
@@ -19,6 +20,7 @@ export const screens: Screen[] = [
   ...itemScreens,
   ...portalScreens,
   ...callScreens,
+  ...callRoomScreens,
   ...settingsScreens,
   ...syncScreens,
   ...timeScreens,

@@ -46,6 +46,7 @@ export interface CallMedia {
   /** Takes audio focus, routes audio to the speaker and keeps the screen awake. */
   startSession(): void;
   stopSession(): void;
+  /** Enabled means a connected headset or else the speaker. Disabled means the earpiece. */
   setSpeakerEnabled(isEnabled: boolean): void;
   /** Covers its parent. Keep it mounted for a remote stream without video: it plays the audio. */
   VideoView: ComponentType<VideoViewProps>;

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { PermissionsAndroid, Platform, StyleSheet } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import * as WebRTC from 'react-native-webrtc';
 
@@ -7,6 +7,14 @@ import type { CallMedia, PeerConnection, VideoViewProps } from '../call-media';
 // react-native-webrtc follows the W3C API but declares its own types, hence this file's casts.
 type NativeConfiguration = ConstructorParameters<typeof WebRTC.RTCPeerConnection>[0];
 type NativeConstraints = Parameters<typeof WebRTC.mediaDevices.getUserMedia>[0];
+
+const ANDROID_12_API_LEVEL = 31;
+
+/** From Android 12, InCallManager ignores Bluetooth headsets unless this permission is granted. */
+async function requestBluetoothPermission(): Promise<void> {
+  if (Platform.OS !== 'android' || Platform.Version < ANDROID_12_API_LEVEL) return;
+  await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT');
+}
 
 function getNativeStream(stream: MediaStream): WebRTC.MediaStream {
   return stream as unknown as WebRTC.MediaStream;
@@ -31,6 +39,7 @@ export const callMedia: CallMedia = {
 
   async getUserMedia(constraints) {
     const stream = await WebRTC.mediaDevices.getUserMedia(constraints as NativeConstraints);
+    await requestBluetoothPermission();
     return stream as unknown as MediaStream;
   },
 
@@ -55,6 +64,10 @@ export const callMedia: CallMedia = {
     InCallManager.stop();
   },
 
-  setSpeakerEnabled: (isEnabled) => InCallManager.setForceSpeakerphoneOn(isEnabled),
+  setSpeakerEnabled(isEnabled) {
+    // `true` would override a headset. Null, which the typings omit, restores the default route.
+    InCallManager.setForceSpeakerphoneOn((isEnabled ? null : false) as boolean);
+  },
+
   VideoView,
 };

@@ -39,6 +39,13 @@ test('the screen stays awake only during a session', () => {
   expect(InCallManager.setKeepScreenOn.mock.calls).toEqual([[true], [false]]);
 });
 
+test('turning the speaker back on restores the default route, which prefers a headset', () => {
+  callMedia.setSpeakerEnabled(false);
+  callMedia.setSpeakerEnabled(true);
+
+  expect(InCallManager.setForceSpeakerphoneOn.mock.calls).toEqual([[false], [null]]);
+});
+
 test('the local preview is drawn above remote video', () => {
   render(<callMedia.VideoView stream={stream} isLocal isMirrored />);
 

@@ -1,0 +1,7 @@
+import { useSyncExternalStore } from 'react';
+
+import type { Observable } from '@/lib/call-room/observable';
+
+export function useObservable<State>({ subscribe, getState }: Observable<State>): State {
+  return useSyncExternalStore(subscribe, getState);
+}
