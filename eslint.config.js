@@ -21,6 +21,7 @@ const nativeImports = {
     '@react-native-community/*',
     '@sentry/*',
     'expo-file-system',
+    'expo-intent-launcher',
     'expo-local-authentication',
     'expo-print',
     'expo-screen-capture',
@@ -109,6 +110,12 @@ export default defineConfig([
       'import/no-named-as-default-member': 'off',
       'import/no-unresolved': 'off',
     },
+  },
+  {
+    // These rules are for code in which Metro inlines environment variables.
+    files: ['bench/**', 'dev/**', 'server/**', 'test/**'],
+    ignores: ['dev/browser/**', 'dev/phone/**'],
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
 

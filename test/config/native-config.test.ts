@@ -9,7 +9,8 @@ import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../../dev/expo-cli';
 const PERMISSION_USES = {
   ACCESS_NETWORK_STATE: 'retrying when the network returns',
   ACCESS_WIFI_STATE: 'retrying when the network returns',
-  BLUETOOTH: 'headsets in calls',
+  BLUETOOTH: 'headsets in calls before Android 12',
+  BLUETOOTH_CONNECT: 'headsets in calls',
   CAMERA: 'photos and calls',
   DETECT_SCREEN_CAPTURE: 'expo-screen-capture, which needs it to start on Android 14',
   INTERNET: 'the server',

@@ -3,7 +3,6 @@ import { shareAsync } from 'expo-sharing';
 
 import { shareSheet } from '@/lib/device/native/sharing';
 
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => {}) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const request = { path: 'cache/plan.pdf', mimeType: 'application/pdf', title: 'Plan' };

@@ -21,6 +21,7 @@ jest.dontMock('@shopify/flash-list');
 
 // These need their native module at import and publish no mock.
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), setUser: jest.fn() }));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => {}) }));
 jest.mock('react-native-incall-manager');
 jest.mock('react-native-webview', () => ({ WebView: jest.fn(() => null) }));
 jest.mock('react-native-webrtc', () => ({
