@@ -6,8 +6,8 @@ import { after, test } from 'node:test';
 import { createLogger } from '@traklin/server/logger';
 import { parseEnvironment, serverEnvironmentSchema } from '@traklin/server/settings';
 
+import { runMaintenanceQuery } from '../../dev/database';
 import { createTestClient } from '../support/api-client';
-import { runMaintenanceQuery } from '../support/database';
 import { getMailLink } from '../support/mailbox';
 import { startTestServer } from '../support/server';
 import { buildEnvironment, spawnScript, waitForServerUrl } from '../support/server-process';

@@ -144,6 +144,7 @@ export async function insertProjectRecords(
       projectId,
       startsAt: `${FUTURE_DATE}T15:00:00.000Z`,
       organizerId: userId,
+      invitationSent: true,
       participantIds: [...new Set([userId, studio.member.id, client.id])],
     }),
     timeBlock: addRecord('timeBlocks', {

@@ -10,8 +10,8 @@ import type { Settings } from '@traklin/server/settings';
 import { startServer } from '@traklin/server/start-server';
 import { createTransport } from 'nodemailer';
 
+import { createTestDatabase } from '../../dev/database';
 import { createTestClient } from './api-client';
-import { createTestDatabase } from './database';
 import { startMailbox } from './mailbox';
 import { createTestStudio } from './studio';
 import { waitUntil } from './wait-until';

@@ -14,6 +14,7 @@ import { NOTIFICATION_KINDS } from '../notifications/kinds';
 
 const MINUTES_PER_DAY = 24 * 60;
 
+const phoneSchema = createTextSchema(40);
 export const addressSchema = createTextSchema(300);
 export const taxRateSchema = z.int().min(0).max(10_000);
 
@@ -25,6 +26,8 @@ export const studioSchema = z.object({
   timeZone: timeZoneSchema,
   logoFileId: idSchema.nullable(),
   address: addressSchema,
+  /** The only phone number of the studio that clients see. */
+  phone: phoneSchema,
   /** ISO 3166-1 alpha-2. */
   country: z
     .string()
@@ -61,7 +64,7 @@ export const userSchema = z.object({
   displayName: nameSchema,
   /** Null for a deleted account, and in a client's view of other people. */
   email: emailSchema.nullable(),
-  phone: createTextSchema(40),
+  phone: phoneSchema,
   locale: z.enum(['en', 'he', 'system']),
   appLock: z.boolean(),
   timeZone: timeZoneSchema,

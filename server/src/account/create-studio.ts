@@ -22,6 +22,7 @@ function buildStudio(fields: StudioFields): Studio {
     country: isInIsrael ? 'IL' : null,
     logoFileId: null,
     address: '',
+    phone: '',
     taxNumber: '',
     bankDetails: '',
     defaultTaxRateBps: null,

@@ -13,6 +13,7 @@ export const studios = pgTable('studios', {
   /** Its deferred foreign key is in the triggers migration. */
   logoFileId: uuid(),
   address: text().notNull(),
+  phone: text().notNull(),
   country: text(),
   taxNumber: text().notNull(),
   bankDetails: text().notNull(),
