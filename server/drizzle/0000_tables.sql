@@ -109,7 +109,8 @@ CREATE TABLE "calls" (
 	"sequence" integer NOT NULL,
 	"scheduled_at" timestamp (3) with time zone NOT NULL,
 	"invitation_sent" boolean NOT NULL,
-	"notes" text NOT NULL
+	"notes" text NOT NULL,
+	CONSTRAINT "calls_roomId_unique" UNIQUE("room_id")
 );
 --> statement-breakpoint
 CREATE TABLE "closures" (
