@@ -43,10 +43,12 @@ export function CallRow({ call, now, showsDate }: CallRowProps) {
     <ListRow
       title={call.title}
       subtitle={subtitle}
-      icon={showsDate ? icon : undefined}
+      icon={showsDate && !canJoin ? icon : undefined}
       leading={!showsDate && <TimeColumn start={call.startsAt} end={getCallEnd(call)} />}
       trailing={!showsDate && !canJoin && <Icon name={icon} size={18} tone="muted" />}
-      trailingAction={canJoin && <JoinButton call={call} now={now} isCompact />}
+      trailingAction={
+        canJoin && <JoinButton call={call} now={now} size={showsDate ? 'compact' : 'icon'} />
+      }
       railColor={showsDate ? undefined : getCallColor(call)}
       isDone={call.status === 'cancelled'}
       onPress={() => router.push(`/calls/${call.id}`)}

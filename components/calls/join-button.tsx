@@ -4,35 +4,41 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { useCurrentUser } from '@/hooks/use-account';
 
 interface JoinButtonProps {
   call: Call;
   now: string;
-  /** The compact button, for rows and cards, appears only when the call is imminent. */
-  isCompact?: boolean;
+  /** `compact` and `icon`, for cards and rows, appear only when the call is imminent. */
+  size?: 'full' | 'compact' | 'icon';
 }
 
-export function JoinButton({ call, now, isCompact }: JoinButtonProps) {
+export function JoinButton({ call, now, size = 'full' }: JoinButtonProps) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const isImminent = isCallImminent(call, now);
-  if (getJoinRefusal(call, user.id, now) || (isCompact && !isImminent)) return null;
+  if (getJoinRefusal(call, user.id, now) || (size !== 'full' && !isImminent)) return null;
 
-  function getLabel() {
-    if (isCompact) return t('calls.join');
-    if (isImminent) return t('calls.joinCall');
-    return t(now < call.startsAt ? 'calls.detail.joinEarly' : 'calls.detail.rejoin');
+  const namedLabel = t('calls.joinNamed', { title: call.title });
+  const openRoom = () => router.push(`/calls/${call.id}/room`);
+
+  if (size === 'icon') {
+    return <IconButton icon="videocam" variant="primary" label={namedLabel} onPress={openRoom} />;
   }
+  if (size === 'compact') {
+    return (
+      <Button
+        isCompact
+        icon="videocam"
+        label={t('calls.join')}
+        accessibilityLabel={namedLabel}
+        onPress={openRoom}
+      />
+    );
+  }
+  if (isImminent) return <Button icon="videocam" label={t('calls.joinCall')} onPress={openRoom} />;
 
-  return (
-    <Button
-      label={getLabel()}
-      accessibilityLabel={isCompact ? t('calls.joinNamed', { title: call.title }) : undefined}
-      icon={isImminent ? 'videocam' : 'videocam-outline'}
-      variant={isImminent ? 'primary' : 'secondary'}
-      isCompact={isCompact}
-      onPress={() => router.push(`/calls/${call.id}/room`)}
-    />
-  );
+  const label = t(now < call.startsAt ? 'calls.detail.joinEarly' : 'calls.detail.rejoin');
+  return <Button icon="videocam-outline" variant="secondary" label={label} onPress={openRoom} />;
 }

@@ -44,7 +44,7 @@ export function NextCallCard({ call, now }: { call: Call; now: string }) {
             </Text>
           </Touchable>
         </Column>
-        <JoinButton call={call} now={now} isCompact />
+        <JoinButton call={call} now={now} size="compact" />
       </Row>
     </HeroCard>
   );

@@ -196,3 +196,19 @@ test("choosing a day with calls folds the month and shows that day's agenda", as
     device.page.getByRole('button', { name: /^10:00.*Kitchen review/ }),
   ).toBeInViewport();
 });
+
+test('swiping the calendar shows the next month', async ({ studio, openDevice }) => {
+  const device = await openDevice(studio.member);
+  const { page } = device;
+  await device.openRoute('/calls');
+  await pickValue(device, /^Choose a date/, '2027-03-10');
+  await page.getByRole('radio', { name: 'March 20' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(
+    40,
+    (await page.getByRole('radio', { name: 'March 20' }).boundingBox()).y + 27,
+    { steps: 10 },
+  );
+  await page.mouse.up();
+  await expect(page.getByText('April 2027')).toBeVisible();
+});

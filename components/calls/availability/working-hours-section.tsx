@@ -27,9 +27,14 @@ export function WorkingHoursSection() {
 
   function renderHours(date: string) {
     const intervals = workingHours.filter(({ weekday }) => weekday === getWeekday(date));
-    if (intervals.length === 0) return <Text tone="muted">{t('calls.availability.dayOff')}</Text>;
+    if (intervals.length === 0)
+      return (
+        <Text variant="caption" tone="muted">
+          {t('calls.availability.dayOff')}
+        </Text>
+      );
     return intervals.map(({ startMinute, endMinute }, index) => (
-      <Text key={index} isTabular>
+      <Text key={index} variant="caption">
         {`${formatMinuteOfDay(startMinute)}–${formatMinuteOfDay(endMinute)}`}
       </Text>
     ));

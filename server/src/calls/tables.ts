@@ -36,7 +36,7 @@ export const calls = pgTable(
     replies: jsonb().$type<Call['replies']>().notNull(),
     status: text().$type<Call['status']>().notNull(),
     cancelReason: text().notNull(),
-    roomId: uuid().notNull(),
+    roomId: uuid().notNull().unique(),
     seriesId: uuid(),
     repeat: jsonb().$type<Call['repeat']>(),
     sequence: integer().notNull(),
