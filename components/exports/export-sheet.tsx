@@ -36,8 +36,8 @@ export function ExportSheet({ targets, subtitle, onClose }: ExportSheetProps) {
   const { options, changeOptions, resetOptions, rememberOptions } = useExportOptions(target);
   const job = { target, options, source };
   const services = useExportServices();
-  const { preview, hasFailed } = useExportPreview(job, services);
   const { progress, startExport, cancelExport } = useShareExport(services);
+  const { preview, hasFailed } = useExportPreview(job, services, progress !== null);
   const { audiences, formats } = DOCUMENT_CATALOG[target.kind];
 
   // Each handler cancels first, because a file in progress would no longer match the sheet.

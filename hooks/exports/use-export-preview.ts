@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useDevice } from '@/hooks/use-device';
 import type { ExportJob } from '@/lib/exports/export-job';
@@ -14,17 +14,24 @@ export interface PreviewState {
   hasFailed: boolean;
 }
 
-/** Keeps the previous preview on screen while the next one is prepared. */
+/**
+ * Keeps the previous preview on screen while the next one is prepared. `isPaused` defers that work,
+ * so that it does not compete with an export.
+ */
 export function useExportPreview(
   { source, ...choices }: ExportJob,
   services: ExportServices,
+  isPaused: boolean,
 ): PreviewState {
   const { crashReporter } = useDevice();
   const [state, setState] = useState<PreviewState>({ preview: null, hasFailed: false });
   // The choices are new objects on each render, so the effect depends on their JSON.
   const choicesJson = JSON.stringify(choices);
+  const preparedJsonRef = useRef<string | null>(null);
 
   useEffect(() => {
+    if (isPaused || preparedJsonRef.current === choicesJson) return;
+    preparedJsonRef.current = null;
     const job: ExportJob = { ...JSON.parse(choicesJson), source };
     const controller = new AbortController();
     const { signal } = controller;
@@ -35,7 +42,9 @@ export function useExportPreview(
 
     async function updatePreview() {
       const preview = await preparePreview(job, services, { signal, onSummary: handleSummary });
-      if (!signal.aborted) setState({ preview, hasFailed: false });
+      if (signal.aborted) return;
+      preparedJsonRef.current = choicesJson;
+      setState({ preview, hasFailed: false });
     }
 
     function handleError(error: unknown) {
@@ -48,7 +57,7 @@ export function useExportPreview(
       clearTimeout(timer);
       controller.abort();
     };
-  }, [choicesJson, source, services, crashReporter]);
+  }, [choicesJson, isPaused, source, services, crashReporter]);
 
   return state;
 }

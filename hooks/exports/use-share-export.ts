@@ -2,14 +2,17 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '@/hooks/use-device';
+import { useFormat } from '@/hooks/use-format';
 import { useToast } from '@/hooks/use-toast';
 import { buildJobDocument, type ExportJob } from '@/lib/exports/export-job';
+import { MAX_WORKBOOK_ROWS, WorkbookSizeError } from '@/lib/exports/spreadsheet/render-xlsx';
 import { writeExport, type ExportProgress, type ExportServices } from '@/lib/exports/write-export';
 
 /** `progress` is null when idle. It never waits for the share sheet, which iOS may not resolve. */
 export function useShareExport(services: ExportServices) {
   const { t } = useTranslation();
   const { shareSheet, crashReporter } = useDevice();
+  const { formatNumber } = useFormat();
   const { showToast } = useToast();
   const [progress, setProgress] = useState<ExportProgress | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
@@ -18,7 +21,11 @@ export function useShareExport(services: ExportServices) {
 
   function reportFailure(step: 'export' | 'share', error: unknown) {
     crashReporter.captureError(error);
-    showToast({ message: t(`exports.failures.${step}`), isError: true });
+    const message =
+      error instanceof WorkbookSizeError
+        ? t('exports.failures.tooLarge', { maxCount: formatNumber(MAX_WORKBOOK_ROWS) })
+        : t(`exports.failures.${step}`);
+    showToast({ message, isError: true });
   }
 
   async function runExport(job: ExportJob, signal: AbortSignal) {

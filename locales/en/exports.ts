@@ -69,6 +69,7 @@ export const exportsTexts = {
   failures: {
     preview: 'There is no preview, but you can still share the file.',
     export: 'The file couldn’t be made. Try again.',
+    tooLarge: 'A workbook made on the phone holds up to {{maxCount}} rows, and this one has more.',
     share: 'The share sheet didn’t open. Try again.',
   },
 };

@@ -74,6 +74,7 @@ export const exportsTexts: Translation<typeof english> = {
   failures: {
     preview: 'התצוגה המקדימה לא זמינה, אבל עדיין אפשר לשתף את הקובץ.',
     export: 'לא הצלחנו ליצור את הקובץ. אפשר לנסות שוב.',
+    tooLarge: 'קובץ Excel שנוצר בטלפון מכיל עד {{maxCount}} שורות, וכאן יש יותר.',
     share: 'חלון השיתוף לא נפתח. אפשר לנסות שוב.',
   },
 };

@@ -100,6 +100,11 @@ test("the studio's copy includes drafts", () => {
   assert.deepEqual(listScheduledNames({ audience: 'studio' }), ['Pendant', 'Mirror', 'Sofa']);
 });
 
+test("the studio's copy says so in its file name", () => {
+  const { document } = buildJobDocument(fixture.createJob('itemSchedule', { audience: 'studio' }));
+  assert.deepEqual(document.fileNameParts, ['Loft', 'Item schedule', '2027-01-07', 'Studio copy']);
+});
+
 test("the studio's copy is marked on every page", () => {
   const largeFixture = createExportFixture();
   for (let index = 0; index < 30; index += 1) largeFixture.addItem();

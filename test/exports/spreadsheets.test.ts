@@ -6,7 +6,7 @@ import sharp from 'sharp';
 
 import { buildJobDocument } from '@/lib/exports/export-job';
 import { renderCsv } from '@/lib/exports/spreadsheet/render-csv';
-import { renderXlsx } from '@/lib/exports/spreadsheet/render-xlsx';
+import { renderXlsx, WorkbookSizeError } from '@/lib/exports/spreadsheet/render-xlsx';
 
 import { createExportFixture, createFilledFixture } from '../support/exports/export-fixture';
 import { exportCsv, exportWorkbook } from '../support/exports/render-files';
@@ -61,6 +61,22 @@ describe('workbook', () => {
     fixture.addInvoice();
     const workbook = await exportWorkbook(fixture.createJob('invoiceList'));
     assert.deepEqual(workbook['Invoice list'].records[0]['Due date'], new Date('2027-02-02'));
+  });
+
+  test('is refused past 100,000 rows', async () => {
+    const { document } = buildJobDocument(createScheduleJob());
+    document.blocks[0].groups = [{ rows: new Array(100_001).fill({}) }];
+    await assert.rejects(renderXlsx(document, new Map()), WorkbookSizeError);
+  });
+
+  test('keeps text as text and amounts as numbers in a large sheet', async () => {
+    const fixture = createExportFixture();
+    for (let index = 0; index < 2001; index += 1) fixture.addItem({ name: '=SUM(A1)' });
+    const { records } = (await exportWorkbook(fixture.createJob('itemSchedule')))['Item schedule'];
+    assert.deepEqual(
+      [records.length, records[2000].Item, records[2000].Total],
+      [2001, '=SUM(A1)', 1350],
+    );
   });
 
   test('freezes the heading row', async () => {

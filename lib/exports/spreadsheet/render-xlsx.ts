@@ -8,9 +8,12 @@ import writeXlsxFile, {
 import { DOCUMENT_COLORS } from '../colors';
 import type { ExportDocument, Pictures } from '../model';
 import { buildGrids, type Grid } from './grid';
-import { createXlsxCell } from './xlsx-cells';
+import { createUnstyledXlsxCell, createXlsxCell } from './xlsx-cells';
 import { listXlsxImages, PICTURE_ROW_HEIGHT } from './xlsx-pictures';
 
+/** A workbook is built whole in memory. */
+export const MAX_WORKBOOK_ROWS = 100_000;
+const MAX_STYLED_ROWS = 2_000;
 /** In characters. The padding leaves room for the heading's filter button. */
 const COLUMN_WIDTH = { min: 12, max: 48, padding: 4 };
 
@@ -26,6 +29,8 @@ const TOTAL_STYLE = {
   backgroundColor: DOCUMENT_COLORS.accentTint,
 } satisfies CellObject;
 const NOTE_STYLE = { textColor: DOCUMENT_COLORS.muted, wrap: false } satisfies CellObject;
+
+export class WorkbookSizeError extends Error {}
 
 function listColumnWidths({ headings, rows, totals }: Grid): { width: number }[] {
   const measuredRows = [...rows, ...totals];
@@ -53,12 +58,16 @@ function buildSheet(grid: Grid, document: ExportDocument, pictures: Pictures): S
       texts.map((text) => ({ type: 'text', text })),
       style,
     );
+  const dataRows =
+    grid.rows.length > MAX_STYLED_ROWS && images.length === 0
+      ? grid.rows.map((row) => row.map((value) => createUnstyledXlsxCell(value, language)))
+      : grid.rows.map((row) => createRow(row, rowStyle));
 
   return {
     sheet: grid.name,
     data: [
       createTextRow(grid.headings, HEADING_STYLE),
-      ...grid.rows.map((row) => createRow(row, rowStyle)),
+      ...dataRows,
       [],
       ...grid.totals.map((row) => createRow(row, TOTAL_STYLE)),
       ...grid.notes.map((note) => createTextRow([note], NOTE_STYLE)),
@@ -83,12 +92,14 @@ export async function renderXlsx(
   document: ExportDocument,
   pictures: Pictures,
 ): Promise<Uint8Array> {
-  const sheets = buildGrids(document, { includePictures: true }).map((grid) =>
-    buildSheet(grid, document, pictures),
-  );
+  const grids = buildGrids(document, { includePictures: true });
+  const rowCount = grids.reduce((count, grid) => count + grid.rows.length, 0);
+  if (rowCount > MAX_WORKBOOK_ROWS) {
+    throw new WorkbookSizeError(`rowCount ${rowCount} exceeds ${MAX_WORKBOOK_ROWS}`);
+  }
+
+  const sheets = grids.map((grid) => buildSheet(grid, document, pictures));
   const workbook = writeXlsxFile(sheets, {
-    fontFamily: 'Arial',
-    fontSize: 10,
     features: [printedPageHeaderFooter],
   });
   return new Uint8Array(await workbook.toArrayBuffer());

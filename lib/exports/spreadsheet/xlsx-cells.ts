@@ -1,5 +1,5 @@
 import { getMinorDigits, toMajorUnits } from '@traklin/domain/money/currencies';
-import type { CellObject } from 'write-excel-file/universal-single-thread';
+import type { Cell, CellObject } from 'write-excel-file/universal-single-thread';
 
 import type { Language } from '@/lib/i18n/languages';
 
@@ -49,4 +49,10 @@ export function createXlsxCell(value: Value | null, language: Language): CellObj
         wrap: value.type !== 'link',
       };
   }
+}
+
+/** Keeps only number and date formats. The writer is several times slower for a styled cell. */
+export function createUnstyledXlsxCell(value: Value | null, language: Language): Cell {
+  if (value === null) return null;
+  return value.type === 'text' ? value.text : createXlsxCell(value, language);
 }
