@@ -6,7 +6,7 @@ export const RADIUS = { small: 8, control: 12, card: 16, sheet: 24, pill: 999 } 
 export const SCREEN_PADDING = 20;
 export const CONTROL_HEIGHT = 50;
 export const MIN_TOUCH_SIZE = 44;
-export const MAX_CONTENT_WIDTH = 680;
+const MAX_CONTENT_WIDTH = 680;
 export const QUICK_ADD_SIZE = 56;
 /** The room above the keyboard for the focused field's hint or error. */
 export const FOCUSED_FIELD_MARGIN = 48;

@@ -46,6 +46,13 @@ export function StudioForm() {
         multiline
         minLineCount={2}
       />
+      <TextField
+        control={control}
+        name="phone"
+        kind="phone"
+        label={t('callRoom.studioPhone.label')}
+        hint={t('callRoom.studioPhone.hint')}
+      />
       <FieldRow>
         <CountryField control={control} name="country" label={t('account.studio.country')} />
         <TextField

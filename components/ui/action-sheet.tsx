@@ -3,7 +3,7 @@ import { ListRow } from './list-row';
 import { RowGroup } from './row-group';
 import { Sheet } from './sheet';
 
-export interface SheetAction extends ButtonAction {
+interface SheetAction extends ButtonAction {
   description?: string;
   isDestructive?: boolean;
 }

@@ -43,7 +43,7 @@ export function PageHeader({
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
               {subtitle}
             </Text>
           ) : null}

@@ -9,7 +9,7 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-export interface SectionHeaderProps {
+interface SectionHeaderProps {
   title: string;
   count?: number;
   /** Muted text at the end, such as a total. */

@@ -64,7 +64,7 @@ const useStyles = createThemedStyles(({ colors, shadows, scheme }) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.control - SEGMENT_INSET,
   },
   selected: {

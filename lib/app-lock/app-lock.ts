@@ -4,7 +4,7 @@ import type { AppState } from '@/lib/device/system';
 const LOCK_TIMEOUT_MS = 30_000;
 
 /** `covered` hides the content in the background, before it is known whether the return locks. */
-export type LockStatus = 'unlocked' | 'covered' | 'locked';
+type LockStatus = 'unlocked' | 'covered' | 'locked';
 
 interface AppLockOptions {
   screenLock: Pick<ScreenLock, 'requestUnlock'>;
