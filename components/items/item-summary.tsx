@@ -16,6 +16,7 @@ import { useCurrentUser } from '@/hooks/use-account';
 import { useToday } from '@/hooks/use-clock';
 
 import { ItemStatusChip } from './item-status-chip';
+import { NoClientNotice } from './no-client-notice';
 import { RejectionNotice } from './rejection-notice';
 
 /** The top of an item's screen: its picture, status and price. */
@@ -55,6 +56,7 @@ export function ItemSummary({ item }: { item: Item }) {
       {isStaff(user) && !item.priceVisible && (
         <Notice tone="neutral" icon="eye-off-outline" message={t('items.priceHidden')} />
       )}
+      {isStaff(user) && <NoClientNotice item={item} />}
       {isStaff(user) && <RejectionNotice item={item} />}
       {item.description !== '' && (
         <Text isUserText selectable>

@@ -71,6 +71,8 @@ export const itemsTexts = {
     history: 'History',
   },
   revise: 'Revise and resubmit',
+  noClient:
+    'No client has access to this project yet. Invite them, or record their decision yourself.',
   clientComment: 'The client’s comment',
   reapproval: {
     title: 'This needs a new approval',

@@ -1,5 +1,4 @@
 export const tasksTexts = {
-  task: 'Task',
   add: 'Add task',
   new: 'New task',
   edit: 'Edit task',

@@ -75,6 +75,7 @@ export const itemsTexts: Translation<typeof english> = {
     history: 'היסטוריה',
   },
   revise: 'עדכון ושליחה מחדש',
+  noClient: 'עדיין אין ללקוח גישה לפרויקט. אפשר לשלוח הזמנה, או לרשום את ההחלטה בעצמך.',
   clientComment: 'הערת הלקוח',
   reapproval: {
     title: 'נדרש אישור מחדש',

@@ -2,7 +2,6 @@ import type { tasksTexts as english } from '../en/tasks';
 import type { Translation } from '../translation';
 
 export const tasksTexts: Translation<typeof english> = {
-  task: 'משימה',
   add: 'הוספת משימה',
   new: 'משימה חדשה',
   edit: 'עריכת משימה',

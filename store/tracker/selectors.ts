@@ -6,7 +6,7 @@ import type { Item } from '@traklin/domain/items/records';
 import { selectRecords } from '@/store/records/selectors';
 import type { RootState } from '@/store/root-reducer';
 
-export interface OrderGroup {
+interface OrderGroup {
   key: OrderStage;
   items: readonly Item[];
 }

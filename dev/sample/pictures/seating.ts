@@ -2,7 +2,6 @@ import {
   BRASS,
   CHARCOAL,
   drawBox,
-  drawEllipse,
   drawPath,
   drawSeries,
   drawShadow,

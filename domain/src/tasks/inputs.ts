@@ -1,7 +1,7 @@
 import { createEditSchema } from '../core/edit';
 import { taskSchema } from './records';
 
-export const taskFieldsSchema = taskSchema.pick({
+const taskFieldsSchema = taskSchema.pick({
   title: true,
   dueDate: true,
   assigneeId: true,
