@@ -8,7 +8,8 @@ CREATE TABLE "password_links" (
 	"hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"purpose" text NOT NULL,
-	"expires_at" timestamp (3) with time zone NOT NULL
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"database_id" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "refresh_tokens" (
@@ -24,7 +25,8 @@ CREATE TABLE "sessions" (
 	"device_name" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"last_used_at" timestamp (3) with time zone NOT NULL,
-	"last_used_token_hash" text
+	"last_used_token_hash" text,
+	"database_id" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "studios" (
