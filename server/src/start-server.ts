@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { createAccessTokens } from './account/access-tokens';
+import { deleteRestoredCredentials } from './account/restored-credentials';
 import { createDatabase, createPool } from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import { features } from './features';
@@ -20,6 +21,8 @@ const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 /** Longer than the idle timeout of common proxies, so that the proxy is the one to close. */
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
+/** Node's default of five minutes would abort a 25 MB upload that is slower than 700 kbit/s. */
+const REQUEST_TIMEOUT_MS = 60 * 60_000;
 
 export interface RunningServer {
   /** The address that the server listens on. */
@@ -40,19 +43,27 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { logger } = adapters;
   await migrateDatabase(settings.databaseUrl, logger);
+  const requestPool = createPool(settings.databaseUrl, settings.databasePoolSize, logger);
+  const db = createDatabase(requestPool);
+  await deleteRestoredCredentials({ db, logger });
   const accessTokens = await createAccessTokens(settings.authSecret);
 
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
-  await once(httpServer.listen(settings.port, settings.host), 'listening');
+  const httpServer = createServer({
+    keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+  });
+  await once(httpServer.listen(settings.port, settings.host), 'listening').catch(async (error) => {
+    await requestPool.end();
+    throw error;
+  });
   const url = formatUrl(httpServer.address() as AddressInfo);
 
-  const requestPool = createPool(settings.databaseUrl, settings.databasePoolSize, logger);
   const socketPool = createPool(settings.databaseUrl, LISTENER_POOL_SIZE, logger);
   const workerPool = createPool(settings.databaseUrl, LISTENER_POOL_SIZE, logger);
   const services: Services = {
     ...adapters,
     settings: { ...settings, publicUrl: settings.publicUrl ?? url },
-    db: createDatabase(requestPool),
+    db,
     io: createSocketServer(socketPool, logger),
     accessTokens,
     features,

@@ -10,6 +10,7 @@ import { createPasswordPageRouter } from './pages/router';
 import { setPassword } from './password-links';
 import { deactivateUser, inviteUser, reactivateUser, resendInvitation, updateUser } from './people';
 import { logout, refreshSession } from './refresh';
+import { deleteRestoredCredentials } from './restored-credentials';
 import { listSessions, revokeSession, SESSION_IDLE_CUTOFF } from './sessions';
 import { passwordLinks, refreshTokens, sessions } from './tables';
 
@@ -33,6 +34,13 @@ const pruneCredentialsJob: Job<unknown> = {
   },
 };
 
+/** The server also does this at start. The job covers a restore under a running server. */
+const deleteRestoredCredentialsJob: Job<unknown> = {
+  name: 'delete_restored_credentials',
+  cron: '* * * * *',
+  run: (_payload, services) => deleteRestoredCredentials(services),
+};
+
 export const accountFeature: Feature = {
   publicHandlers: { login, refreshSession, logout, requestPasswordReset, setPassword },
   handlers: {
@@ -46,6 +54,6 @@ export const accountFeature: Feature = {
     deactivateUser,
     reactivateUser,
   },
-  jobs: [sendPasswordLinkJob, pruneCredentialsJob],
+  jobs: [sendPasswordLinkJob, pruneCredentialsJob, deleteRestoredCredentialsJob],
   createPageRouter: createPasswordPageRouter,
 };

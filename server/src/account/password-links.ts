@@ -9,6 +9,7 @@ import type { Services } from '../services';
 import { runSystemWrite } from '../writes/run-write';
 import { generateToken, hashToken } from './opaque-tokens';
 import { hashPassword, saveAccount } from './passwords';
+import { CURRENT_DATABASE_ID } from './restored-credentials';
 import { endUserSessions } from './sessions';
 import { passwordLinks, users } from './tables';
 
@@ -24,7 +25,15 @@ export async function createPasswordLink(
 ): Promise<string> {
   const token = generateToken();
   const expiresAt = addMinutes(new Date().toISOString(), LIFETIME_MINUTES[purpose]);
-  await db.insert(passwordLinks).values({ hash: hashToken(token), userId, purpose, expiresAt });
+  await db
+    .insert(passwordLinks)
+    .values({
+      hash: hashToken(token),
+      userId,
+      purpose,
+      expiresAt,
+      databaseId: CURRENT_DATABASE_ID,
+    });
   return token;
 }
 

@@ -15,6 +15,7 @@ import { runWrite } from '../writes/run-write';
 import type { Write } from '../writes/write';
 import { loadSession } from './load-session';
 import { generateToken, hashToken } from './opaque-tokens';
+import { CURRENT_DATABASE_ID } from './restored-credentials';
 import { refreshTokens, sessions } from './tables';
 
 /** A session last used before this instant has expired: it has been idle for 180 whole days. */
@@ -49,7 +50,14 @@ export async function startSession(
   const id = randomUUID();
   await db
     .insert(sessions)
-    .values({ id, userId, deviceName, createdAt: sql`now()`, lastUsedAt: sql`now()` });
+    .values({
+      id,
+      userId,
+      deviceName,
+      createdAt: sql`now()`,
+      lastUsedAt: sql`now()`,
+      databaseId: CURRENT_DATABASE_ID,
+    });
   return issueGrant(services, db, id, null);
 }
 

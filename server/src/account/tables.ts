@@ -69,6 +69,8 @@ export const sessions = pgTable(
     lastUsedAt: instant().notNull(),
     /** The refresh token that was exchanged last. Null until the first refresh. */
     lastUsedTokenHash: text(),
+    /** The value of CURRENT_DATABASE_ID when the row was inserted. */
+    databaseId: text().notNull(),
   },
   (table) => [index().on(table.userId)],
 );
@@ -95,6 +97,8 @@ export const passwordLinks = pgTable(
     userId: createUserReference().notNull(),
     purpose: text().$type<'invitation' | 'reset'>().notNull(),
     expiresAt: instant().notNull(),
+    /** The value of CURRENT_DATABASE_ID when the row was inserted. */
+    databaseId: text().notNull(),
   },
   (table) => [index().on(table.userId)],
 );

@@ -5,11 +5,9 @@ import { MAX_FILE_BYTES } from '@traklin/domain/files/records';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 
-const MULTIPART_LIMITS = { fileSize: MAX_FILE_BYTES, files: 1, fields: 20, fieldSize: 4_096 };
+import { isFileSystemError } from './storage-error';
 
-export function isFileSystemError(error: unknown): error is NodeJS.ErrnoException {
-  return error instanceof Error && 'syscall' in error;
-}
+const MULTIPART_LIMITS = { fileSize: MAX_FILE_BYTES, files: 1, fields: 20, fieldSize: 4_096 };
 
 function translateMultipartError(error: unknown): unknown {
   if (isFileSystemError(error)) return error;

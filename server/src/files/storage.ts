@@ -5,30 +5,41 @@ import { dirname, join, resolve } from 'node:path';
 import { addMinutes } from '@traklin/domain/core/dates';
 import { eq } from 'drizzle-orm';
 
+import { isBackupRunning } from '../backup/backup-lock';
 import { enqueueJob, type Job } from '../jobs/job';
 import type { Services } from '../services';
 import { files } from './tables';
 
 const ABANDONED_UPLOAD_DELAY_MINUTES = 24 * 60;
+const BACKUP_RETRY_DELAY_MINUTES = 5;
 
 /** A record's `storagePath` is a directory that holds one file per variant. */
 export function getStorageDirectory({ settings }: Services, storagePath: string): string {
   return resolve(settings.filesDirectory, storagePath);
 }
 
-export async function removeUnreferencedFile(
-  services: Services,
-  storagePath: string,
-): Promise<void> {
-  const referenceCount = await services.db.$count(files, eq(files.storagePath, storagePath));
-  if (referenceCount > 0) return;
-  await rm(getStorageDirectory(services, storagePath), { recursive: true, force: true });
+export function removeStorageDirectory(services: Services, storagePath: string): Promise<void> {
+  return rm(getStorageDirectory(services, storagePath), { recursive: true, force: true });
+}
+
+function scheduleRemoval({ db }: Services, storagePath: string, delayMinutes: number) {
+  const runAt = addMinutes(new Date().toISOString(), delayMinutes);
+  return enqueueJob(db, removeUnreferencedFileJob, { storagePath }, { runAt });
 }
 
 /** A database trigger also enqueues this job, by name, for every deleted row of `files`. */
 export const removeUnreferencedFileJob: Job<{ storagePath: string }> = {
   name: 'remove_unreferenced_file',
-  run: ({ storagePath }, services) => removeUnreferencedFile(services, storagePath),
+  async run({ storagePath }, services) {
+    const referenceCount = await services.db.$count(files, eq(files.storagePath, storagePath));
+    if (referenceCount > 0) return;
+    // The snapshot of a running backup can still hold the deleted record.
+    if (await isBackupRunning(services.db)) {
+      await scheduleRemoval(services, storagePath, BACKUP_RETRY_DELAY_MINUTES);
+    } else {
+      await removeStorageDirectory(services, storagePath);
+    }
+  },
 };
 
 /**
@@ -37,8 +48,7 @@ export const removeUnreferencedFileJob: Job<{ storagePath: string }> = {
  */
 export async function reserveStoragePath(services: Services, studioId: string): Promise<string> {
   const storagePath = `${studioId}/${randomUUID()}`;
-  const runAt = addMinutes(new Date().toISOString(), ABANDONED_UPLOAD_DELAY_MINUTES);
-  await enqueueJob(services.db, removeUnreferencedFileJob, { storagePath }, { runAt });
+  await scheduleRemoval(services, storagePath, ABANDONED_UPLOAD_DELAY_MINUTES);
   return storagePath;
 }
 
@@ -47,14 +57,24 @@ async function flushToDisk(path: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
-/** Creates `directory`, runs `writeFiles`, and flushes the result so that a power cut keeps it. */
+/**
+ * Creates `directory`, runs `writeFiles`, and flushes the result so that a power cut keeps it.
+ * A failure removes `directory`, so that retries do not fill the disk with partial copies.
+ */
 export async function writeDurableDirectory<Result>(
   directory: string,
   writeFiles: () => Promise<Result>,
 ): Promise<Result> {
   await mkdir(directory, { recursive: true });
-  const result = await writeFiles();
-  const filePaths = (await readdir(directory)).map((name) => join(directory, name));
-  await Promise.all([...filePaths, directory, dirname(directory)].map(flushToDisk));
-  return result;
+  try {
+    const result = await writeFiles();
+    const filePaths = (await readdir(directory)).map((name) => join(directory, name));
+    const studioDirectory = dirname(directory);
+    const directories = [directory, studioDirectory, dirname(studioDirectory)];
+    await Promise.all([...filePaths, ...directories].map(flushToDisk));
+    return result;
+  } catch (error) {
+    await rm(directory, { recursive: true, force: true });
+    throw error;
+  }
 }

@@ -5,18 +5,20 @@ import { UNKNOWN_MIME_TYPE, uploadFileSchema } from '@traklin/domain/files/input
 import { uploadFile } from '@traklin/domain/files/rules';
 import type { Request, Response } from 'express';
 import { fileTypeFromFile } from 'file-type';
+import type { z } from 'zod';
 
 import type { CallerContext } from '../feature';
 import { runWrite } from '../writes/run-write';
 import { applyRule } from '../writes/write';
 import { writeImageVariants } from './image-variants';
-import { isFileSystemError, receiveUpload } from './receive-upload';
+import { receiveUpload } from './receive-upload';
 import {
   getStorageDirectory,
-  removeUnreferencedFile,
+  removeStorageDirectory,
   reserveStoragePath,
   writeDurableDirectory,
 } from './storage';
+import { throwStorageError } from './storage-error';
 
 /** Stores the upload in `directory`, and returns its fields with the measured type and size. */
 async function storeUpload(request: Request, response: Response, directory: string) {
@@ -29,6 +31,21 @@ async function storeUpload(request: Request, response: Response, directory: stri
   return { name: file.originalname, ...fields, mime, sizeBytes: file.size };
 }
 
+/** Saves the record of a stored upload, or removes the upload when no record will refer to it. */
+async function saveFileRecord(context: CallerContext, input: z.output<typeof uploadFileSchema>) {
+  let isSaved = false;
+  try {
+    return await runWrite(context, async (write) => {
+      await applyRule(write, uploadFile, input);
+      isSaved = true;
+    });
+  } finally {
+    // A COMMIT that reports a failure can still take effect, so the scheduled removal decides then.
+    if (!isSaved)
+      await removeStorageDirectory(context.services, input.storagePath).catch(throwStorageError);
+  }
+}
+
 export async function handleUpload(
   request: Request,
   response: Response,
@@ -37,29 +54,15 @@ export async function handleUpload(
   const { services, studio } = context;
   const storagePath = await reserveStoragePath(services, studio.id);
   const directory = getStorageDirectory(services, storagePath);
-  try {
-    const fields = await writeDurableDirectory(directory, () =>
-      storeUpload(request, response, directory),
-    );
-    const input = parseInput(uploadFileSchema, { ...fields, storagePath });
-    const reply = await runWrite(context, (write) => applyRule(write, uploadFile, input));
-    // A repeated idempotency key succeeds without referring to this copy.
-    await removeUnreferencedFile(services, storagePath);
-    response.json({
-      ...reply,
-      id: input.id,
-      url: `${services.settings.publicUrl}/files/${input.id}`,
-    });
-  } catch (error) {
-    if (isFileSystemError(error)) {
-      throw new DomainError(
-        'file_storage_unavailable',
-        `Writing to FILES_DIR failed with ${error.code}`,
-      );
-    }
-    // After any other failure the commit may still succeed, so the scheduled cleanup decides.
-    if (error instanceof DomainError && error.status < 500)
-      await removeUnreferencedFile(services, storagePath);
-    throw error;
-  }
+  const input = await writeDurableDirectory(directory, async () => {
+    const fields = await storeUpload(request, response, directory);
+    return parseInput(uploadFileSchema, { ...fields, storagePath });
+  }).catch(throwStorageError);
+
+  const reply = await saveFileRecord(context, input);
+  response.json({
+    ...reply,
+    id: input.id,
+    url: `${services.settings.publicUrl}/files/${input.id}`,
+  });
 }

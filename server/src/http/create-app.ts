@@ -11,6 +11,7 @@ import type { Services } from '../services';
 import { createEndpointRouter } from './endpoint-router';
 import { toErrorReply } from './error-reply';
 import { buildOpenApiDocument } from './openapi';
+import { createProxyWarning } from './proxy-warning';
 
 /** The fastest levels: higher ones shrink a first sync little and slow it down severalfold. */
 const COMPRESSION_OPTIONS = {
@@ -54,6 +55,7 @@ export function createApp(services: Services): Express {
   app.disable('etag');
 
   if (logger.isLevelEnabled('debug')) app.use(createRequestLogger(logger));
+  if (settings.trustProxy === undefined) app.use(createProxyWarning(logger));
   // Pages add the rest of helmet's headers, which would double the size of an idle sync.
   app.use(...middleware, helmet.xContentTypeOptions(), helmet.strictTransportSecurity());
   app.use(compression(COMPRESSION_OPTIONS), (_request, response, next) => {
