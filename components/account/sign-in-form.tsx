@@ -2,6 +2,7 @@ import { loginSchema } from '@traklin/domain/account/inputs';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { PendingShareNotice } from '@/components/share-import/pending-share-notice';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/flex';
 import { Notice } from '@/components/ui/notice';
@@ -28,6 +29,7 @@ export function SignInForm({ initialEmail }: { initialEmail: string }) {
   return (
     <Column gap="lg">
       {wasSessionRevoked && <Notice tone="warning" message={t('account.signIn.sessionEnded')} />}
+      <PendingShareNotice />
       <TextField
         control={form.control}
         name="email"

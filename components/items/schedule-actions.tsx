@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RoomsSheet } from '@/components/rooms/rooms-sheet';
+import { PasteLinkButton } from '@/components/share-import/paste-link-button';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/flex';
 
@@ -23,6 +24,7 @@ export function ScheduleActions({ projectId }: { projectId: string }) {
         label={t('items.add')}
         onPress={() => router.push(`/items/new?projectId=${projectId}`)}
       />
+      <PasteLinkButton projectId={projectId} />
       {isEditingRooms && (
         <RoomsSheet projectId={projectId} onClose={() => setIsEditingRooms(false)} />
       )}

@@ -1,6 +1,7 @@
 import { ExportCleanup } from '@/components/exports/export-cleanup';
 import { FileCacheUpdater } from '@/components/files/file-cache-updater';
 import { NotificationListener } from '@/components/notifications/notification-listener';
+import { IncomingShareListener } from '@/components/share-import/incoming-share-listener';
 
 /** Listeners and overlays that stay mounted for as long as someone is signed in. */
 export function SignedInServices() {
@@ -9,6 +10,7 @@ export function SignedInServices() {
       <ExportCleanup />
       <FileCacheUpdater />
       <NotificationListener />
+      <IncomingShareListener />
     </>
   );
 }

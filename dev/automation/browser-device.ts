@@ -50,6 +50,7 @@ export async function openBrowserDevice(context: BrowserContext, options: Browse
   return {
     page,
     t,
+    apiUrl: options.apiUrl,
     ...monitor,
     ...createSystemControls(page),
 

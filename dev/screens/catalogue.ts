@@ -10,6 +10,7 @@ import { portalScreens } from './portal';
 import { projectScreens } from './projects';
 import type { Screen } from './screen';
 import { settingsScreens } from './settings';
+import { shareImportScreens } from './share-import';
 import { syncScreens } from './sync';
 import { timeScreens } from './time';
 import { timeOffScreens } from './time-off';
@@ -18,6 +19,7 @@ export const screens: Screen[] = [
   ...accountScreens,
   ...projectScreens,
   ...itemScreens,
+  ...shareImportScreens,
   ...portalScreens,
   ...callScreens,
   ...callRoomScreens,

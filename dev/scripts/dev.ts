@@ -8,6 +8,7 @@ import { DEV_DIRECTORY, METRO_WORKER_ARGUMENTS, ROOT_DIRECTORY, spawnExpo } from
 import { SAMPLE_PASSWORD, SAMPLE_PEOPLE } from '../sample/people';
 import { seedSampleData } from '../sample/seed-sample-data';
 import { startDevServer } from '../server/dev-server';
+import { SAMPLE_SHOP_PATH } from '../server/sample-shop-path';
 
 const LOOPBACK = '127.0.0.1';
 const POLL_INTERVAL_MS = 200;
@@ -70,6 +71,7 @@ Test logins, all with the password ${SAMPLE_PASSWORD}
   Client in Hebrew    ${hebrewClient.email}
   Empty studio admin  ${emptyStudioAdmin.email}
 
+A sample product page to import is at ${apiUrl}${SAMPLE_SHOP_PATH}
 Mail appears at ${apiUrl}/dev/mailbox. Ctrl-C stops everything.
 `);
 }

@@ -6,6 +6,8 @@ import { Router } from 'express';
 import { createBrowserMiddleware } from './browser-middleware';
 import { createMailbox } from './mailbox';
 import { createPdfPrinter } from './pdf-printer';
+import { sampleShopRouter } from './sample-shop';
+import { SAMPLE_SHOP_PATH } from './sample-shop-path';
 import { testCardProvider } from './test-card';
 
 const DEFAULT_ENVIRONMENT = {
@@ -37,15 +39,17 @@ export async function startDevServer(
   const mailbox = createMailbox();
   const printer = createPdfPrinter();
 
-  const server = await startServer(settings, {
+  const server: RunningServer = await startServer(settings, {
     logger: createLogger('warn'),
     mailer: mailbox.mailer,
     middleware: [
       ...createBrowserMiddleware(printer),
       mailbox.router,
+      sampleShopRouter,
       createLinkRouter(browserAppUrl),
     ],
     paymentProviders: [testCardProvider],
+    isTrustedImportUrl: (url) => url.href.startsWith(server.url + SAMPLE_SHOP_PATH),
   });
 
   return {

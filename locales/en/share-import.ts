@@ -1,1 +1,25 @@
-export const shareImportTexts = {};
+export const shareImportTexts = {
+  title: 'Add from a link',
+  pasteLink: 'Paste a link',
+  paste: 'Paste',
+  link: 'Product link',
+  linkHint: 'The name, price and picture are filled in from the page.',
+  noLinkCopied: 'No link is copied. Copy one in your browser first.',
+  noLinkShared: 'There’s no link in what you shared. Paste the product’s link here.',
+  noProjectsHint: 'Create a project to add this item to.',
+  offline: 'Reading a link requires a connection. It will continue when you’re back online.',
+  signInFirst: 'Sign in to add the link that you shared.',
+  reading: 'Reading the page…',
+  failed: 'The link hasn’t been read yet',
+  outcomes: {
+    complete: 'Filled in from the page. Check the details, then save.',
+    noPrice: 'The page shows no clear price. Enter it, or 0 for now.',
+    unreadable: 'This page couldn’t be read. Fill in the details, or save the link as it is.',
+  },
+  added: 'Item added',
+  staffOnly: {
+    title: 'Your studio adds the items',
+    message: 'Found something you like? Send the link to your designer in a message.',
+    action: 'Copy and open Messages',
+  },
+};

@@ -1,4 +1,5 @@
 import { accountFeature } from './account/feature';
+import { assistantFeature } from './assistant/feature';
 import { callRoomFeature } from './call-room/feature';
 import { callsFeature } from './calls/feature';
 import type { Feature } from './feature';
@@ -9,12 +10,14 @@ import { jobsFeature } from './jobs/feature';
 import { mailFeature } from './mail/feature';
 import { messagesFeature } from './messages/feature';
 import { pagesFeature } from './pages/feature';
+import { shareImportFeature } from './share-import/feature';
 import { syncFeature } from './sync/feature';
 import { timeOffFeature } from './time-off/feature';
 
 export const features: Feature[] = [
   // `onSave` hooks run in this order.
   accountFeature,
+  assistantFeature,
   callsFeature,
   callRoomFeature,
   filesFeature,
@@ -24,6 +27,7 @@ export const features: Feature[] = [
   mailFeature,
   messagesFeature,
   pagesFeature,
+  shareImportFeature,
   syncFeature,
   timeOffFeature,
 ];

@@ -8,6 +8,7 @@ import type { Feature } from './feature';
 import type { PaymentProvider } from './invoices/payment-provider';
 import type { Settings } from './settings';
 import type { SocketServer } from './sockets/rooms';
+import type { EmitSync } from './sync/sync-emitter';
 
 /** What an entry point hands to the server. */
 export interface ServerAdapters {
@@ -17,6 +18,8 @@ export interface ServerAdapters {
   middleware?: RequestHandler[];
   /** Payment methods in addition to bank transfer. */
   paymentProviders?: PaymentProvider[];
+  /** Exempts a URL from share import's check for a public address. Production passes none. */
+  isTrustedImportUrl?: (url: URL) => boolean;
 }
 
 /** What one running server shares between its handlers and jobs. */
@@ -24,6 +27,7 @@ export interface Services extends ServerAdapters {
   settings: Settings & { publicUrl: string };
   db: PooledDatabase;
   io: SocketServer;
+  emitSync: EmitSync;
   accessTokens: AccessTokens;
   features: readonly Feature[];
 }

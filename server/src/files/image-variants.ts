@@ -11,7 +11,7 @@ const MAX_IMAGE_PIXELS = 120_000_000;
 // Each upload is decoded once, so libvips' cache would only hold memory and file handles.
 sharp.cache(false);
 
-function encodeReducedJpeg(source: string | Buffer, edgePx: number): Promise<Buffer> {
+export function encodeReducedJpeg(source: string | Buffer, edgePx: number): Promise<Buffer> {
   return sharp(source, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_IMAGE_PIXELS })
     .resize(edgePx, edgePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })

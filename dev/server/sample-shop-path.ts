@@ -1,0 +1,1 @@
+export const SAMPLE_SHOP_PATH = '/dev/shop';
