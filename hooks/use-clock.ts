@@ -3,6 +3,7 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import type { System, Unsubscribe } from '@/lib/device/system';
 import { selectStudio } from '@/store/session/selectors';
+import { addClockOffset } from '@/store/sync/server-clock';
 
 import { useDevice } from './use-device';
 import { useStoreSelector } from './use-store-selector';
@@ -30,6 +31,12 @@ export function useNow(intervalMs = MINUTE_MS): string {
     [system, intervalMs],
   );
   return now;
+}
+
+/** Like `useNow`, on the server's clock: for time limits that start at an instant the server set. */
+export function useServerNow(intervalMs = MINUTE_MS): string {
+  const clockOffsetMs = useStoreSelector((state) => state.sync.clockOffsetMs);
+  return addClockOffset(useNow(intervalMs), clockOffsetMs);
 }
 
 /** The current date in the studio's time zone. The caller renders again only when it changes. */

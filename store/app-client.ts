@@ -14,6 +14,7 @@ import { createPersistedStore } from './persisted-store';
 import type { Services, StoreDevice } from './services';
 import { trackCrashIdentity } from './session/crash-identity';
 import { createSessionManager } from './session/session-manager';
+import { addClockTracking } from './sync/server-clock';
 import { updateSyncStatus } from './sync/slice';
 
 const UUID_BYTE_COUNT = 16;
@@ -25,7 +26,7 @@ export function createAppClient(device: StoreDevice, fetchResponse: typeof fetch
   const { apiUrl, files, system, tokenStorage } = device;
   const persistedStore = createPersistedStore(device.keyValueStorage);
   const { store } = persistedStore;
-  const sendHttpRequest = createRequestSender(apiUrl, fetchResponse);
+  const sendHttpRequest = addClockTracking(createRequestSender(apiUrl, fetchResponse), store);
 
   function setOnline(isOnline: boolean): void {
     const { sync } = store.getState();

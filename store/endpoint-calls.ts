@@ -13,7 +13,7 @@ import { hasErrorCode, isTransientError } from '@/lib/api/errors';
 
 import { isOfflineEndpoint } from './outbox/entry';
 import { selectPendingEntries, selectRecordSyncState } from './outbox/selectors';
-import type { Services } from './services';
+import { assertSessionActive, type Services } from './services';
 import type { ActiveSession } from './session/active-session';
 
 /** Validates `input` against the endpoint's declaration, and rejects with DomainError. */
@@ -79,6 +79,7 @@ export function createWriteSubmitter(
     const signature = JSON.stringify([endpointName, input]);
     const key = unansweredWrite?.signature === signature ? unansweredWrite.key : createId();
     await sendEarlierWrites(session, input);
+    assertSessionActive(session.context.signal);
     try {
       const reply = await requestOnline(services, endpoints[endpointName], input, key);
       unansweredWrite = null;

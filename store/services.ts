@@ -1,3 +1,5 @@
+import { DomainError } from '@traklin/domain/core/domain-error';
+
 import type { ApiClient } from '@/lib/api/api-client';
 import type { AppSocket, EmitEvent } from '@/lib/api/socket';
 import type { TokenManager } from '@/lib/api/token-manager';
@@ -31,4 +33,9 @@ export interface SessionContext extends Services {
   account: Account;
   /** Aborts at sign-out. Work that resumes afterwards must not touch the store. */
   signal: AbortSignal;
+}
+
+/** Once `signal` has aborted, the store and the tokens may belong to another user. */
+export function assertSessionActive(signal: AbortSignal): void {
+  if (signal.aborted) throw new DomainError('unauthenticated', 'The session has ended');
 }

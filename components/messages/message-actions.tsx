@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { useCurrentUser } from '@/hooks/use-account';
-import { useNow } from '@/hooks/use-clock';
+import { useServerNow } from '@/hooks/use-clock';
 import { useConfirmedAction } from '@/hooks/use-confirmed-action';
 import { useFormat } from '@/hooks/use-format';
 import { useRecords } from '@/hooks/use-records';
@@ -20,7 +20,7 @@ export function MessageActions({ message, onClose }: { message: Message; onClose
   const { showToast } = useToast();
   const { runAction, runConfirmedAction } = useConfirmedAction();
   const submitWrite = useWrite();
-  const now = useNow();
+  const now = useServerNow();
   const isOwn = message.senderId === useCurrentUser().id;
   const readerIds = getReadBy(message, useRecords('readMarkers', { threadId: message.threadId }));
   const readerNames = useRecords('users')

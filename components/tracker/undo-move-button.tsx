@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/icon-button';
 import { useItemStage } from '@/hooks/items/use-item-stage';
 import { useCurrentUser } from '@/hooks/use-account';
-import { useNow } from '@/hooks/use-clock';
+import { useServerNow } from '@/hooks/use-clock';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { selectLatestStageEvent } from '@/store/items/selectors';
 
@@ -13,7 +13,7 @@ import { selectLatestStageEvent } from '@/store/items/selectors';
 export function UndoMoveButton({ item }: { item: Item }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const now = useNow();
+  const now = useServerNow();
   const { undoMove, isPending } = useItemStage();
   // A move sets `updatedAt`, so older items need no lookup in the stage events.
   const stageEvent = useStoreSelector((state) =>

@@ -6,6 +6,7 @@ import { useAppStore } from '@/hooks/use-store-selector';
 import { useToast } from '@/hooks/use-toast';
 import { useWrite } from '@/hooks/use-write';
 import { selectLatestStageEvent } from '@/store/items/selectors';
+import { getServerNow } from '@/store/sync/server-clock';
 
 /** Status changes made outside the editor. A toast reports each one and offers undo for a stage. */
 export function useItemStage() {
@@ -16,12 +17,12 @@ export function useItemStage() {
   const { runAction, isPending } = useAction();
 
   function undoMove(stageEvent: StageEvent) {
-    const at = new Date().toISOString();
+    const at = getServerNow(store.getState());
     return runAction(() => submitWrite('undoStageEvent', { id: stageEvent.id, at }));
   }
 
   async function moveItem({ id, name }: Item, status: ItemStatus) {
-    const at = new Date().toISOString();
+    const at = getServerNow(store.getState());
     const hasMoved = await runAction(() => submitWrite('setItemStage', { id, status, at }));
     if (!hasMoved) return;
 

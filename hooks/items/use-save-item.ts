@@ -14,6 +14,7 @@ import { useAppStore } from '@/hooks/use-store-selector';
 import { useWrite } from '@/hooks/use-write';
 import { type ItemFormValues } from '@/lib/items/item-form';
 import { selectRecord, selectRecordReader } from '@/store/records/selectors';
+import { getServerNow } from '@/store/sync/server-clock';
 
 /** Returns undefined for a local picture, whose upload sets `imageFileId` itself. */
 function getImageFileId(picture: ItemFormValues['picture']): string | null | undefined {
@@ -62,7 +63,7 @@ export function useSaveItem(initialItem: Item | undefined) {
     await saveEdit('updateItem', edit);
     setSavedItem({ ...item, ...values });
     if (status !== item.status && !isSentBack) {
-      await submitWrite('setItemStage', { id, status, at: new Date().toISOString() });
+      await submitWrite('setItemStage', { id, status, at: getServerNow(store.getState()) });
     }
     return id;
   }

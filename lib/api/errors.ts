@@ -12,6 +12,9 @@ const PROXY_ERROR_CODES: Partial<Record<number, ErrorCode>> = {
   504: 'server_unavailable',
 };
 
+/** A maintenance page may ask for hours, during which unsent writes would not be retried. */
+const MAX_RETRY_AFTER_MS = 300_000;
+
 function isErrorCode(code: string): code is ErrorCode {
   return code in errorStatuses;
 }
@@ -46,6 +49,7 @@ export function parseResponse(status: number, text: string, retryAfter?: string 
     new DomainError(
       PROXY_ERROR_CODES[status] ?? 'no_connection',
       `The response with status ${status} did not come from the API`,
+      { details: { intermediaryStatus: status } },
     );
   const retryAfterSeconds = Number(retryAfter);
   throw new DomainError(code, message, {
@@ -63,6 +67,17 @@ export function isTransientError(error: DomainError): boolean {
   return error.status === 401 || error.status === 429 || error.status >= 500;
 }
 
+/**
+ * True when the request's own content may be the cause: a 500, or a refusal by a firewall or proxy.
+ * The latter differs from a captive portal's only in that other requests succeed.
+ */
+export function mayBeRequestSpecific({ status, details }: DomainError): boolean {
+  const intermediaryStatus = Number(details?.intermediaryStatus);
+  return (
+    status === 500 || (status !== 429 && intermediaryStatus >= 400 && intermediaryStatus < 500)
+  );
+}
+
 export function getRetryAfterMs(error: DomainError): number {
-  return Number(error.details?.retryAfterSeconds ?? 0) * 1_000;
+  return Math.min(Number(error.details?.retryAfterSeconds ?? 0) * 1_000, MAX_RETRY_AFTER_MS);
 }

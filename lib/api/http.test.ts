@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
 
+import { getRetryAfterMs } from './errors';
 import { createRequestSender } from './http';
 
 const updateTask = { method: 'PATCH', path: '/tasks/:id' };
@@ -63,4 +64,11 @@ test("adds Retry-After to the error's details", async (testContext) => {
   await assert.rejects(sendRequest(updateTask, { id: 'task' }), {
     details: { retryAfterSeconds: 7 },
   });
+});
+
+test('limits the delay that Retry-After can impose to five minutes', async (testContext) => {
+  const sendRequest = await startSender(testContext, (_request, response) =>
+    response.writeHead(503, { 'Retry-After': '86400' }).end('<html>Maintenance</html>'),
+  );
+  assert.equal(await sendRequest(updateTask, { id: 'task' }).catch(getRetryAfterMs), 300_000);
 });

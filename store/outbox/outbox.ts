@@ -1,11 +1,12 @@
-import { DomainError } from '@traklin/domain/core/domain-error';
+import type { DomainError } from '@traklin/domain/core/domain-error';
 import { parseInput } from '@traklin/domain/core/parse-input';
 import { endpoints } from '@traklin/domain/endpoints';
 
 import { createSerialQueue } from '@/lib/async/serial-queue';
 import { createEmptyOverlay, updateOverlay } from '@/store/records/overlay';
 import { selectRecordReader } from '@/store/records/selectors';
-import type { SessionContext } from '@/store/services';
+import { assertSessionActive, type SessionContext } from '@/store/services';
+import { getServerNow } from '@/store/sync/server-clock';
 
 import { buildEntry } from './build-entry';
 import type { OutboxEntry, Write } from './entry';
@@ -20,14 +21,9 @@ export function createOutbox({ device, store, createId, account, signal }: Sessi
   const enqueueTask = createSerialQueue();
   const getEntries = () => store.getState().outbox.entries;
 
-  /** After a sign-out the store may hold another user's outbox. */
-  function assertSessionActive(): void {
-    if (signal.aborted) throw new DomainError('unauthenticated', "The outbox's session has ended");
-  }
-
   function enqueueChange(applyChange: () => Promise<void>): Promise<void> {
     return enqueueTask(async () => {
-      assertSessionActive();
+      assertSessionActive(signal);
       await applyChange();
     });
   }
@@ -56,9 +52,10 @@ export function createOutbox({ device, store, createId, account, signal }: Sessi
 
     addWrite: (request: Omit<Write, 'key' | 'queuedAt'>) =>
       enqueueChange(async () => {
-        const write = { ...request, key: createId(), queuedAt: new Date().toISOString() };
+        const state = store.getState();
+        const write = { ...request, key: createId(), queuedAt: getServerNow(state) };
         const sequence = (getEntries().at(-1)?.sequence ?? 0) + 1;
-        const entry = buildEntry(write, sequence, selectRecordReader(store.getState()), account);
+        const entry = buildEntry(write, sequence, selectRecordReader(state), account);
         await storage.saveEntry(entry);
         if (!signal.aborted) store.dispatch(appendEntries([entry]));
       }),

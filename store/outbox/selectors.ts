@@ -54,6 +54,10 @@ const selectUploadsByFileId = createSelector(
     new Map(entries.filter((entry) => entry.uploadPath).map((entry) => [entry.input.id, entry])),
 );
 
+export function selectUploadCount(state: RootState): number {
+  return selectUploadsByFileId(state).size;
+}
+
 /** The local copy of a queued file. It is deleted once the replica holds the file's record. */
 export function selectUploadPath(state: RootState, fileId: string): LocalPath | undefined {
   return selectUploadsByFileId(state).get(fileId)?.uploadPath;

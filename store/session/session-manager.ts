@@ -54,11 +54,12 @@ export function createSessionManager(services: Services) {
   }
 
   async function loadSession(): Promise<void> {
+    // The preferences must be loaded before `starting` ends, also when a read below fails.
+    const rehydration = services.rehydrateStore();
     const [tokens, accountText] = await Promise.all([
       tokenManager.loadTokens(),
       keyValueStorage.getItem(ACCOUNT_KEY),
-      services.rehydrateStore(),
-    ]);
+    ]).finally(() => rehydration);
     const account = parseStoredValue(accountSchema, accountText);
     if (account && account.user.id === tokens?.userId) return activateAccount(account);
 
@@ -85,6 +86,10 @@ export function createSessionManager(services: Services) {
     acceptGrant: ({ accessToken, refreshToken, user, studio }: SessionGrant) =>
       enqueueTransition(async () => {
         await closeSession(true);
+        // A launch that could not read the tokens leaves the previous user's data in place.
+        const replicaUserId = store.getState().replica.snapshot.userId;
+        if (replicaUserId && replicaUserId !== user.id) await removeUserData();
+
         const account = { user, studio };
         await keyValueStorage.setItem(ACCOUNT_KEY, JSON.stringify(account)).catch(throwStorageFull);
         await tokenManager.saveTokens({ userId: user.id, accessToken, refreshToken });

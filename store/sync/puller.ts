@@ -52,6 +52,7 @@ export function createPuller(context: SessionContext, outbox: Outbox): () => Pro
       addPage(batch, page);
       if (!page.more || signal.aborted) return;
 
+      unfinishedBatch = batch;
       const { totalCount } = batch;
       if (totalCount) {
         const receivedCount = Math.min(countBatchRecords(batch), totalCount);
@@ -62,7 +63,6 @@ export function createPuller(context: SessionContext, outbox: Outbox): () => Pro
   }
 
   async function finishBatch(batch: PullBatch): Promise<void> {
-    unfinishedBatch = batch;
     await collectPages(batch);
     unfinishedBatch = null;
     timeoutMs = REQUEST_TIMEOUT_MS;

@@ -1,6 +1,6 @@
 import { DomainError } from '@traklin/domain/core/domain-error';
 
-import { isTransientError } from '@/lib/api/errors';
+import { isTransientError, mayBeRequestSpecific } from '@/lib/api/errors';
 import { isBackgroundWrite, type OutboxEntry } from '@/store/outbox/entry';
 import type { Outbox } from '@/store/outbox/outbox';
 import { selectSendableEntries } from '@/store/outbox/selectors';
@@ -9,8 +9,8 @@ import type { SessionContext } from '@/store/services';
 
 import { sendEntry } from './transports';
 
-/** An entry that gets this many 500s while pulls succeed is rejected, so that the rest can go. */
-const MAX_SERVER_ERROR_COUNT = 5;
+/** An entry that fails this often while pulls succeed is rejected, which unblocks its queue. */
+const MAX_FAILURE_COUNT = 5;
 
 /** Sends, in order, the outbox entries that `isInQueue` accepts. */
 export function createQueueSender(
@@ -19,7 +19,7 @@ export function createQueueSender(
   isInQueue: (entry: OutboxEntry) => boolean,
 ) {
   const { store, signal } = context;
-  const serverErrorCounts = new WeakMap<OutboxEntry, number>();
+  const failureCounts = new WeakMap<OutboxEntry, number>();
   let lastSentEntry: OutboxEntry | undefined;
 
   function findNextEntry(): OutboxEntry | undefined {
@@ -51,10 +51,11 @@ export function createQueueSender(
 
     /** Records that `sendEntries` failed with `error` although the pull after it succeeded. */
     async countFailure(error: DomainError): Promise<void> {
-      if (!lastSentEntry || error.status !== 500) return;
-      const errorCount = (serverErrorCounts.get(lastSentEntry) ?? 0) + 1;
-      serverErrorCounts.set(lastSentEntry, errorCount);
-      if (errorCount >= MAX_SERVER_ERROR_COUNT) await rejectEntry(lastSentEntry, error);
+      if (!lastSentEntry || !mayBeRequestSpecific(error)) return;
+      const failureCount = (failureCounts.get(lastSentEntry) ?? 0) + 1;
+      failureCounts.set(lastSentEntry, failureCount);
+      if (failureCount < MAX_FAILURE_COUNT) return;
+      await rejectEntry(lastSentEntry, new DomainError('server_error', error.message));
     },
   };
 }

@@ -9,6 +9,8 @@ interface SyncStatus {
   isSocketConnected: boolean;
   isSyncing: boolean;
   isStorageFull: boolean;
+  /** The server's clock minus the phone's. Zero until the first reply after a launch. */
+  clockOffsetMs: number;
   /** Why the latest sync failed, or null when it succeeded. */
   errorCode: ErrorCode | null;
   /** Set while the pages of a full replacement arrive. */
@@ -20,6 +22,7 @@ const initialState: SyncStatus = {
   isSocketConnected: false,
   isSyncing: false,
   isStorageFull: false,
+  clockOffsetMs: 0,
   errorCode: null,
   progress: null,
 };

@@ -67,6 +67,8 @@ export function createSyncLoop(
     const error = pullError ?? sendError;
     store.dispatch(updateSyncStatus({ isSyncing: false, errorCode: error?.code ?? null }));
     if (error) syncRetry.scheduleRetry(getRetryAfterMs(error));
+    // A request outside this loop may have failed after the pull succeeded.
+    else if (!store.getState().sync.isOnline) syncRetry.scheduleRetry();
     else syncRetry.resetBackoff();
   }
 

@@ -52,6 +52,14 @@ function createMemoryFiles(files, beforeWrite, fetchResponse) {
         if (storedPath === path || storedPath.startsWith(`${path}/`)) files.delete(storedPath);
       }
     },
+    getUri: async (path) => (files.has(path) ? `memory:${path}` : null),
+    readBase64: async (path) => Buffer.from(files.get(path)).toString('base64'),
+    async download({ url, path, headers }) {
+      const response = await fetchResponse(url, { method: 'GET', headers });
+      const bytes = new Uint8Array(await response.arrayBuffer());
+      if (response.status === 200) files.set(path, bytes);
+      return { status: response.status, contentType: response.headers.get('Content-Type') };
+    },
     async upload({ url, path, headers, fields, mimeType, onProgress }) {
       const body = new FormData();
       for (const [name, value] of Object.entries(fields)) body.append(name, value);

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { createAppClient } from '@/store/app-client';
+import { completeEditedInput } from '@/store/outbox/edited-input';
 import { selectRejectedEntries } from '@/store/outbox/selectors';
-import { selectRecords } from '@/store/records/selectors';
+import { selectRecordReader, selectRecords } from '@/store/records/selectors';
 
 import { createMemoryDevice, createMemoryDisk } from '../support/memory-device';
 import { waitUntil } from '../support/wait-until';
@@ -61,6 +62,15 @@ export async function launchApp(testContext, server, options = {}) {
         .sort(),
     waitForRejection: () => waitUntil(() => selectRejectedEntries(getState())[0]),
     waitForEmptyOutbox: () => waitUntil(() => getState().outbox.entries.length === 0),
+    /** Does what the Sync screen's edit form does, and waits until the server has the write. */
+    async resendRejectedEntry(changes = {}) {
+      const entry = await app.waitForRejection();
+      await client.syncNow();
+      const input = { ...entry.input, ...changes };
+      const records = selectRecordReader(getState());
+      await client.editEntry(entry.key, completeEditedInput(entry, input, records, 'UTC'));
+      await app.waitForEmptyOutbox();
+    },
     async signInAndSync({ email, password }) {
       await client.signIn({ email, password });
       await client.syncNow();

@@ -1,16 +1,13 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 
 import { updatePreferences } from '@/store/preferences/slice';
 import { selectCurrentUser, selectSessionStatus } from '@/store/session/selectors';
 
 import { SAMPLE_PHOTO } from '../support/memory-device';
-import { startTestServer } from '../support/server';
+import { server } from '../support/shared-server';
 import { waitUntil } from '../support/wait-until';
 import { buildErrorResponse, failRequest, launchApp, launchMemberApp } from './test-app';
-
-const server = await startTestServer();
-after(() => server.stop());
 
 /** Answers 401 to every request until a refresh has succeeded. */
 function expireAccessToken(app, handleRefresh = fetch) {
@@ -159,4 +156,37 @@ test('preferences outlast a sign-out and a relaunch', async (testContext) => {
 test("the crash reporter gets the user's id and role only", async (testContext) => {
   const { app, member } = await launchMemberApp(testContext, server);
   assert.deepEqual(app.device.crashReports.user, { id: member.id, role: 'member' });
+});
+
+test('an online-only write that outlasts its session is not sent as the next user', async (testContext) => {
+  const { app, admin, client, projectId, buildTaskInput } = await launchMemberApp(
+    testContext,
+    server,
+  );
+  let failStalledRequest;
+  app.faults.handleRequest = (url, request) =>
+    url.endsWith('/tasks')
+      ? new Promise((_resolve, reject) => (failStalledRequest = reject))
+      : fetch(url, request);
+  await app.submitWrite('createTask', buildTaskInput('Stalled'));
+  const write = app.submitWrite('updateProjectTeam', { id: projectId, clientUserIds: [client.id] });
+  await waitUntil(() => failStalledRequest);
+
+  await app.signOut();
+  await app.signInAndSync(admin);
+  failStalledRequest();
+
+  await assert.rejects(write, { code: 'unauthenticated' });
+});
+
+test("after a launch with unreadable tokens, the next user gets none of the previous user's files", async (testContext) => {
+  const { app, client } = await launchMemberApp(testContext, server);
+  app.disk.files.set('documents/files/thumbnail', new Uint8Array(1));
+  testContext.mock.method(app.disk.tokens, 'get', () => {
+    throw new Error('Simulated keystore failure');
+  });
+
+  await app.relaunch({ user: client });
+
+  assert.equal(app.disk.files.size, 0);
 });

@@ -1,21 +1,16 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 
 import { SNAPSHOT_PAGE_SIZE } from '@traklin/server/sync/snapshot-page';
 
-import { completeEditedInput } from '@/store/outbox/edited-input';
-import { selectRecordReader } from '@/store/records/selectors';
 import { selectSyncSummary } from '@/store/sync/selectors';
 
 import { SAMPLE_PHOTO } from '../support/memory-device';
-import { startTestServer } from '../support/server';
+import { server } from '../support/shared-server';
 import { buildTask } from '../support/store-builders';
 import { waitUntil } from '../support/wait-until';
 import { failRequest, launchApp, launchMemberApp } from './test-app';
-
-const server = await startTestServer();
-after(() => server.stop());
 
 describe('replica', () => {
   test("another user's write arrives through the socket", async (testContext) => {
@@ -126,23 +121,6 @@ describe('uploads', () => {
     await app.syncNow();
 
     assert.deepEqual(await listServerTitles(), ['After the photo']);
-  });
-
-  test("a rejected photo of a deleted item can be sent to the project's files", async (testContext) => {
-    const fixture = await launchMemberApp(testContext, server);
-    const { app, admin } = fixture;
-    const target = await queueItem(fixture);
-    await app.syncNow();
-    await admin.call('deleteItem', { id: target.itemId });
-    const fileId = await app.queueUpload(SAMPLE_PHOTO, target);
-    const entry = await app.waitForRejection();
-    await app.syncNow();
-
-    const records = selectRecordReader(app.getState());
-    await app.editEntry(entry.key, completeEditedInput(entry, entry.input, records, 'UTC'));
-    await app.waitForEmptyOutbox();
-
-    assert.equal((await admin.pullAll()).files[0].id, fileId);
   });
 
   test('an upload whose bytes are gone is rejected', async (testContext) => {

@@ -1,17 +1,14 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 
 import { getThreadId } from '@traklin/domain/messages/threads';
 
 import { buildOverwritingInput, selectServerRecord } from '@/store/outbox/conflict';
 import { selectRejectedEntries } from '@/store/outbox/selectors';
 
-import { startTestServer } from '../support/server';
+import { server } from '../support/shared-server';
 import { buildErrorResponse, failRequest, launchMemberApp } from './test-app';
-
-const server = await startTestServer();
-after(() => server.stop());
 
 /** The member edits a task offline while the admin edits it on the server. */
 async function editConcurrently({ app, admin, buildTaskInput }, adminChanges) {

@@ -1,0 +1,7 @@
+import './file-cache.suite';
+import './network.suite';
+import './outbox.suite';
+import './rejected-edits.suite';
+import './replica-and-uploads.suite';
+import './server-clock.suite';
+import './session.suite';
