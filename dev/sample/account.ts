@@ -16,6 +16,7 @@ const SAMPLE_STUDIO = {
   defaultCurrency: 'ILS',
   timeZone: SAMPLE_TIME_ZONE,
   address: '12 Sample Street\nTel Aviv-Yafo',
+  phone: '+972 3-555-0100',
   taxNumber: '510000000',
   bankDetails: 'Sample Bank, branch 000\nAccount 000-123456\nIBAN IL00 0000 0000 0000 0123 456',
   defaultTaxRateBps: 1800,

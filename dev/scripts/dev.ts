@@ -39,9 +39,8 @@ function startMetro(apiUrl: string) {
     host === LOOPBACK ? '--localhost' : '--lan',
     ...METRO_WORKER_ARGUMENTS,
   ];
-  return isForPhone
-    ? spawnExpo(path.join(DEV_DIRECTORY, 'phone'), [...startArguments, '--dev-client'], environment)
-    : spawnExpo(DEV_DIRECTORY, startArguments, environment);
+  const projectDirectory = isForPhone ? path.join(DEV_DIRECTORY, 'phone') : DEV_DIRECTORY;
+  return spawnExpo(projectDirectory, startArguments, environment);
 }
 
 /** Resolves with false while Metro is starting. For the browser it also waits for the first build. */
