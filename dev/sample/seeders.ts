@@ -1,3 +1,4 @@
+import { seedAssistant } from './assistant';
 import { seedFiles } from './files';
 import { seedInvoices } from './invoices';
 import { seedMessages } from './messages';
@@ -14,4 +15,5 @@ export const seeders: ((context: SampleContext) => Promise<void>)[] = [
   seedTime,
   seedTimeOff,
   seedInvoices,
+  seedAssistant,
 ];

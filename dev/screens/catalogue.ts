@@ -1,5 +1,6 @@
 import { accountScreens } from './account';
 import { callRoomScreens } from './call-room';
+import { assistantScreens } from './assistant';
 import { callScreens } from './calls';
 import { exportScreens } from './exports';
 import { fileScreens } from './files';
@@ -31,4 +32,5 @@ export const screens: Screen[] = [
   ...exportScreens,
   ...fileScreens,
   ...messageScreens,
+  ...assistantScreens,
 ];

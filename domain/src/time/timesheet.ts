@@ -42,7 +42,7 @@ function listDates({ startDate, endDate }: DateRange): string[] {
   return dates;
 }
 
-function sumMinutes(entries: readonly { minutes: number }[]): number {
+export function sumMinutes(entries: readonly { minutes: number }[]): number {
   return entries.reduce((total, { minutes }) => total + minutes, 0);
 }
 

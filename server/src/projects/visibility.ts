@@ -1,10 +1,10 @@
 import { getClientProjectView } from '@traklin/domain/projects/client-view';
-import { count, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
-import { includesId, isAnyOf, refersTo } from '../database/conditions';
+import { includesId, refersTo } from '../database/conditions';
 import { ALL_ROWS, type RecordSource, type Viewer } from '../records/record-source';
-import { tasks } from '../tasks/tables';
+import { loadProjectProgress } from './load-progress';
 import { projects } from './tables';
 
 function listsViewer(userIds: PgColumn, viewer: Viewer): SQL {
@@ -29,24 +29,7 @@ export const projectSource: RecordSource<'projects'> = {
     client: (viewer) => includesId(projects.clientUserIds, viewer.id),
   },
   async buildClientViews(records, { db }) {
-    const projectIds = records.map((project) => project.id);
-    const rows = await db
-      .select({
-        projectId: tasks.projectId,
-        doneTaskCount: sql`count(*) filter (where ${tasks.done})`.mapWith(Number),
-        taskCount: count(),
-      })
-      .from(tasks)
-      .where(isAnyOf(tasks.projectId, projectIds))
-      .groupBy(tasks.projectId);
-    const progressByProjectId = new Map(
-      rows.map(({ projectId, ...progress }) => [projectId, progress]),
-    );
-    return records.map((project) =>
-      getClientProjectView(
-        project,
-        progressByProjectId.get(project.id) ?? { doneTaskCount: 0, taskCount: 0 },
-      ),
-    );
+    const getProgress = await loadProjectProgress(db, records);
+    return records.map((project) => getClientProjectView(project, getProgress(project)));
   },
 };

@@ -7,7 +7,7 @@ import { selectOptionalUser } from '@/store/session/selectors';
 import { assertInvariants } from './invariants';
 import { createRandom } from './random';
 import {
-  addAssistantTurn,
+  askAssistant,
   changeRole,
   changeTeam,
   deactivateAndReactivate,
@@ -50,7 +50,7 @@ const WEIGHTED_OPERATIONS = [
   [5, changeTeam],
   [2, changeRole],
   [1, deactivateAndReactivate],
-  [1, addAssistantTurn],
+  [1, requireOpenApp(askAssistant)],
 ].flatMap(([weight, operation]) => Array(weight).fill(operation));
 
 async function removeFaults(world) {

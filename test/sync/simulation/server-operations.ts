@@ -1,7 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
 import { ALL_ROLES } from '@traklin/domain/core/roles';
-import { runSystemWrite } from '@traklin/server/writes/run-write';
 
 import { backUpDatabase, restoreDatabase } from './backup';
 import { pickTeam } from './project-writes';
@@ -28,19 +25,12 @@ export async function deactivateAndReactivate({ operator, ledger }, phone) {
   ledger.countEvent('access.deactivation');
 }
 
-/** The server makes these records itself, so no phone write can. */
-export async function addAssistantTurn({ server, operator }, phone, random) {
-  const turn = {
-    id: randomUUID(),
-    userId: phone.user.id,
-    question: random.pickText(),
-    answer: random.pickText(),
-    sources: [],
-    at: new Date().toISOString(),
-  };
-  await runSystemWrite(server.services, operator.studio.id, (write) =>
-    write.save({ created: { assistantTurns: [turn] } }),
-  );
+const ASSISTANT_QUESTIONS = ['What is overdue?', 'How much is owed?', 'מה מתוכנן השבוע?'];
+
+/** The question goes straight to the server, and the phone receives its turn by sync. */
+export async function askAssistant(_world, phone, random) {
+  const question = random.pickElement(ASSISTANT_QUESTIONS);
+  await phone.runAction((client) => client.submitWrite('askAssistant', { question }));
 }
 
 /** Runs `task` while no phone can reach the server, as during real maintenance. */

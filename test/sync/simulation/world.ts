@@ -10,7 +10,7 @@ import { createTestUser } from '../../support/studio';
 import { drainOutbox } from './invariants';
 import { createLedger } from './ledger';
 import { createPhone } from './phone';
-import { addAssistantTurn } from './server-operations';
+import { askAssistant } from './server-operations';
 import { isInfrequentWrite, submitNamedWrite, writeGenerators } from './user-operations';
 
 const MAX_SEEDING_PASS_COUNT = 30;
@@ -57,7 +57,7 @@ export async function seedWorld(world, random) {
   const [adminPhone] = phones;
   for (const phone of phones) await phone.openApp();
   await drainOutbox(adminPhone);
-  await addAssistantTurn(world, adminPhone, random);
+  await askAssistant(world, adminPhone, random);
 
   const usedNames = new Set();
   const listUncovered = () => [
