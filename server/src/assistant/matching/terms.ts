@@ -7,7 +7,7 @@ import {
   type Phrase,
 } from '../vocabulary/lexicon';
 import { includesIndex, type Token, type TokenSpan } from './tokens';
-import { countEdits, getStem, isTypoOf } from './word-forms';
+import { countEdits, getStem, isHebrew, isTypoOf } from './word-forms';
 
 type MatchKind = 'exact' | 'inflection' | 'typo';
 
