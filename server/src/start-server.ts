@@ -14,6 +14,7 @@ import type { Settings } from './settings';
 import { acceptSockets } from './sockets/accept-sockets';
 import { startSessionSweep } from './sockets/session-sweep';
 import { createSocketServer } from './sockets/socket-server';
+import { createSyncEmitter } from './sync/sync-emitter';
 
 /** One connection to LISTEN on and one for queries. */
 const LISTENER_POOL_SIZE = 2;
@@ -60,17 +61,19 @@ export async function startServer(
 
   const socketPool = createPool(settings.databaseUrl, LISTENER_POOL_SIZE, logger);
   const workerPool = createPool(settings.databaseUrl, LISTENER_POOL_SIZE, logger);
+  const io = createSocketServer(socketPool, logger);
   const services: Services = {
     ...adapters,
     settings: { ...settings, publicUrl: settings.publicUrl ?? url },
     db,
-    io: createSocketServer(socketPool, logger),
+    io,
+    emitSync: createSyncEmitter(io),
     accessTokens,
     features,
   };
 
   httpServer.on('request', createApp(services));
-  services.io.attach(httpServer);
+  io.attach(httpServer);
   acceptSockets(services);
   const sessionSweep = startSessionSweep(services);
   const worker = await startWorker(services, workerPool);
@@ -79,7 +82,7 @@ export async function startServer(
     clearInterval(sessionSweep);
     const idleCheck = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
     const deadline = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-    await Promise.all([services.io.close(), worker.stop()]);
+    await Promise.all([io.close(), worker.stop()]);
     clearInterval(idleCheck);
     clearTimeout(deadline);
     await Promise.all([requestPool.end(), socketPool.end(), workerPool.end()]);

@@ -1,8 +1,8 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 /** Like Drizzle's `inArray`, but with one parameter however many `ids` there are. */
-export function isAnyOf(column: PgColumn, ids: readonly string[]): SQL {
+export function isAnyOf(column: PgColumn, ids: readonly string[] | Placeholder): SQL {
   return sql`${column} = any(${sql.param(ids)})`;
 }
 

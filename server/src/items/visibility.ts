@@ -2,6 +2,7 @@ import { getClientDecisionView, getClientItemView } from '@traklin/domain/items/
 import { and, eq, sql } from 'drizzle-orm';
 
 import { isAnyOf, refersTo } from '../database/conditions';
+import { prepareQuery } from '../database/prepared-query';
 import { isClientProject } from '../projects/visibility';
 import { ALL_ROWS, type RecordSource, type RowCondition } from '../records/record-source';
 import { decisions, items, stageEvents } from './tables';
@@ -33,10 +34,12 @@ export const decisionSource: RecordSource<'decisions'> = {
   },
   async buildClientViews(records, { db }) {
     const itemIds = records.map((decision) => decision.itemId);
-    const pricedItems = await db
-      .select({ id: items.id })
-      .from(items)
-      .where(and(isAnyOf(items.id, itemIds), eq(items.priceVisible, true)));
+    const pricedItems = await prepareQuery(db, 'priced_items', () =>
+      db
+        .select({ id: items.id })
+        .from(items)
+        .where(and(isAnyOf(items.id, sql.placeholder('itemIds')), eq(items.priceVisible, true))),
+    ).execute({ itemIds });
     const pricedItemIds = new Set(pricedItems.map((item) => item.id));
     return records.map((decision) =>
       getClientDecisionView(decision, { priceVisible: pricedItemIds.has(decision.itemId) }),

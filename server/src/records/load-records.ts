@@ -8,6 +8,7 @@ import {
 } from '@traklin/domain/records';
 import { sql, type SQL } from 'drizzle-orm';
 
+import { isAnyOf } from '../database/conditions';
 import type { Database } from '../database/connection';
 import { prepareQuery } from '../database/prepared-query';
 import { buildRecordQuery } from './record-query';
@@ -22,15 +23,15 @@ const PLACEHOLDER_VIEWER: Viewer = {
   studioId: sql.placeholder('studioId'),
 };
 
+/** Selects a JSON array of visible records, or null. `studioId` and `userId` are placeholders. */
+export function selectRecordList(kind: RecordKind, role: Role | undefined, condition?: SQL) {
+  const recordQuery = buildRecordQuery(kind, role, PLACEHOLDER_VIEWER, condition);
+  return sql<RecordOf<RecordKind>[] | null>`(select json_agg(record) from (${recordQuery}) record)`;
+}
+
 /** Builds a query of one row, with a JSON array of records for each of `kinds`. */
 function buildQuery(db: Database, kinds: RecordKind[], role: Role | undefined, condition?: SQL) {
-  const columns = kinds.map((kind) => {
-    const recordQuery = buildRecordQuery(kind, role, PLACEHOLDER_VIEWER, condition);
-    return [
-      kind,
-      sql<RecordOf<RecordKind>[] | null>`(select json_agg(record) from (${recordQuery}) record)`,
-    ] as const;
-  });
+  const columns = kinds.map((kind) => [kind, selectRecordList(kind, role, condition)] as const);
   return db.select(Object.fromEntries(columns)).from(sql`(select) single_row`);
 }
 
@@ -44,7 +45,7 @@ function selectRecords({ db, studio, actor }: ReadScope, kind: RecordKind, selec
   if (!('length' in selection)) return buildQuery(db, [kind], role, selection).execute(parameters);
   if (selection.length === 0) return [];
   return prepareQuery(db, `${queryName}_by_id`, () =>
-    buildQuery(db, [kind], role, sql`${getTable(kind).id} = any(${sql.placeholder('ids')})`),
+    buildQuery(db, [kind], role, isAnyOf(getTable(kind).id, sql.placeholder('ids'))),
   ).execute({ ...parameters, ids: selection });
 }
 

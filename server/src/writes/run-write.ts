@@ -43,8 +43,11 @@ async function loadReply(
   return { records, removed: scope.actor?.role === 'client' ? deletedIds : removed };
 }
 
-async function publishOutcome({ io, logger }: Services, outcome: WriteOutcome): Promise<void> {
-  if (outcome.syncRooms.size > 0) io.to([...outcome.syncRooms]).emit('sync');
+async function publishOutcome(
+  { emitSync, logger }: Services,
+  outcome: WriteOutcome,
+): Promise<void> {
+  emitSync([...outcome.syncRooms]);
   for (const effect of outcome.effects) {
     try {
       await effect();
@@ -66,16 +69,18 @@ export async function runWrite(
   const outcome = createOutcome();
   try {
     const reply = await runTransaction(services.db, async (db) => {
-      const version = await raiseStudioVersion(db, context.studio.id);
-      // The session, the role and the studio may have changed during the wait for the lock.
-      const { actor, studio } = await loadSession(db, sessionId);
+      // These run in order, so both reads see whatever committed during the wait for the lock.
+      const [version, { actor, studio }, loggedIds] = await Promise.all([
+        raiseStudioVersion(db, context.studio.id),
+        loadSession(db, sessionId),
+        idempotencyKey && findLoggedWrite(db, context.actor.id, idempotencyKey),
+      ]);
       if (actor.role !== context.actor.role) {
         throw new DomainError(
           'server_unavailable',
           "The caller's role changed; send the request again",
         );
       }
-      const loggedIds = idempotencyKey && (await findLoggedWrite(db, actor.id, idempotencyKey));
       if (loggedIds)
         throw new RepeatedWriteError(await loadReply({ db, studio, actor }, loggedIds, {}));
 
@@ -83,14 +88,17 @@ export async function runWrite(
         createWrite({ services, db, studio, actor, writeKey: getWriteKey(context) }, outcome),
       );
       const { changedIds } = outcome;
-      await logWrite(db, {
-        studioId: studio.id,
-        version,
-        userId: actor.id,
-        idempotencyKey,
-        changedIds,
-      });
-      return loadReply({ db, studio, actor }, changedIds, outcome.deletedIds);
+      const [, writeReply] = await Promise.all([
+        logWrite(db, {
+          studioId: studio.id,
+          version,
+          userId: actor.id,
+          idempotencyKey,
+          changedIds,
+        }),
+        loadReply({ db, studio, actor }, changedIds, outcome.deletedIds),
+      ]);
+      return writeReply;
     });
     await publishOutcome(services, outcome);
     return reply;
