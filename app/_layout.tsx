@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { AppRoot } from '@/components/navigation/app-root';
-import { AppearanceProvider } from '@/components/navigation/appearance-provider';
+import { DisplaySettingsProvider } from '@/components/navigation/display-settings-provider';
 import { CrashScreen } from '@/components/navigation/crash-screen';
 import { StoreProvider } from '@/components/sync/store-provider';
 
@@ -25,8 +25,8 @@ export default function RootLayout() {
 /** Replaces the whole tree, including the store's provider, so it cannot read the preferences. */
 export function ErrorBoundary(props: ErrorBoundaryProps) {
   return (
-    <AppearanceProvider preferences={{ language: 'system', appearance: 'system' }}>
+    <DisplaySettingsProvider preferences={{ language: 'system', appearance: 'system' }}>
       <CrashScreen {...props} canNavigate={false} />
-    </AppearanceProvider>
+    </DisplaySettingsProvider>
   );
 }

@@ -10,7 +10,7 @@ import { usePreferences } from '@/hooks/use-preferences';
 import { useSession } from '@/hooks/use-session';
 import { useToast } from '@/hooks/use-toast';
 
-import { AppearanceProvider } from './appearance-provider';
+import { DisplaySettingsProvider } from './display-settings-provider';
 
 /** Renders nothing, which keeps the splash screen up, until fonts and the session have loaded. */
 export function AppRoot() {
@@ -20,13 +20,13 @@ export function AppRoot() {
   if (!areFontsReady || status === 'starting') return null;
 
   return (
-    <AppearanceProvider preferences={preferences}>
+    <DisplaySettingsProvider preferences={preferences}>
       <AppLockGate>
         <UiProvider>
           <RootStack isSignedIn={isSignedIn} />
         </UiProvider>
       </AppLockGate>
-    </AppearanceProvider>
+    </DisplaySettingsProvider>
   );
 }
 

@@ -13,13 +13,13 @@ import { I18N_INSTANCES } from '@/lib/i18n/instances';
 import { LANGUAGES, resolveLanguage, resolveLocale } from '@/lib/i18n/languages';
 import type { Preferences } from '@/store/preferences/slice';
 
-interface AppearanceProviderProps {
+interface DisplaySettingsProviderProps {
   preferences: Pick<Preferences, 'language' | 'appearance'>;
   children: ReactNode;
 }
 
 /** Applies the language, layout direction and colour scheme. A change needs no restart. */
-export function AppearanceProvider({ preferences, children }: AppearanceProviderProps) {
+export function DisplaySettingsProvider({ preferences, children }: DisplaySettingsProviderProps) {
   const { system } = useDevice();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   // Android keeps the app running when the system language changes.
