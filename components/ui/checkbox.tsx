@@ -1,3 +1,4 @@
+import { selectionAsync } from 'expo-haptics';
 import { View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
@@ -17,13 +18,18 @@ interface CheckboxProps {
 export function Checkbox({ label, isChecked, onChange, disabled }: CheckboxProps) {
   const styles = useStyles();
 
+  function handlePress() {
+    void selectionAsync();
+    onChange(!isChecked);
+  }
+
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
       disabled={disabled}
-      onPress={() => onChange(!isChecked)}
+      onPress={handlePress}
       style={styles.target}
     >
       <CheckboxMark isChecked={isChecked} />
