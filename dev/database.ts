@@ -13,7 +13,7 @@ export function getDatabaseUrl(name: string): string {
   return url.href;
 }
 
-async function runQuery(url: string, text: string, values?: unknown[]) {
+export async function runQuery(url: string, text: string, values?: unknown[]) {
   const client = new pg.Client(url);
   await client.connect().catch(({ message, code }) => {
     const hint = `Cannot connect to PostgreSQL (${message || code}). Start it, or set DATABASE_URL.`;

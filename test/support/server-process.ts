@@ -18,11 +18,12 @@ export function buildEnvironment({ settings, mailbox }) {
   };
 }
 
-/** Runs a TypeScript file as a process of its own. `output` collects its stdout and stderr. */
+/** Runs a script as a process of its own. `output` collects its stdout and stderr. */
 export function spawnScript(server, path: string, scriptArguments: string[] = []) {
   const env = { ...process.env, ...buildEnvironment(server) };
+  const loaderOptions = path.endsWith('.ts') ? ['--import', 'tsx'] : [];
   const child = Object.assign(
-    spawn(process.execPath, ['--import', 'tsx', path, ...scriptArguments], { env }),
+    spawn(process.execPath, [...loaderOptions, path, ...scriptArguments], { env }),
     { output: '' },
   );
   for (const stream of [child.stdout, child.stderr]) {

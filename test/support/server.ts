@@ -19,6 +19,8 @@ import { waitUntil } from './wait-until';
 interface TestServerOptions {
   settings?: Partial<Settings>;
   adapters?: Partial<ServerAdapters>;
+  /** Fills the empty database and FILES_DIR before the server starts. */
+  restoreData?: (settings: Settings) => Promise<void>;
 }
 
 /** Starts the real server on a free port, with a database, SMTP server and FILES_DIR of its own. */
@@ -50,7 +52,11 @@ export async function startTestServer(options: TestServerOptions = {}) {
     trustProxy: 'loopback',
     ...options.settings,
   };
-  const server = await startServer(settings, adapters).catch(async (error) => {
+  async function restoreAndStart() {
+    await options.restoreData?.(settings);
+    return startServer(settings, adapters);
+  }
+  const server = await restoreAndStart().catch(async (error) => {
     await releaseResources();
     throw error;
   });
