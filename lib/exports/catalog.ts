@@ -10,7 +10,7 @@ import {
   type ExportTarget,
 } from './options';
 
-export type OptionName =
+type OptionName =
   | 'rooms'
   | 'vendor'
   | 'dates'

@@ -8,11 +8,11 @@ export type PictureVariant = 'thumbnail' | 'print';
 /** Resolves to a data URI, or to null when the picture is neither stored nor downloadable. */
 export type PictureReader = (fileId: string, variant: PictureVariant) => Promise<string | null>;
 
-const READ_CONCURRENCY = 8;
-/** In pictures. Each progress report renders the export sheet again. */
-const PROGRESS_INTERVAL = 10;
+const READ_CONCURRENCY = 16;
+/** Each progress report renders the export sheet again. */
+const PROGRESS_STEP_COUNT = 6;
 
-export interface PicturePlan {
+interface PicturePlan {
   /** The distinct pictures of items. */
   fileIds: string[];
   variant: PictureVariant;
@@ -49,6 +49,7 @@ export async function loadPictures(
 ): Promise<Pictures> {
   const pictures = new Map<string, string>();
   const allFileIds = logoFileId === null ? fileIds : [logoFileId, ...fileIds];
+  const progressInterval = Math.ceil(allFileIds.length / PROGRESS_STEP_COUNT);
   let readCount = 0;
 
   async function loadPicture(fileId: string) {
@@ -56,7 +57,7 @@ export async function loadPictures(
     const dataUri = await readPicture(fileId, fileId === logoFileId ? 'print' : variant);
     if (dataUri !== null) pictures.set(fileId, dataUri);
     readCount += 1;
-    if (readCount % PROGRESS_INTERVAL === 0) onProgress?.(readCount / allFileIds.length);
+    if (readCount % progressInterval === 0) onProgress?.(readCount / allFileIds.length);
   }
 
   await pMap(allFileIds, loadPicture, { concurrency: READ_CONCURRENCY });

@@ -78,10 +78,10 @@ export function buildProjectReport(
     blocks: [
       ...listProgressBlocks(project, context),
       { type: 'facts', variant: 'figures', facts: counts },
+      ...(awaiting.hasPrices ? listBalanceBlocks(project, context) : []),
       ...(hasMilestones ? [buildMilestoneTable(milestones, context)] : []),
       buildOpenDecisionTable(awaiting.items, awaiting, context),
       buildDeliveryTable(overview.openOrders, awaiting, context),
-      ...(awaiting.hasPrices ? listBalanceBlocks(project, context) : []),
     ],
   };
 }
