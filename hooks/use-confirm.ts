@@ -6,6 +6,8 @@ export interface ConfirmOptions {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** A third button. The dialog resolves to false after calling its `onPress`. */
+  alternative?: { label: string; onPress: () => void };
 }
 
 type Confirm = (options: ConfirmOptions) => Promise<boolean>;

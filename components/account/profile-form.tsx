@@ -1,5 +1,5 @@
 import { profileFieldsSchema } from '@traklin/domain/account/inputs';
-import { buildEdit } from '@traklin/domain/core/edit';
+import { buildSingletonEdit } from '@traklin/domain/core/edit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -31,7 +31,7 @@ export function ProfileForm() {
       title={t('account.profile.title')}
       form={form}
       onSubmit={async (values) => {
-        const edit = buildEdit(originalUser, values);
+        const edit = buildSingletonEdit(originalUser, values);
         if (edit) await submitWrite('updateMe', edit);
         goBack();
       }}

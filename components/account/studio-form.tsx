@@ -1,5 +1,5 @@
 import { studioFieldsSchema } from '@traklin/domain/account/inputs';
-import { buildEdit } from '@traklin/domain/core/edit';
+import { buildSingletonEdit } from '@traklin/domain/core/edit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -32,7 +32,7 @@ export function StudioForm() {
       title={t('account.studio.title')}
       form={form}
       onSubmit={async (values) => {
-        const edit = buildEdit(originalStudio, values);
+        const edit = buildSingletonEdit(originalStudio, values);
         if (edit) await saveStudio(edit);
         goBack();
       }}

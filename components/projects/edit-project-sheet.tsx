@@ -9,7 +9,7 @@ import { DateField } from '@/components/ui/date-field';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { Section } from '@/components/ui/section';
 import { TextField } from '@/components/ui/text-field';
-import { useSaveEdit } from '@/hooks/projects/use-save-edit';
+import { useSaveEdit } from '@/hooks/sync/use-save-edit';
 import { useZodForm } from '@/hooks/use-zod-form';
 
 export function EditProjectSheet({ project, onClose }: { project: Project; onClose: () => void }) {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/ui/form-sheet';
 import { TextField } from '@/components/ui/text-field';
-import { useSaveEdit } from '@/hooks/projects/use-save-edit';
+import { useSaveEdit } from '@/hooks/sync/use-save-edit';
 import { useZodForm } from '@/hooks/use-zod-form';
 
 import { DeleteRoomButton } from './delete-room-button';

@@ -4,14 +4,13 @@ import { Button } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/flex';
 import { Text } from '@/components/ui/text';
 import { RADIUS } from '@/constants/layout';
+import { listEnteredFields } from '@/hooks/sync/entry-fields';
+import { useFieldFormatter } from '@/hooks/sync/use-field-formatter';
 import { useAction } from '@/hooks/use-action';
 import { useAppClient } from '@/hooks/use-app-client';
 import { useTheme } from '@/hooks/use-theme';
 import { buildOverwritingInput } from '@/store/outbox/conflict';
 import type { OutboxEntry } from '@/store/outbox/entry';
-
-import { listEnteredFields } from './entry-fields';
-import { useFieldFormatter } from './use-field-formatter';
 
 interface ConflictResolverProps {
   entry: OutboxEntry;

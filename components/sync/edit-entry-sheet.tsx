@@ -5,6 +5,7 @@ import type { z } from 'zod';
 
 import { FormSheet } from '@/components/ui/form-sheet';
 import { Notice } from '@/components/ui/notice';
+import { listEditableFields } from '@/hooks/sync/entry-fields';
 import { useStudio } from '@/hooks/use-account';
 import { useAppClient } from '@/hooks/use-app-client';
 import { useDevice } from '@/hooks/use-device';
@@ -16,7 +17,6 @@ import { completeEditedInput } from '@/store/outbox/edited-input';
 import type { OutboxEntry } from '@/store/outbox/entry';
 import { selectRecordReader } from '@/store/records/selectors';
 
-import { listEditableFields } from './entry-fields';
 import { EntryInput } from './entry-input';
 
 export function EditEntrySheet({ entry, onClose }: { entry: OutboxEntry; onClose: () => void }) {

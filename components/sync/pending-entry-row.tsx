@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/list-row';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
+import { listEnteredFields } from '@/hooks/sync/entry-fields';
+import { useFieldFormatter } from '@/hooks/sync/use-field-formatter';
 import { useFormat } from '@/hooks/use-format';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import type { OutboxEntry } from '@/store/outbox/entry';
 import { selectSendableEntries } from '@/store/outbox/selectors';
 
-import { listEnteredFields } from './entry-fields';
-import { useFieldFormatter } from './use-field-formatter';
 import { useInstantLabel } from './use-instant-label';
 
 export function PendingEntryRow({ entry }: { entry: OutboxEntry }) {

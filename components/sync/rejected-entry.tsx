@@ -4,6 +4,8 @@ import { Button } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/flex';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
+import { listEditableFields, listEnteredFields } from '@/hooks/sync/entry-fields';
+import { useFieldFormatter } from '@/hooks/sync/use-field-formatter';
 import { useAction } from '@/hooks/use-action';
 import { useAppClient } from '@/hooks/use-app-client';
 import { useConfirm } from '@/hooks/use-confirm';
@@ -14,8 +16,6 @@ import { listConflictingFields, selectServerRecord } from '@/store/outbox/confli
 import type { OutboxEntry } from '@/store/outbox/entry';
 
 import { ConflictResolver } from './conflict-resolver';
-import { listEditableFields, listEnteredFields } from './entry-fields';
-import { useFieldFormatter } from './use-field-formatter';
 import { useInstantLabel } from './use-instant-label';
 
 interface RejectedEntryProps {

@@ -22,6 +22,7 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   isDestructive,
+  alternative,
   onAnswer,
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
@@ -56,6 +57,16 @@ export function ConfirmDialog({
               variant={isDestructive ? 'dangerSolid' : 'primary'}
               onPress={() => onAnswer(true)}
             />
+            {alternative && (
+              <Button
+                label={alternative.label}
+                variant="secondary"
+                onPress={() => {
+                  alternative.onPress();
+                  handleCancel();
+                }}
+              />
+            )}
             <Button
               label={cancelLabel ?? t('common.cancel')}
               variant="neutral"

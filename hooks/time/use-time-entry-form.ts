@@ -6,6 +6,7 @@ import { timeEntrySchema, type TimeEntry } from '@traklin/domain/time/records';
 import { useState } from 'react';
 import { z } from 'zod';
 
+import { useSaveEdit } from '@/hooks/sync/use-save-edit';
 import { useCurrentUser } from '@/hooks/use-account';
 import { useCreateId } from '@/hooks/use-create-id';
 import { useRecord, useRecords } from '@/hooks/use-records';
@@ -19,6 +20,7 @@ import { selectDefaultProjectId } from '@/store/time/selectors';
 export type TimeEntryFormTarget =
   { mode: 'create'; date: string; entry?: undefined } | { mode: 'edit' | 'end'; entry: TimeEntry };
 
+const START_FIELDS = ['start', 'day'] as const;
 const DEFAULT_START_TIME = '09:00';
 
 const runningTimerSchema = timeEntrySchema
@@ -44,6 +46,7 @@ function useDefaultValues(target: TimeEntryFormTarget): TimeEntryFormValues {
 export function useTimeEntryForm(target: TimeEntryFormTarget, onSaved?: (day: string) => void) {
   const { entry } = target;
   const submitWrite = useWrite();
+  const saveEdit = useSaveEdit();
   const [newId] = useState(useCreateId());
   const [overlappingEntryId, setOverlappingEntryId] = useState<string>();
   const overlappingEntry = useRecord('timeEntries', overlappingEntryId);
@@ -55,8 +58,7 @@ export function useTimeEntryForm(target: TimeEntryFormTarget, onSaved?: (day: st
     const { end, ...times } = buildEntryTimes(localTimes, entry);
     const fields = { projectId, note, ...times, end: end ?? undefined };
     if (entry) {
-      const edit = buildEdit(entry, fields, ['start', 'day']);
-      if (edit) await submitWrite('updateTimeEntry', edit);
+      await saveEdit('updateTimeEntry', buildEdit(entry, fields, START_FIELDS), START_FIELDS);
     } else {
       await submitWrite('createTimeEntry', { id: newId, ...fields });
     }

@@ -69,6 +69,7 @@ export const commonTexts = {
     server_error: 'Something went wrong on the server. Try again.',
     server_unavailable: 'The server is busy. Try again in a moment.',
     required: 'This is required.',
+    not_editable: 'This can’t be changed here.',
     invalid_value: 'This value isn’t valid.',
     too_short: 'Use at least {{limit}} characters.',
     too_long: 'Use at most {{limit}} characters.',

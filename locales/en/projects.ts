@@ -81,12 +81,6 @@ export const projectsTexts = {
     typeName: 'Type “{{name}}” to confirm',
     markDone: 'Mark as done',
   },
-  conflict: {
-    title: 'Someone else changed this',
-    message:
-      'A detail you edited was changed while this form was open. Replace their change with yours?',
-    keepMine: 'Keep mine',
-  },
   errors: {
     not_on_team: 'Only an admin or someone on this project’s team can change its people.',
     team_member_not_staff: 'A client can’t be on the team. Add them as a client instead.',

@@ -45,6 +45,8 @@ export const syncTexts = {
   discardTitle: 'Discard this change?',
   discardMessage: 'It exists only on this phone, and can’t be brought back.',
   conflict: {
+    title: 'Someone else changed this',
+    comparison: '{{field}}\nTheirs: {{theirs}}\nYours: {{mine}}',
     explanation: 'Someone else changed this before your edit arrived.',
     mine: 'Yours',
     theirs: 'Theirs',

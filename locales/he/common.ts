@@ -74,6 +74,7 @@ export const commonTexts: Translation<typeof english> = {
     server_error: 'משהו השתבש בשרת. אפשר לנסות שוב.',
     server_unavailable: 'השרת עמוס. אפשר לנסות שוב בעוד רגע.',
     required: 'שדה חובה.',
+    not_editable: 'אי אפשר לשנות את זה כאן.',
     invalid_value: 'הערך לא תקין.',
     too_short: 'נדרשים לפחות {{limit}} תווים.',
     too_long: 'אפשר להזין עד {{limit}} תווים.',

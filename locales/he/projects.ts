@@ -87,11 +87,6 @@ export const projectsTexts: Translation<typeof english> = {
     typeName: 'לאישור יש להקליד ״{{name}}״',
     markDone: 'סימון כפרויקט שהסתיים',
   },
-  conflict: {
-    title: 'הפרטים השתנו בינתיים',
-    message: 'פרט שערכת עודכן ממכשיר אחר בזמן שהטופס היה פתוח. להחליף את העדכון בגרסה שלך?',
-    keepMine: 'שמירת הגרסה שלי',
-  },
   errors: {
     not_on_team: 'רק הנהלת הסטודיו או צוות הפרויקט יכולים לשנות מי משתתף בו.',
     team_member_not_staff: 'אי אפשר לצרף לקוחות לצוות. אפשר להוסיף אותם כלקוחות הפרויקט.',

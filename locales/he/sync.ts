@@ -50,6 +50,8 @@ export const syncTexts: Translation<typeof english> = {
   discardTitle: 'למחוק את השינוי?',
   discardMessage: 'הוא קיים רק בטלפון הזה, ולא יהיה אפשר לשחזר אותו.',
   conflict: {
+    title: 'הפרטים השתנו בינתיים',
+    comparison: '{{field}}\nהגרסה האחרת: {{theirs}}\nהגרסה שלך: {{mine}}',
     explanation: 'הפרטים השתנו ממכשיר אחר לפני שהעריכה שלך הגיעה.',
     mine: 'הגרסה שלך',
     theirs: 'הגרסה האחרת',

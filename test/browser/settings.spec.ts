@@ -13,3 +13,20 @@ test('switching to Hebrew lays the app out right to left', async ({ openDevice, 
 
   expect(await getTabX('פרויקטים')).toBeGreaterThan(await getTabX('עוד'));
 });
+
+for (const [route, kind, field] of [
+  ['/settings/profile', 'users', 'displayName'],
+  ['/settings/studio', 'studios', 'name'],
+]) {
+  test(`a name edited in ${route} is saved`, async ({ openDevice, studio }) => {
+    const { page, openRoute, pressButton } = await openDevice(studio.admin);
+    await openRoute(route);
+
+    await page.getByRole('textbox', { name: /name/i }).first().fill('Renamed');
+    await pressButton('Save');
+
+    await expect
+      .poll(async () => (await studio.admin.pullAll())[kind].map((record) => record[field]))
+      .toContain('Renamed');
+  });
+}

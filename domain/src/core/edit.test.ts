@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { applyEdit, buildEdit } from './edit';
+import { applyEdit, buildConflictResolutions, buildEdit } from './edit';
 
 const original = {
   id: 'item-1',
@@ -46,3 +46,27 @@ test('two edits to the same value do not conflict', () => {
   const edit = buildEdit(original, { quantity: 4 });
   assert.equal(applyEdit({ ...original, quantity: 4 }, edit).quantity, 4);
 });
+
+for (const [version, expectedPrice] of [
+  ['mine', { unitPriceMinor: 200, currency: 'USD' }],
+  ['theirs', { unitPriceMinor: 100, currency: 'EUR' }],
+]) {
+  test(`keeping ${version} takes the price and the currency from the same version`, () => {
+    const opened = { id: 'item', name: 'Lamp', unitPriceMinor: 100, currency: 'USD' };
+    const stored = { ...opened, currency: 'EUR' };
+    const linkedFields = ['unitPriceMinor', 'currency'];
+    const edit = buildEdit(
+      opened,
+      { name: 'Pendant', unitPriceMinor: 200, currency: 'USD' },
+      linkedFields,
+    );
+
+    const { edits } = buildConflictResolutions(edit, stored, ['currency'], linkedFields);
+
+    assert.deepEqual(applyEdit(stored, edits[version]), {
+      id: 'item',
+      name: 'Pendant',
+      ...expectedPrice,
+    });
+  });
+}

@@ -7,10 +7,13 @@ import { idSchema } from './fields';
 /** The changed fields of a record, with their previous values in `was`. */
 export type Edit<Fields> = Partial<Fields> & { id: string; was?: Partial<Fields> };
 
-/** Creates the input schema of a PATCH endpoint. `editableFields` must have no defaults. */
+/**
+ * Creates the input schema of a PATCH endpoint. `editableFields` must have no defaults. Any other
+ * field is refused, because a success would report a change that was not made.
+ */
 export function createEditSchema<Shape extends z.ZodRawShape>(editableFields: z.ZodObject<Shape>) {
   const changes = editableFields.partial();
-  return z.object({ ...changes.shape, id: idSchema, was: changes.optional() });
+  return z.strictObject({ ...changes.shape, id: idSchema, was: changes.optional() });
 }
 
 function listDefinedFields<Fields extends object>(values: Fields): (keyof Fields)[] {
@@ -36,6 +39,17 @@ export function buildEdit<Fields extends object>(
   const changes = Object.fromEntries(changedFields.map((field) => [field, values[field]]));
   const was = Object.fromEntries(changedFields.map((field) => [field, original[field]]));
   return { ...changes, id: original.id, was } as Edit<Fields>;
+}
+
+/** Like `buildEdit`, for PATCH /me and PATCH /studio, which take no id. */
+export function buildSingletonEdit<Fields extends object>(
+  original: NoInfer<{ [Field in keyof Fields]: unknown }> & { id: string },
+  values: Fields,
+): Omit<Edit<Fields>, 'id'> | null {
+  const edit = buildEdit(original, values);
+  if (!edit) return null;
+  const { id: _id, ...changes } = edit;
+  return changes;
 }
 
 /**
@@ -70,5 +84,29 @@ export function applyEdit<Stored extends { id: string }>(
   return {
     ...record,
     ...Object.fromEntries(changedFields.map((field) => [field, changes[field]])),
+  };
+}
+
+/**
+ * Returns the part of `edit` that conflicts with `stored`, and the edit to send for each choice.
+ * Both keep the changes that do not conflict. A conflict in one of `linkedFields` covers them all.
+ */
+export function buildConflictResolutions<Input extends { was?: object }>(
+  edit: Input,
+  stored: Record<string, unknown>,
+  conflictingFields: readonly string[],
+  linkedFields: readonly string[],
+) {
+  const hasLinkedConflict = linkedFields.some((field) => conflictingFields.includes(field));
+  const fields = hasLinkedConflict ? [...conflictingFields, ...linkedFields] : conflictingFields;
+  const was = { ...edit.was, ...Object.fromEntries(fields.map((field) => [field, stored[field]])) };
+  const entries = Object.entries(edit);
+  const conflictingChanges = Object.fromEntries(
+    entries.filter(([field]) => fields.includes(field)),
+  );
+  const otherChanges = Object.fromEntries(entries.filter(([field]) => !fields.includes(field)));
+  return {
+    conflict: { ...conflictingChanges, was },
+    edits: { mine: { ...edit, was }, theirs: otherChanges as Input },
   };
 }

@@ -8,6 +8,7 @@ export type FieldErrors = Record<string, string>;
 
 export function getFieldErrorCode(issue: z.core.$ZodRawIssue): string {
   if (issue.input === undefined || issue.input === null || issue.input === '') return 'required';
+  if (issue.code === 'unrecognized_keys') return 'not_editable';
   if (issue.code === 'too_small') {
     if (issue.origin === 'string') return `too_short:${issue.minimum}`;
     if (issue.origin === 'array') return `too_few:${issue.minimum}`;
@@ -24,6 +25,12 @@ export function getFieldErrorCode(issue: z.core.$ZodRawIssue): string {
 /** Returns the first error code of each field. */
 export function collectFieldErrors(error: z.ZodError): FieldErrors {
   const fieldErrors: FieldErrors = {};
-  for (const issue of error.issues) fieldErrors[issue.path.join('.')] ??= issue.message;
+  for (const issue of error.issues) {
+    const paths =
+      issue.code === 'unrecognized_keys'
+        ? issue.keys.map((key) => [...issue.path, key])
+        : [issue.path];
+    for (const path of paths) fieldErrors[path.join('.')] ??= issue.message;
+  }
   return fieldErrors;
 }

@@ -47,6 +47,19 @@ for (const [name, { method, path }] of Object.entries(endpoints)) {
   });
 }
 
+for (const [name, { method, path }] of Object.entries(endpoints)) {
+  if (method !== 'PATCH') continue;
+  test(`PATCH ${path} refuses a field that it cannot change`, async () => {
+    const studio = await server.createStudio();
+    const fixture = await createFixture(studio, { caller: studio.admin });
+    const input = { ...buildInput(name, fixture), studioId: studio.id };
+    await assert.rejects(studio.admin.call(name, input), {
+      status: 400,
+      fields: { studioId: 'not_editable' },
+    });
+  });
+}
+
 test('a bad payload of any socket event never gives a server error', async () => {
   const socket = await (await server.createStudio()).admin.connectSocket();
   const events = server.services.features.flatMap((feature) =>

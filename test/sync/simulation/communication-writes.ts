@@ -1,4 +1,5 @@
 import { addMinutes } from '@traklin/domain/core/dates';
+import { buildSingletonEdit } from '@traklin/domain/core/edit';
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -20,9 +21,9 @@ const uploadTargets = [
 
 /** Input generators by endpoint name. */
 export const communicationWrites = {
-  updateMe: ({ pickEdit, user, pickText }) => pickEdit(user, { displayName: pickText() }),
-  updateStudio: ({ pickEdit, pickRecord, pickText }) =>
-    pickEdit(pickRecord('studios'), { address: pickText() }),
+  updateMe: ({ user, pickText }) => buildSingletonEdit(user, { displayName: pickText() }),
+  updateStudio: ({ pickRecord, pickText }) =>
+    buildSingletonEdit(pickRecord('studios'), { address: pickText() }),
 
   sendMessage: ({ id, pickId, pickText }) => ({
     id,
