@@ -1,19 +1,16 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/empty-state';
-import { Page } from '@/components/ui/page';
+import { MissingRecordPage } from '@/components/ui/missing-record-page';
 
 export function MissingCallPage() {
   const { t } = useTranslation();
   return (
-    <Page title={t('calls.call')}>
-      <EmptyState
-        icon="calendar-outline"
-        title={t('calls.empty.missing')}
-        message={t('calls.empty.missingHint')}
-        action={{ label: t('calls.upcomingCalls'), onPress: () => router.dismissTo('/calls') }}
-      />
-    </Page>
+    <MissingRecordPage
+      title={t('calls.call')}
+      message={t('calls.empty.missing')}
+      hint={t('calls.empty.missingHint')}
+      action={{ label: t('calls.upcomingCalls'), onPress: () => router.dismissTo('/calls') }}
+    />
   );
 }

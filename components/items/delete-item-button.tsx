@@ -3,7 +3,7 @@ import type { Item } from '@traklin/domain/items/records';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { DeleteButton } from '@/components/projects/delete-button';
+import { DeleteButton } from '@/components/ui/delete-button';
 import { useWrite } from '@/hooks/use-write';
 import { goBack } from '@/lib/navigation/go-back';
 

@@ -4,11 +4,11 @@ import type { Milestone } from '@traklin/domain/milestones/records';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { DeleteButton } from '@/components/projects/delete-button';
 import { DateField } from '@/components/ui/date-field';
+import { DeleteButton } from '@/components/ui/delete-button';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { TextField } from '@/components/ui/text-field';
-import { useSaveEdit } from '@/hooks/projects/use-save-edit';
+import { useSaveEdit } from '@/hooks/sync/use-save-edit';
 import { useToday } from '@/hooks/use-clock';
 import { useCreateId } from '@/hooks/use-create-id';
 import { useWrite } from '@/hooks/use-write';

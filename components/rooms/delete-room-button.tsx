@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { DeleteButton } from '@/components/projects/delete-button';
+import { DeleteButton } from '@/components/ui/delete-button';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';

@@ -4,14 +4,14 @@ import { taskSchema, type Task } from '@traklin/domain/tasks/records';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { DeleteButton } from '@/components/projects/delete-button';
 import { ProjectField } from '@/components/projects/project-field';
 import { Avatar } from '@/components/ui/avatar';
 import { DateField } from '@/components/ui/date-field';
+import { DeleteButton } from '@/components/ui/delete-button';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { SelectField } from '@/components/ui/select-field';
 import { TextField } from '@/components/ui/text-field';
-import { useSaveEdit } from '@/hooks/projects/use-save-edit';
+import { useSaveEdit } from '@/hooks/sync/use-save-edit';
 import { useCreateId } from '@/hooks/use-create-id';
 import { useRecords } from '@/hooks/use-records';
 import { useWrite } from '@/hooks/use-write';

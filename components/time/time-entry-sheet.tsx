@@ -2,13 +2,12 @@ import { needsRealEnd } from '@traklin/domain/time/intervals';
 import type { TimeEntry } from '@traklin/domain/time/records';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteButton } from '@/components/ui/delete-button';
 import { FormSheet } from '@/components/ui/form-sheet';
-import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { useTimeEntryForm, type TimeEntryFormTarget } from '@/hooks/time/use-time-entry-form';
 import { useTimeRangeLabel } from '@/hooks/time/use-time-range-label';
 import { useNow } from '@/hooks/use-clock';
-import { useConfirmedAction } from '@/hooks/use-confirmed-action';
 import { useRecord } from '@/hooks/use-records';
 import { useWrite } from '@/hooks/use-write';
 
@@ -65,28 +64,14 @@ function OverlapNotice({ entry }: { entry: TimeEntry }) {
 function DeleteEntryButton({ id, onDeleted }: { id: string; onDeleted: () => void }) {
   const { t } = useTranslation();
   const submitWrite = useWrite();
-  const { runConfirmedAction } = useConfirmedAction();
-
-  async function handlePress() {
-    const isDeleted = await runConfirmedAction(
-      {
-        title: t('time.entry.deleteTitle'),
-        message: t('time.entry.deleteMessage'),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      },
-      () => submitWrite('deleteTimeEntry', { id }),
-    );
-    if (isDeleted) onDeleted();
-  }
 
   return (
-    <IconButton
-      icon="trash-outline"
-      variant="plain"
-      tone="danger"
+    <DeleteButton
       label={t('time.entry.delete')}
-      onPress={handlePress}
+      confirmTitle={t('time.entry.deleteTitle')}
+      confirmMessage={t('time.entry.deleteMessage')}
+      onDelete={() => submitWrite('deleteTimeEntry', { id })}
+      onDeleted={onDeleted}
     />
   );
 }

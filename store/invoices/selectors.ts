@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { sortInvoices } from '@traklin/domain/invoices/listing';
 import { BANK_TRANSFER_METHOD } from '@traklin/domain/invoices/records';
-import { canManageInvoices } from '@traklin/domain/invoices/rules';
+import { canManageProject } from '@traklin/domain/projects/team';
 
 import { selectSortedProjects } from '@/store/projects/selectors';
 import { selectRecords } from '@/store/records/selectors';
@@ -15,7 +15,7 @@ export const selectSortedInvoices = createSelector(
 
 export const selectBillableProjects = createSelector(
   [selectSortedProjects, selectCurrentUser],
-  (projects, user) => projects.filter((project) => canManageInvoices(user, project)),
+  (projects, user) => projects.filter((project) => canManageProject(user, project)),
 );
 
 export function selectTransferQueueCount(state: RootState): number {

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { FileViewer } from '@/components/files/file-viewer';
-import { MissingRecordPage } from '@/components/projects/missing-record-page';
+import { MissingRecordPage } from '@/components/ui/missing-record-page';
 import { useRecord } from '@/hooks/use-records';
 
 export default function FileScreen() {

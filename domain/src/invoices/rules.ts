@@ -3,9 +3,9 @@ import { DomainError } from '../core/domain-error';
 import { applyEdit } from '../core/edit';
 import { MAX_AMOUNT_MINOR, type idInputSchema } from '../core/fields';
 import { requireRecord, type RecordReader } from '../core/record-reader';
-import type { Actor } from '../core/roles';
 import type { Rule, RuleContext } from '../core/rule';
 import type { Project } from '../projects/records';
+import { canManageProject } from '../projects/team';
 import { getInvoiceStatus, getInvoiceTotals, isInvoiceIssued } from './figures';
 import type { createInvoiceSchema, updateInvoiceSchema } from './inputs';
 import { buildInvoiceParties } from './parties';
@@ -13,13 +13,9 @@ import { BANK_TRANSFER_METHOD, type Invoice, type InvoiceLine, type Payment } fr
 
 const INVOICE_NUMBER_DIGITS = 4;
 
-export function canManageInvoices(actor: Pick<Actor, 'id' | 'role'>, project: Project): boolean {
-  return actor.role === 'admin' || project.memberIds.includes(actor.id);
-}
-
 function requireManagedProject({ records, actor }: RuleContext, projectId: string): Project {
   const project = requireRecord(records, 'projects', projectId);
-  if (canManageInvoices(actor, project)) return project;
+  if (canManageProject(actor, project)) return project;
   throw new DomainError('forbidden', `User ${actor.id} is not on the team of project ${projectId}`);
 }
 

@@ -7,7 +7,7 @@ import { buildProjectThreads } from '../messages/threads';
 import { hasReceivedPayment } from './contents';
 import type { createProjectSchema, deleteProjectSchema, updateProjectSchema } from './inputs';
 import type { Project } from './records';
-import { assertTeamRoles, canEditTeam } from './team';
+import { assertTeamRoles, canManageProject } from './team';
 
 export const createProject: Rule<typeof createProjectSchema> = (input, context) => {
   const { records, actor, studio, now } = context;
@@ -33,7 +33,7 @@ export const updateProject: Rule<typeof updateProjectSchema> = (edit, { records,
   const isTeamEdit = edit.memberIds !== undefined || edit.clientUserIds !== undefined;
   if (!isTeamEdit) return { updated: { projects: [applyEdit(storedProject, edit)] } };
 
-  if (!canEditTeam(actor, storedProject)) {
+  if (!canManageProject(actor, storedProject)) {
     throw new DomainError('not_on_team', `User ${actor.id} is not in memberIds of ${edit.id}`);
   }
   const project = applyEdit(storedProject, edit);

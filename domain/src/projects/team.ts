@@ -5,8 +5,8 @@ import type { Project } from './records';
 
 type ProjectTeam = Pick<Project, 'memberIds' | 'clientUserIds'>;
 
-/** The team decides who sees a project's threads and invoices, so other members cannot edit it. */
-export function canEditTeam(actor: Pick<Actor, 'id' | 'role'>, project: ProjectTeam): boolean {
+/** True for an admin or a member of the team, who may edit the team and manage the invoices. */
+export function canManageProject(actor: Pick<Actor, 'id' | 'role'>, project: ProjectTeam): boolean {
   return actor.role === 'admin' || project.memberIds.includes(actor.id);
 }
 

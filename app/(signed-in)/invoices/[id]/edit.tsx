@@ -3,27 +3,33 @@ import { createInvoiceSchema, invoiceFieldsSchema } from '@traklin/domain/invoic
 import type { Invoice } from '@traklin/domain/invoices/records';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { InvoiceForm, type InvoiceFormValues } from '@/components/invoices/invoice-form';
-import { MissingInvoicePage } from '@/components/invoices/missing-invoice-page';
+import { MissingRecordPage } from '@/components/ui/missing-record-page';
+import { useSaveEdit } from '@/hooks/sync/use-save-edit';
 import { useRecord } from '@/hooks/use-records';
-import { useWrite } from '@/hooks/use-write';
 import { goBack } from '@/lib/navigation/go-back';
 
+const AMOUNT_FIELDS = ['lines', 'currency'] as const;
+
 export default function EditInvoiceScreen() {
+  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const invoice = useRecord('invoices', id);
-  return invoice ? <DraftEditor invoice={invoice} /> : <MissingInvoicePage />;
+  if (!invoice)
+    return <MissingRecordPage title={t('invoices.title')} message={t('invoices.detail.missing')} />;
+  return <DraftEditor invoice={invoice} />;
 }
 
 function DraftEditor({ invoice }: { invoice: Invoice }) {
-  const submitWrite = useWrite();
+  const saveEdit = useSaveEdit();
   const [original] = useState(invoice);
   const defaultValues = createInvoiceSchema.parse(original);
 
   async function handleSubmit(values: InvoiceFormValues) {
-    const edit = buildEdit(original, invoiceFieldsSchema.parse(values), ['lines', 'currency']);
-    if (edit) await submitWrite('updateInvoice', edit);
+    const edit = buildEdit(original, invoiceFieldsSchema.parse(values), AMOUNT_FIELDS);
+    await saveEdit('updateInvoice', edit, AMOUNT_FIELDS);
     goBack();
   }
 

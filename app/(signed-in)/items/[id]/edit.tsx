@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ItemEditor } from '@/components/items/item-editor';
-import { MissingRecordPage } from '@/components/projects/missing-record-page';
+import { MissingRecordPage } from '@/components/ui/missing-record-page';
 import { useRecord } from '@/hooks/use-records';
 
 export default function EditItemScreen() {

@@ -1,9 +1,9 @@
-import { canEditTeam } from '@traklin/domain/projects/team';
+import { canManageProject } from '@traklin/domain/projects/team';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ProjectPeopleSection } from '@/components/account/project-people-section';
-import { EmptyState } from '@/components/ui/empty-state';
+import { MissingRecordPage } from '@/components/ui/missing-record-page';
 import { Notice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import { useCurrentUser } from '@/hooks/use-account';
@@ -17,17 +17,14 @@ export default function ProjectTeamScreen() {
 
   if (!project) {
     return (
-      <Page title={t('account.team.title')}>
-        <EmptyState
-          icon="albums-outline"
-          title={t('account.team.projectMissing')}
-          message={t('errors.not_found')}
-        />
-      </Page>
+      <MissingRecordPage
+        title={t('account.team.title')}
+        message={t('account.team.projectMissing')}
+      />
     );
   }
 
-  const isEditable = canEditTeam(user, project);
+  const isEditable = canManageProject(user, project);
   return (
     <Page title={t('account.team.title')} subtitle={project.name}>
       {!isEditable && <Notice message={t('account.team.readOnly')} />}

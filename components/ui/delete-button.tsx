@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/icon-button';
-import { useAction } from '@/hooks/use-action';
-import { useConfirm } from '@/hooks/use-confirm';
+import { useConfirmedAction } from '@/hooks/use-confirmed-action';
+
+import { IconButton } from './icon-button';
 
 interface DeleteButtonProps {
   label: string;
@@ -21,17 +21,16 @@ export function DeleteButton({
   onDeleted,
 }: DeleteButtonProps) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const { runAction } = useAction();
+  const { runConfirmedAction } = useConfirmedAction();
 
   async function handlePress() {
-    const isConfirmed = await confirm({
+    const question = {
       title: confirmTitle,
       message: confirmMessage,
       confirmLabel: t('common.delete'),
       isDestructive: true,
-    });
-    if (isConfirmed && (await runAction(onDelete))) onDeleted();
+    };
+    if (await runConfirmedAction(question, onDelete)) onDeleted();
   }
 
   return (
