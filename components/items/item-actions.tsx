@@ -15,7 +15,7 @@ import { DecisionSheet } from './decision-sheet';
 /** The next steps that staff can take with an item in its current status. */
 export function ItemActions({ item }: { item: Item }) {
   const { t } = useTranslation();
-  const { moveItem } = useItemStage();
+  const { moveItem, isMoving } = useItemStage();
   const decisions = useRecords('decisions', { itemId: item.id });
   const [isRecording, setIsRecording] = useState(false);
   const [nextStatus] = listNextStatuses(item);
@@ -37,6 +37,7 @@ export function ItemActions({ item }: { item: Item }) {
           fill
           variant={isAwaiting ? 'neutral' : 'primary'}
           label={t(`items.moves.${nextStatus}`)}
+          disabled={isMoving}
           onPress={() => moveItem(item, nextStatus)}
         />
       )}

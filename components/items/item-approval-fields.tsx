@@ -18,8 +18,9 @@ interface ItemApprovalFieldsProps {
 export function ItemApprovalFields({ control, item }: ItemApprovalFieldsProps) {
   const { t } = useTranslation();
   const values = useWatch({ control });
+  const picture = useWatch({ control, name: 'picture' });
   const decisions = useRecords('decisions', { itemId: item?.id ?? '' });
-  const statuses = listEditorStatuses(item, decisions, values);
+  const statuses = listEditorStatuses(item, decisions, values, picture);
 
   function getStatusHint() {
     if (item?.status === 'rejected' && statuses.length === 1) return t('errors.item_not_revised');

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/flex';
 import { useCurrentUser } from '@/hooks/use-account';
 import { useConfirmedAction } from '@/hooks/use-confirmed-action';
+import { usePressCooldown } from '@/hooks/use-press-cooldown';
 import { useWrite } from '@/hooks/use-write';
 
 interface TimeOffActionsProps {
@@ -18,8 +19,10 @@ export function TimeOffActions({ request: { id, userId }, requesterName }: TimeO
   const user = useCurrentUser();
   const submitWrite = useWrite();
   const { runAction, runConfirmedAction, isPending } = useConfirmedAction();
+  const { isCoolingDown, startCooldown } = usePressCooldown();
 
   function handleApprove() {
+    startCooldown();
     return runAction(() => submitWrite('decideTimeOff', { id, status: 'approved' }));
   }
 
@@ -48,7 +51,7 @@ export function TimeOffActions({ request: { id, userId }, requesterName }: TimeO
     );
   }
 
-  const buttonProps = { fill: true, isCompact: true, disabled: isPending };
+  const buttonProps = { fill: true, isCompact: true, disabled: isPending || isCoolingDown };
   return (
     <Row align="stretch">
       {userId === user.id ? (

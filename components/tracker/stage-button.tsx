@@ -18,7 +18,7 @@ const STAGE_BAR_WIDTH = 64;
 export function StageButton({ item }: { item: Item }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { moveItem } = useItemStage();
+  const { moveItem, isMoving } = useItemStage();
   const [nextStatus] = listNextStatuses(item);
   if (!nextStatus) return null;
 
@@ -27,6 +27,8 @@ export function StageButton({ item }: { item: Item }) {
   return (
     <Touchable
       aria-label={t('tracker.advanceLabel', { name: item.name, status, action })}
+      disabled={isMoving}
+      isDimmed={false}
       onPress={() => moveItem(item, nextStatus)}
       style={styles.button}
     >

@@ -14,7 +14,7 @@ export function UndoMoveButton({ item }: { item: Item }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const now = useServerNow();
-  const { undoMove, isPending } = useItemStage();
+  const { undoMove, isMoving } = useItemStage();
   // A move sets `updatedAt`, so older items need no lookup in the stage events.
   const stageEvent = useStoreSelector((state) =>
     isWithinUndoWindow(item.updatedAt, now) ? selectLatestStageEvent(state, item.id) : undefined,
@@ -25,7 +25,7 @@ export function UndoMoveButton({ item }: { item: Item }) {
     <IconButton
       icon="arrow-undo-outline"
       label={t('tracker.undoLabel', { name: item.name })}
-      disabled={isPending}
+      disabled={isMoving}
       onPress={() => undoMove(stageEvent)}
     />
   );

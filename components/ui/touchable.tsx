@@ -8,16 +8,23 @@ import {
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Defaults to `disabled`. False avoids a flicker when a control is disabled only briefly. */
+  isDimmed?: boolean | null;
 }
 
 /** A Pressable with the button role and the app's pressed and disabled appearance. */
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps) {
+export function Touchable({
+  style,
+  disabled,
+  isDimmed = disabled,
+  ...pressableProps
+}: TouchableProps) {
   return (
     <Pressable
       role="button"
       {...pressableProps}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
     />
   );
 }

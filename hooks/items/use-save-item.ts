@@ -7,40 +7,45 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUploadFile } from '@/hooks/files/use-upload-file';
-import { useSaveEdit } from '@/hooks/projects/use-save-edit';
+import { useSaveEdit } from '@/hooks/sync/use-save-edit';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useCreateId } from '@/hooks/use-create-id';
 import { useAppStore } from '@/hooks/use-store-selector';
 import { useWrite } from '@/hooks/use-write';
-import { type ItemFormValues } from '@/lib/items/item-form';
+import type { PictureValue } from '@/lib/files/local-file';
+import { getImageFileId, type ItemFormValues } from '@/lib/items/item-form';
 import { selectRecord, selectRecordReader } from '@/store/records/selectors';
-import { getServerNow } from '@/store/sync/server-clock';
 
-/** Returns undefined for a local picture, whose upload sets `imageFileId` itself. */
-function getImageFileId(picture: ItemFormValues['picture']): string | null | undefined {
-  if (picture === null) return null;
-  return 'fileId' in picture ? picture.fileId : undefined;
-}
+import { useSubmitStatus } from './use-submit-status';
 
 /**
- * Returns a function that saves the Item Editor as up to three writes: fields, status and picture.
+ * Returns a function that saves the Item Editor as up to three writes: fields, picture and status.
  * It resolves to the item's id, or to null when the user declines a new round of approval.
  */
 export function useSaveItem(initialItem: Item | undefined) {
   const { t } = useTranslation();
   const store = useAppStore();
   const submitWrite = useWrite();
+  const submitStatus = useSubmitStatus();
   const saveEdit = useSaveEdit();
   const uploadFile = useUploadFile();
   const createId = useCreateId();
   const confirm = useConfirm();
   // What this form has saved so far, so that a retry after a failed step repeats no earlier step.
   const [savedItem, setSavedItem] = useState(initialItem);
+  const [queuedPictureUri, setQueuedPictureUri] = useState<string>();
+
+  async function savePicture(picture: PictureValue, projectId: string, itemId: string) {
+    if (!picture || !('local' in picture) || picture.local.uri === queuedPictureUri) return;
+    await uploadFile(picture.local, { projectId, itemId });
+    setQueuedPictureUri(picture.local.uri);
+  }
 
   async function createItem({ picture, ...values }: ItemFormValues) {
     const id = createId();
     await submitWrite('createItem', { ...values, id, imageFileId: getImageFileId(picture) });
     setSavedItem(selectRecord(store.getState(), 'items', id));
+    await savePicture(picture, values.projectId, id);
     return id;
   }
 
@@ -60,11 +65,10 @@ export function useSaveItem(initialItem: Item | undefined) {
     );
     if (isSentBack && !(await confirmReapproval())) return null;
 
-    await saveEdit('updateItem', edit);
+    await saveEdit('updateItem', edit, ITEM_PRICE_FIELDS);
     setSavedItem({ ...item, ...values });
-    if (status !== item.status && !isSentBack) {
-      await submitWrite('setItemStage', { id, status, at: getServerNow(store.getState()) });
-    }
+    await savePicture(picture, item.projectId, id);
+    if (status !== item.status && !isSentBack) await submitStatus(id, status);
     return id;
   }
 
@@ -76,11 +80,7 @@ export function useSaveItem(initialItem: Item | undefined) {
     });
   }
 
-  return async function saveItem(values: ItemFormValues): Promise<string | null> {
-    const { picture, projectId } = values;
-    const itemId = await (savedItem ? updateItem(savedItem, values) : createItem(values));
-    if (itemId && picture && 'local' in picture)
-      await uploadFile(picture.local, { projectId, itemId });
-    return itemId;
+  return function saveItem(values: ItemFormValues): Promise<string | null> {
+    return savedItem ? updateItem(savedItem, values) : createItem(values);
   };
 }

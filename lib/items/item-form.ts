@@ -1,8 +1,4 @@
-import {
-  isRevisionChange,
-  isRevisionRequired,
-  type RevisionFields,
-} from '@traklin/domain/items/approval';
+import { isRevisionChange, isRevisionRequired } from '@traklin/domain/items/approval';
 import { itemFieldsSchema } from '@traklin/domain/items/inputs';
 import {
   ITEM_STATUSES,
@@ -49,14 +45,24 @@ export const NEW_ITEM_DEFAULTS: ItemFormDefaults = {
   trackingNumber: null,
 };
 
-/** Returns the current status and those that `item` may move to once `values` are saved. */
+/** Returns undefined for a local picture, whose upload sets `imageFileId` itself. */
+export function getImageFileId(picture: PictureValue): string | null | undefined {
+  if (picture === null) return null;
+  return 'fileId' in picture ? picture.fileId : undefined;
+}
+
+/** Returns the current status and those that `item` may move to once the form is saved. */
 export function listEditorStatuses(
   item: Item | undefined,
   decisions: readonly Decision[],
-  values: Partial<RevisionFields & Pick<Item, 'needsApproval'>>,
+  values: Partial<Item>,
+  picture: PictureValue,
 ): ItemStatus[] {
-  if (item && isRevisionRequired(item, decisions) && !isRevisionChange(item, values))
-    return [item.status];
+  if (item && isRevisionRequired(item, decisions)) {
+    const hasLocalPicture = picture !== null && 'local' in picture;
+    const changes = { ...values, imageFileId: getImageFileId(picture) };
+    if (!hasLocalPicture && !isRevisionChange(item, decisions, changes)) return [item.status];
+  }
   const status = item?.status ?? 'draft';
   const nextStatuses: ItemStatus[] = listNextStatuses({
     status,

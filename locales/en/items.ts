@@ -98,7 +98,7 @@ export const itemsTexts = {
   errors: {
     comment_required: 'Add a comment that says what to change.',
     illegal_status_change: 'The item can’t move to this status from its current one.',
-    item_not_revised: 'Change the name, quantity, price or finish before sending it again.',
+    item_not_revised: 'Change the item’s details or picture before sending it again.',
     item_not_ordered: 'An expected date can be set once the item is ordered.',
     item_not_awaiting_approval: 'This item is no longer waiting for a decision.',
     stale_revision:

@@ -101,7 +101,7 @@ export const itemsTexts: Translation<typeof english> = {
   errors: {
     comment_required: 'יש להוסיף הערה שמסבירה מה לשנות.',
     illegal_status_change: 'אי אפשר להעביר את הפריט לסטטוס הזה מהסטטוס הנוכחי.',
-    item_not_revised: 'לפני שליחה מחדש יש לשנות את השם, הכמות, המחיר או הגימור.',
+    item_not_revised: 'לפני שליחה מחדש יש לשנות את פרטי הפריט או את התמונה.',
     item_not_ordered: 'אפשר לקבוע תאריך אספקה רק אחרי שהפריט הוזמן.',
     item_not_awaiting_approval: 'הפריט הזה כבר לא ממתין להחלטה.',
     stale_revision: 'הסטודיו עדכן את הפריט בינתיים. כדאי לעבור על הפרטים החדשים ולהחליט שוב.',

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/browser/fixtures';
+import { takePhoto } from '../support/browser/take-photo';
 import { AWAITING, createLoftProject } from '../support/loft-project';
 
 async function pullFirstItem(user) {
@@ -110,4 +111,33 @@ test('deleting an item from an edited form returns to the schedule', async ({
   await pressButton('Delete');
 
   await expect(page.getByRole('button', { name: 'Add the first item' })).toBeVisible();
+});
+
+test('a rejected item is resubmitted offline with only a new picture', async ({
+  studio,
+  openDevice,
+}) => {
+  const { createItem } = await createLoftProject(studio);
+  const id = await createItem(AWAITING);
+  await studio.client.call('decideItem', {
+    id,
+    status: 'rejected',
+    revision: 1,
+    comment: 'Too dark',
+  });
+  const device = await openDevice(studio.member);
+  await device.openRoute(`/items/${id}`);
+  await device.pressButton('Revise and resubmit');
+  await device.setOffline(true);
+
+  await device.pressButton('Take photo');
+  await takePhoto(device);
+  await device.pressButton('Use photo');
+  await device.pressButton('Save and send for approval');
+  await expect(device.page.getByRole('button', { name: 'Edit item' })).toBeVisible();
+  await device.setOffline(false);
+
+  await expect
+    .poll(() => pullFirstItem(studio.client))
+    .toMatchObject({ status: 'awaiting_approval', revision: 2, imageFileId: expect.any(String) });
 });

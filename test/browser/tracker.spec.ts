@@ -58,3 +58,22 @@ test('a move that is undone offline leaves no stage event after reconnecting', a
 
   expect(await pullStages(studio.admin)).toEqual(['ordered']);
 });
+
+test('a double tap on a stage makes one move', async ({ studio, openDevice }) => {
+  const { createItem } = await createLoftProject(studio);
+  for (const name of ['Pendant', 'Stool']) {
+    const id = await createItem({ ...APPROVED, name });
+    await studio.admin.call('setItemStage', { id, status: 'ordered' });
+  }
+  const { page } = await openDevice(studio.member);
+  await page.getByRole('tab', { name: 'Tracker' }).click();
+  const shipButtons = page.getByRole('button', { name: /Mark shipped/ });
+
+  await shipButtons.first().dblclick({ delay: 80 });
+
+  await expect(page.getByRole('button', { name: /Mark at warehouse/ })).toBeEnabled();
+  await expect(shipButtons).toHaveCount(1);
+  await expect
+    .poll(() => pullStages(studio.admin))
+    .toEqual(['ordered', 'ordered', 'at_vendor_shipped']);
+});

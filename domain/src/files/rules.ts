@@ -3,6 +3,7 @@ import type { idInputSchema } from '../core/fields';
 import { requireRecord } from '../core/record-reader';
 import { isStaff } from '../core/roles';
 import type { RecordChanges, Rule, RuleContext } from '../core/rule';
+import { isRevisionChange } from '../items/approval';
 import { MAX_MESSAGE_PHOTOS } from '../messages/records';
 import { isImage } from './images';
 import type { uploadFileSchema } from './inputs';
@@ -64,9 +65,13 @@ function attachToItem(
   const item = requireRecord(records, 'items', itemId);
   assertSameProject(file, item);
   if (!isImage(file)) return { created: { files: [file] } };
+
+  const changes = { imageFileId: file.id, updatedAt: now };
+  const isRevised = isRevisionChange(item, records.list('decisions', { itemId }), changes);
+  const revision = isRevised ? item.revision + 1 : item.revision;
   return {
     created: { files: [file] },
-    updated: { items: [{ ...item, imageFileId: file.id, updatedAt: now }] },
+    updated: { items: [{ ...item, ...changes, revision }] },
   };
 }
 

@@ -3,11 +3,35 @@ import type { Decision, Item } from './records';
 /** The fields that a client decides on. A change to any of them raises `revision`. */
 const REVISION_FIELDS = ['name', 'quantity', 'unitPriceMinor', 'currency', 'finish'] as const;
 
-export type RevisionFields = Pick<Item, (typeof REVISION_FIELDS)[number]>;
+/** The other fields that can answer a client's objection. They revise only a rejected item. */
+const SPECIFICATION_FIELDS = [
+  'imageFileId',
+  'vendor',
+  'sku',
+  'dimensions',
+  'description',
+  'productUrl',
+  'leadTimeDays',
+  'roomId',
+] as const;
 
-export function isRevisionChange(item: RevisionFields, changes: Partial<RevisionFields>): boolean {
-  return REVISION_FIELDS.some(
-    (field) => changes[field] !== undefined && changes[field] !== item[field],
+function hasFieldChange(
+  item: Item,
+  changes: Partial<Item>,
+  fields: readonly (keyof Item)[],
+): boolean {
+  return fields.some((field) => changes[field] !== undefined && changes[field] !== item[field]);
+}
+
+/** True when `changes` raise the `revision` of `item`. */
+export function isRevisionChange(
+  item: Item,
+  decisions: readonly Decision[],
+  changes: Partial<Item>,
+): boolean {
+  return (
+    hasFieldChange(item, changes, REVISION_FIELDS) ||
+    (isRevisionRequired(item, decisions) && hasFieldChange(item, changes, SPECIFICATION_FIELDS))
   );
 }
 
@@ -26,9 +50,11 @@ function hasCurrentDecision(
 export function needsReapproval(
   item: Item,
   decisions: readonly Decision[],
-  changes: Partial<RevisionFields>,
+  changes: Partial<Item>,
 ): boolean {
-  return isRevisionChange(item, changes) && hasCurrentDecision(item, decisions, 'approved');
+  return (
+    isRevisionChange(item, decisions, changes) && hasCurrentDecision(item, decisions, 'approved')
+  );
 }
 
 /** True while a rejected `item` is still at the revision that was rejected. */

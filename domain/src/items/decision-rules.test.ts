@@ -61,3 +61,45 @@ test('resubmitting a revised item clears approvalComment', () => {
   applyWrite('setItemStage', { id, status: 'awaiting_approval' });
   assert.deepEqual([getItem(id).status, getItem(id).approvalComment], ['awaiting_approval', null]);
 });
+
+for (const [field, value] of Object.entries({
+  vendor: 'Another vendor',
+  dimensions: '40 × 40 cm',
+  description: 'Dimmable',
+  sku: 'P-2',
+  productUrl: 'https://shop.example/pendant',
+  leadTimeDays: 7,
+})) {
+  test(`a rejected item can be resubmitted after a change of ${field}`, () => {
+    const { applyWrite, createDecidedItem, getItem } = createProjectFixture();
+    const id = createDecidedItem('rejected');
+    applyWrite('updateItem', { id, [field]: value });
+    applyWrite('setItemStage', { id, status: 'awaiting_approval' });
+    assert.deepEqual([getItem(id).status, getItem(id).revision], ['awaiting_approval', 2]);
+  });
+}
+
+test('a rejected item can be resubmitted after an image upload', () => {
+  const { applyWrite, createDecidedItem, createRecord, getItem, projectId } =
+    createProjectFixture();
+  const id = createDecidedItem('rejected');
+  createRecord('uploadFile', { projectId, itemId: id, mime: 'image/jpeg', sizeBytes: 1 });
+  applyWrite('setItemStage', { id, status: 'awaiting_approval' });
+  assert.deepEqual([getItem(id).status, getItem(id).revision], ['awaiting_approval', 2]);
+});
+
+test('a resubmission that precedes its image upload gives the same revision', () => {
+  const { applyWrite, createDecidedItem, createRecord, getItem, projectId } =
+    createProjectFixture();
+  const id = createDecidedItem('rejected');
+  applyWrite('setItemStage', { id, status: 'awaiting_approval', hasQueuedImage: true });
+  createRecord('uploadFile', { projectId, itemId: id, mime: 'image/jpeg', sizeBytes: 1 });
+  assert.deepEqual([getItem(id).status, getItem(id).revision], ['awaiting_approval', 2]);
+});
+
+test('hiding the price does not revise a rejected item', () => {
+  const { applyWrite, createDecidedItem, getItem } = createProjectFixture();
+  const id = createDecidedItem('rejected');
+  applyWrite('updateItem', { id, priceVisible: false });
+  assert.equal(getItem(id).revision, 1);
+});

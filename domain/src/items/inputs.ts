@@ -48,7 +48,11 @@ export const updateItemSchema = createEditSchema(itemFieldsSchema);
 
 /** `at` is when the user tapped, which for an offline write precedes its arrival. */
 export const undoStageEventSchema = idInputSchema.extend({ at: instantSchema.optional() });
-export const setItemStageSchema = undoStageEventSchema.extend({ status: itemSchema.shape.status });
+export const setItemStageSchema = undoStageEventSchema.extend({
+  status: itemSchema.shape.status,
+  /** Counts as the revision of a rejected item, because an upload can arrive after this write. */
+  hasQueuedImage: z.boolean().optional(),
+});
 
 export const decideItemSchema = decisionSchema
   .pick({ id: true, status: true, revision: true, comment: true })

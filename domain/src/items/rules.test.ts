@@ -40,6 +40,7 @@ for (const [description, fileFields] of [
   ["a message's photo", { messageId: randomUUID() }],
   ["another project's photo", { projectId: randomUUID() }],
   ['a PDF', { mime: 'application/pdf' }],
+  ['a TIFF, which has no thumbnail,', { mime: 'image/tiff' }],
 ]) {
   test(`${description} cannot be an item's image`, () => {
     const { applyWrite, createItem, saveRecord, projectId } = createProjectFixture();
@@ -128,4 +129,11 @@ test('a product link typed without a scheme gets https', () => {
   const { createItem, getItem } = createProjectFixture();
   const id = createItem({ productUrl: ' www.example.com/lamp ' });
   assert.equal(getItem(id).productUrl, 'https://www.example.com/lamp');
+});
+
+test('an edit with a status is refused', () => {
+  const { applyWrite, createItem } = createProjectFixture();
+  assert.throws(() => applyWrite('updateItem', { id: createItem(), status: 'awaiting_approval' }), {
+    fields: { status: 'not_editable' },
+  });
 });

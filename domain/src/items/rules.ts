@@ -3,6 +3,7 @@ import { applyEdit } from '../core/edit';
 import type { idInputSchema } from '../core/fields';
 import { requireRecord, type RecordReader } from '../core/record-reader';
 import type { Rule } from '../core/rule';
+import { isImage } from '../files/images';
 import { requireProjectRoom } from '../rooms/project-rooms';
 import { isRevisionChange, markAwaitingApproval, needsReapproval } from './approval';
 import type { createItemSchema, updateItemSchema } from './inputs';
@@ -13,7 +14,7 @@ import { assertStatusChange } from './statuses';
 /** A client sees an item's image, so a message's photo would leak out of its thread. */
 function assertItemImage(records: RecordReader, imageFileId: string, projectId: string): void {
   const file = requireRecord(records, 'files', imageFileId);
-  if (file.projectId === projectId && !file.messageId && file.mime.startsWith('image/')) return;
+  if (file.projectId === projectId && !file.messageId && isImage(file)) return;
   throw new DomainError(
     'invalid_item_image',
     `imageFileId ${imageFileId} must be an image of project ${projectId} without a messageId`,
@@ -70,8 +71,9 @@ export const updateItem: Rule<typeof updateItemSchema> = (edit, { records, now }
   if (item.leadTimeDays !== storedItem.leadTimeDays && edit.expectedDate === undefined) {
     item.expectedDate = getExpectedDate(item.orderedAt, item.leadTimeDays);
   }
-  if (isRevisionChange(storedItem, edit)) item.revision += 1;
-  if (needsReapproval(storedItem, records.list('decisions', { itemId: item.id }), edit)) {
+  const decisions = records.list('decisions', { itemId: item.id });
+  if (isRevisionChange(storedItem, decisions, edit)) item.revision += 1;
+  if (needsReapproval(storedItem, decisions, edit)) {
     return { updated: { items: [markAwaitingApproval(item, now)] } };
   }
   return { updated: { items: [item] } };

@@ -29,12 +29,14 @@ export const setItemStage: Rule<typeof setItemStageSchema> = (input, context) =>
   assertStatusChange(storedItem, status);
 
   if (status === 'awaiting_approval') {
-    if (isRevisionRequired(storedItem, records.list('decisions', { itemId: id }))) {
+    const isUnrevised = isRevisionRequired(storedItem, records.list('decisions', { itemId: id }));
+    if (isUnrevised && !input.hasQueuedImage) {
       throw new DomainError('item_not_revised', `Revision ${storedItem.revision} was rejected`, {
         fields: { status: 'item_not_revised' },
       });
     }
-    return { updated: { items: [markAwaitingApproval(storedItem, now)] } };
+    const revision = isUnrevised ? storedItem.revision + 1 : storedItem.revision;
+    return { updated: { items: [markAwaitingApproval({ ...storedItem, revision }, now)] } };
   }
 
   const item = { ...storedItem, status, updatedAt: now };
