@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/text';
 import { usePayableAmount } from '@/hooks/invoices/use-payable-amount';
 import { usePaymentMethods } from '@/hooks/invoices/use-payment-methods';
 import { useCreateId } from '@/hooks/use-create-id';
+import { useField } from '@/hooks/use-field';
 import { useFormat } from '@/hooks/use-format';
 import { useIsOnline } from '@/hooks/use-sync';
 import { useToast } from '@/hooks/use-toast';
@@ -44,6 +45,7 @@ export function PaySheet({ invoice, onClose }: { invoice: Invoice; onClose: () =
     method: BANK_TRANSFER_METHOD,
   });
   const method = useWatch({ control: form.control, name: 'method' });
+  const amountError = useField(form.control, 'amountMinor').error;
   const isTransfer = method === BANK_TRANSFER_METHOD;
   const methodDescription = methodOptions.find(({ value }) => value === method)?.description ?? '';
   const payableAmount = formatMoney(payableMinor, invoice.currency);
@@ -93,6 +95,7 @@ export function PaySheet({ invoice, onClose }: { invoice: Invoice; onClose: () =
           currency={invoice.currency}
         />
       )}
+      {isInFull && amountError && <Notice tone="danger" message={amountError} />}
       {methodOptions.length > 1 && (
         <ChipsField
           control={form.control}

@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useRecords } from '@/hooks/use-records';
 
-import { TransferActions } from './transfer-actions';
+import { PaymentActions } from './payment-actions';
 
 const STATUS_TONES = { pending: 'warning', succeeded: 'success', failed: 'danger' } as const;
 
@@ -67,9 +67,7 @@ function PaymentRow({ payment, currency }: { payment: Payment; currency: string 
           )}
         </Text>
       </Column>
-      {status === 'pending' && method === BANK_TRANSFER_METHOD && (
-        <TransferActions payment={payment} amount={amount} />
-      )}
+      <PaymentActions payment={payment} amount={amount} />
     </Column>
   );
 }

@@ -23,6 +23,7 @@ export const invoiceScreens: Screen[] = [
     route: partlyPaidRoute,
     steps: (device) => device.pressButton(device.t('invoices.payments.record')),
   },
+  { name: 'invoice-partly-paid', role: 'admin', route: partlyPaidRoute },
   { name: 'invoice-new', role: 'admin', route: '/invoices/new' },
   { name: 'invoice-editor', role: 'admin', route: `${draftRoute}/edit` },
   {

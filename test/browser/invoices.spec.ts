@@ -74,3 +74,33 @@ test('a member drafts an invoice from a hidden-price item and a discount, and se
   await expect(page.getByRole('heading', { name: 'Invoice 0001' })).toBeVisible();
   expect((await studio.client.pullAll()).invoices).toMatchObject([{ totalMinor: 16_501 }]);
 });
+
+test('the copy button in Pay puts the bank details on the clipboard', async ({
+  openDevice,
+  studio,
+}) => {
+  const { page, pressButton } = await openPaySheet(openDevice, studio);
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+
+  await pressButton(/Copy.*Bank details/);
+
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe('Sample Bank, account 000-123456');
+});
+
+test('paying in full says why it is refused after the balance has fallen', async ({
+  openDevice,
+  studio,
+}) => {
+  const { page, pressButton, invoiceId } = await openPaySheet(openDevice, studio);
+  await studio.admin.call('recordPayment', {
+    id: crypto.randomUUID(),
+    invoiceId,
+    amountMinor: 40_000,
+  });
+
+  await pressButton('I’ve made the transfer');
+
+  await expect(page.getByRole('dialog')).toContainText('more than is left to pay');
+});

@@ -150,3 +150,11 @@ test('voiding an invoice with a pending transfer notifies the client once', asyn
     'Invoice 0001 was cancelled',
   ]);
 });
+
+test('reversePayment tells the client of the correction', async () => {
+  const { admin, client, invoiceId } = await createInvoiceFixture();
+  const id = randomUUID();
+  await admin.call('recordPayment', { id, invoiceId, amountMinor: 100 });
+  await admin.call('reversePayment', { id });
+  assert.ok((await listSubjects(client)).includes('Payment corrected on invoice 0001'));
+});

@@ -14,6 +14,7 @@ import {
   declinePayment,
   payInvoice,
   recordPayment,
+  reversePayment,
   withdrawPayment,
 } from './payment-rules';
 import { paymentMethodSchema } from './records';
@@ -104,6 +105,14 @@ export const invoiceEndpoints = {
     roles: ADMIN_ROLES,
     input: idInputSchema,
     rule: declinePayment,
+  }),
+  reversePayment: defineEndpoint({
+    method: 'POST',
+    path: '/payments/:id/reverse',
+    summary: 'Mark a payment that was confirmed or recorded by mistake as not received',
+    roles: ADMIN_ROLES,
+    input: idInputSchema,
+    rule: reversePayment,
   }),
   withdrawPayment: defineEndpoint({
     method: 'DELETE',

@@ -102,6 +102,30 @@ export const confirmPayment: Rule<typeof idInputSchema> = ({ id }, context) =>
 export const declinePayment: Rule<typeof idInputSchema> = ({ id }, context) =>
   settlePayment(requirePendingTransfer(context.records, id), { status: 'failed' }, context);
 
+/** An admin can reverse only what an admin credited. A provider's payment needs a refund. */
+export function isPaymentReversible({ status, method }: Payment): boolean {
+  return status === 'succeeded' && (method === BANK_TRANSFER_METHOD || method === RECORDED_METHOD);
+}
+
+/** The payment stays on record, as `failed`. */
+export const reversePayment: Rule<typeof idInputSchema> = ({ id }, context) => {
+  const payment = requireRecord(context.records, 'payments', id);
+  if (!isPaymentReversible(payment)) {
+    throw new DomainError(
+      'payment_not_reversible',
+      `Payment ${id} has status ${payment.status} and method ${payment.method}`,
+    );
+  }
+  const invoice = requireRecord(context.records, 'invoices', payment.invoiceId);
+  const paidMinor = invoice.paidMinor - payment.amountMinor;
+  return {
+    updated: {
+      payments: [{ ...payment, status: 'failed' }],
+      invoices: [refreshStatus({ ...invoice, paidMinor }, context)],
+    },
+  };
+};
+
 export const withdrawPayment: Rule<typeof idInputSchema> = ({ id }, { records, actor }) => {
   const payment = requirePendingTransfer(records, id);
   if (payment.byUserId === actor.id) return { removed: { payments: [id] } };

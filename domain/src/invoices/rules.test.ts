@@ -149,3 +149,40 @@ test('a void invoice cannot be paid', () => {
   runRule(member, 'voidInvoice', { id });
   assert.throws(() => reportTransfer(400), { code: 'invoice_not_issued' });
 });
+
+function createPaidInvoice() {
+  const fixture = createSentInvoice();
+  const paymentId = fixture.reportTransfer(1_000);
+  fixture.runRule(fixture.admin, 'confirmPayment', { id: paymentId });
+  const reversePayment = () => fixture.runRule(fixture.admin, 'reversePayment', { id: paymentId });
+  return {
+    ...fixture,
+    reversePayment,
+    getPayment: () => fixture.records.get('payments', paymentId),
+  };
+}
+
+test('reversing a payment makes its amount owed again', () => {
+  const { reversePayment, getInvoice } = createPaidInvoice();
+  reversePayment();
+  assert.deepEqual([getInvoice().status, getInvoice().paidMinor], ['sent', 0]);
+});
+
+test('a payment cannot be reversed twice', () => {
+  const { reversePayment } = createPaidInvoice();
+  reversePayment();
+  assert.throws(reversePayment, { code: 'payment_not_reversible' });
+});
+
+test('a void invoice stays void when its payment is reversed', () => {
+  const { runRule, admin, id, reversePayment, getInvoice } = createPaidInvoice();
+  runRule(admin, 'voidInvoice', { id });
+  reversePayment();
+  assert.deepEqual([getInvoice().status, getInvoice().paidMinor], ['void', 0]);
+});
+
+test('a payment that a provider confirmed cannot be reversed', () => {
+  const { reversePayment, getPayment, saveRecords } = createPaidInvoice();
+  saveRecords({ payments: [{ ...getPayment(), method: 'card' }] });
+  assert.throws(reversePayment, { code: 'payment_not_reversible' });
+});

@@ -1,7 +1,7 @@
 import type { Language } from '@traklin/domain/account/session';
 
 export type InvoiceEvent =
-  'sent' | 'voided' | 'transferReported' | 'paymentReceived' | 'paymentFailed';
+  'sent' | 'voided' | 'transferReported' | 'paymentReceived' | 'paymentFailed' | 'paymentReversed';
 
 interface EventValues {
   number: string;
@@ -43,6 +43,10 @@ export const invoiceMailTexts: Record<Language, InvoiceMailTexts> = {
         subject: `Payment not received on invoice ${number}`,
         body: `${studioName} has not received your payment of ${amount}. Check with your bank, or message the studio.`,
       }),
+      paymentReversed: ({ number, amount, studioName }) => ({
+        subject: `Payment corrected on invoice ${number}`,
+        body: `${studioName} had marked ${amount} as received by mistake, and has corrected the invoice.`,
+      }),
     },
   },
   he: {
@@ -72,6 +76,10 @@ export const invoiceMailTexts: Record<Language, InvoiceMailTexts> = {
       paymentFailed: ({ number, amount, studioName }) => ({
         subject: `התשלום בחשבונית ${number} לא התקבל`,
         body: `התשלום על סך ${amount} לא התקבל אצל ${studioName}. כדאי לברר בבנק או לפנות לסטודיו.`,
+      }),
+      paymentReversed: ({ number, amount, studioName }) => ({
+        subject: `תיקון תשלום בחשבונית ${number}`,
+        body: `תשלום על סך ${amount} נרשם בטעות אצל ${studioName}, והרישום בוטל.`,
       }),
     },
   },

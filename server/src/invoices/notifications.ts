@@ -18,6 +18,7 @@ const RECIPIENT_ROLES: Record<InvoiceEvent, Role> = {
   transferReported: 'admin',
   paymentReceived: 'client',
   paymentFailed: 'client',
+  paymentReversed: 'client',
 };
 
 function getInvoiceEvent(invoice: Invoice, previous?: Invoice): InvoiceEvent | null {
@@ -28,6 +29,7 @@ function getInvoiceEvent(invoice: Invoice, previous?: Invoice): InvoiceEvent | n
 
 function getPaymentEvent(payment: Payment, previous?: Payment): InvoiceEvent | null {
   if (payment.status === previous?.status) return null;
+  if (previous?.status === 'succeeded') return 'paymentReversed';
   if (payment.status === 'succeeded') return 'paymentReceived';
   if (payment.status === 'failed') return 'paymentFailed';
   return payment.method === BANK_TRANSFER_METHOD ? 'transferReported' : null;
@@ -41,7 +43,7 @@ async function notifyOfEvent(
 ): Promise<void> {
   const invoice = await write.readAll((records) => requireRecord(records, 'invoices', invoiceId));
   // Voiding also declines pending transfers, which needs no notification of its own.
-  if (invoice.status === 'void' && event !== 'voided') return;
+  if (invoice.status === 'void' && event === 'paymentFailed') return;
   const project = await write.readAll((records) =>
     requireRecord(records, 'projects', invoice.projectId),
   );

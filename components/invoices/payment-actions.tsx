@@ -1,4 +1,5 @@
-import type { Payment } from '@traklin/domain/invoices/records';
+import { isPaymentReversible } from '@traklin/domain/invoices/payment-rules';
+import { BANK_TRANSFER_METHOD, type Payment } from '@traklin/domain/invoices/records';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
@@ -11,39 +12,49 @@ const ENDPOINT_NAMES = {
   confirm: 'confirmPayment',
   decline: 'declinePayment',
   withdraw: 'withdrawPayment',
+  reverse: 'reversePayment',
 } as const;
 
-interface TransferActionsProps {
+interface PaymentActionsProps {
   payment: Payment;
   /** The formatted amount. */
   amount: string;
 }
 
-/** An admin confirms or declines a pending transfer, and its payer can withdraw it. */
-export function TransferActions(props: TransferActionsProps) {
+/** An admin confirms, declines or reverses a payment. Its payer can withdraw a pending transfer. */
+export function PaymentActions(props: PaymentActionsProps) {
   const user = useCurrentUser();
 
-  if (user.role === 'admin') {
+  const { payment } = props;
+  if (user.role === 'admin' && isPaymentReversible(payment)) {
     return (
-      <Row align="stretch">
-        <TransferButton {...props} action="decline" />
-        <TransferButton {...props} action="confirm" />
+      <Row>
+        <PaymentButton {...props} action="reverse" />
       </Row>
     );
   }
-  if (user.id !== props.payment.byUserId) return null;
+  if (payment.status !== 'pending' || payment.method !== BANK_TRANSFER_METHOD) return null;
+  if (user.role === 'admin') {
+    return (
+      <Row align="stretch">
+        <PaymentButton {...props} action="decline" />
+        <PaymentButton {...props} action="confirm" />
+      </Row>
+    );
+  }
+  if (user.id !== payment.byUserId) return null;
   return (
     <Row>
-      <TransferButton {...props} action="withdraw" />
+      <PaymentButton {...props} action="withdraw" />
     </Row>
   );
 }
 
-function TransferButton({
+function PaymentButton({
   payment,
   amount,
   action,
-}: TransferActionsProps & { action: keyof typeof ENDPOINT_NAMES }) {
+}: PaymentActionsProps & { action: keyof typeof ENDPOINT_NAMES }) {
   const { t } = useTranslation();
   const submitWrite = useWrite();
   const { runConfirmedAction, isPending } = useConfirmedAction();
