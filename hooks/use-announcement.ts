@@ -1,14 +1,13 @@
-import { createContext, use, useEffect } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** False behind the app lock, where an incoming banner must not be read aloud. */
-export const AnnouncementsEnabledContext = createContext(true);
+import { useIsAppLocked } from './app-lock/use-is-app-locked';
 
 /** Has the screen reader speak `message` when it appears or changes. iOS has no live regions. */
 export function useAnnouncement(message: string | undefined) {
-  const isEnabled = use(AnnouncementsEnabledContext);
+  const isLocked = useIsAppLocked();
 
   useEffect(() => {
-    if (message && isEnabled) AccessibilityInfo.announceForAccessibility(message);
-  }, [message, isEnabled]);
+    if (message && !isLocked) AccessibilityInfo.announceForAccessibility(message);
+  }, [message, isLocked]);
 }

@@ -14,19 +14,13 @@ export default function CameraScreen() {
   const [target, setTarget] = useState<PhotoTarget | null>(
     projectId ? { projectId, itemId, threadId } : null,
   );
-  const [isChangingTarget, setIsChangingTarget] = useState(false);
-
-  function selectTarget(selectedTarget: PhotoTarget) {
-    setTarget(selectedTarget);
-    setIsChangingTarget(false);
-  }
 
   return (
     <Page title={t('files.camera.title')}>
-      {target && !isChangingTarget ? (
-        <TargetCamera target={target} onChangeTarget={() => setIsChangingTarget(true)} />
+      {target ? (
+        <TargetCamera target={target} onChangeTarget={setTarget} />
       ) : (
-        <PhotoTargetForm initialProjectId={target?.projectId} onSelect={selectTarget} />
+        <PhotoTargetForm onSelect={setTarget} />
       )}
     </Page>
   );

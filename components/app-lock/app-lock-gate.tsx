@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { InertView } from '@/components/ui/inert-view';
 import { useAppLock } from '@/hooks/app-lock/use-app-lock';
-import { AnnouncementsEnabledContext } from '@/hooks/use-announcement';
+import { AppLockedContext } from '@/hooks/app-lock/use-is-app-locked';
 
 import { LockScreen } from './lock-screen';
 
@@ -15,7 +15,7 @@ export function AppLockGate({ children }: { children: ReactNode }) {
   return (
     <>
       <InertView isInert={isHidden} style={[styles.content, isHidden && styles.hidden]}>
-        <AnnouncementsEnabledContext value={!isHidden}>{children}</AnnouncementsEnabledContext>
+        <AppLockedContext value={isHidden}>{children}</AppLockedContext>
       </InertView>
       {isHidden && <LockScreen onUnlock={requestUnlock} />}
     </>

@@ -40,7 +40,10 @@ export function AddFileButtons({ projectId }: { projectId: string }) {
             {
               icon: 'images-outline',
               label: t('files.choosePhotos'),
-              onPress: () => void uploadPickedFiles(() => pickPhotos(MAX_PHOTOS_PER_SELECTION)),
+              onPress: () =>
+                void uploadPickedFiles((onFailure) =>
+                  pickPhotos(MAX_PHOTOS_PER_SELECTION, onFailure),
+                ),
             },
             {
               icon: 'document-outline',

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/components/ui/sheet';
+import { useConfirmDiscard } from '@/hooks/use-confirm-discard';
 import type { LocalFile } from '@/lib/files/local-file';
 
 import { PhotoCapture } from './photo-capture';
@@ -13,15 +15,26 @@ interface CameraSheetProps {
 /** Takes a photo for a form that is still open, without uploading it. */
 export function CameraSheet({ onPhoto, onClose }: CameraSheetProps) {
   const { t } = useTranslation();
+  const confirmDiscard = useConfirmDiscard();
+  const [capturedPhoto, setCapturedPhoto] = useState<LocalFile | null>(null);
 
   function acceptPhoto(photo: LocalFile) {
     onPhoto(photo);
     onClose();
   }
 
+  async function requestClose() {
+    if (!capturedPhoto || (await confirmDiscard())) onClose();
+  }
+
   return (
-    <Sheet title={t('files.camera.title')} onClose={onClose}>
-      <PhotoCapture confirmLabel={t('files.camera.usePhoto')} onConfirm={acceptPhoto} />
+    <Sheet title={t('files.camera.title')} onClose={requestClose}>
+      <PhotoCapture
+        photo={capturedPhoto}
+        onChange={setCapturedPhoto}
+        confirmLabel={t('files.camera.usePhoto')}
+        onConfirm={acceptPhoto}
+      />
     </Sheet>
   );
 }

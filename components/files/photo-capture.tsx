@@ -1,10 +1,8 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/flex';
-import { useAction } from '@/hooks/use-action';
 import type { LocalFile } from '@/lib/files/local-file';
 
 import { CameraPermissionGate } from './camera-permission-gate';
@@ -12,25 +10,28 @@ import { captureStyles } from './capture-styles';
 import { Viewfinder } from './viewfinder';
 
 interface PhotoCaptureProps {
+  /** The captured photo that awaits confirmation. */
+  photo: LocalFile | null;
   confirmLabel: string;
-  /** The preview stays when this rejects, so the photo is not lost. */
-  onConfirm: (photo: LocalFile) => unknown;
+  isSaving?: boolean;
+  onChange: (photo: LocalFile | null) => void;
+  onConfirm: (photo: LocalFile) => void;
 }
 
 /** The camera, then a preview of the photo with Retake and a confirm button. */
-export function PhotoCapture({ confirmLabel, onConfirm }: PhotoCaptureProps) {
+export function PhotoCapture({
+  photo,
+  confirmLabel,
+  isSaving,
+  onChange,
+  onConfirm,
+}: PhotoCaptureProps) {
   const { t } = useTranslation();
-  const { runAction, isPending } = useAction();
-  const [photo, setPhoto] = useState<LocalFile | null>(null);
-
-  async function confirmPhoto(confirmedPhoto: LocalFile) {
-    if (await runAction(() => onConfirm(confirmedPhoto))) setPhoto(null);
-  }
 
   if (!photo) {
     return (
       <CameraPermissionGate>
-        <Viewfinder onCapture={setPhoto} />
+        <Viewfinder onCapture={onChange} />
       </CameraPermissionGate>
     );
   }
@@ -48,14 +49,10 @@ export function PhotoCapture({ confirmLabel, onConfirm }: PhotoCaptureProps) {
           fill
           variant="neutral"
           label={t('files.camera.retake')}
-          onPress={() => setPhoto(null)}
+          disabled={isSaving}
+          onPress={() => onChange(null)}
         />
-        <Button
-          fill
-          label={confirmLabel}
-          isLoading={isPending}
-          onPress={() => void confirmPhoto(photo)}
-        />
+        <Button fill label={confirmLabel} isLoading={isSaving} onPress={() => onConfirm(photo)} />
       </Row>
     </>
   );

@@ -1,20 +1,24 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
-import { useUploadFile } from '@/hooks/files/use-upload-file';
-import { useSendMessage } from '@/hooks/messages/use-send-message';
+import { useAction } from '@/hooks/use-action';
+import { useAppClient } from '@/hooks/use-app-client';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useRecord } from '@/hooks/use-records';
 import { useToast } from '@/hooks/use-toast';
 import type { LocalFile } from '@/lib/files/local-file';
 import type { PhotoTarget } from '@/lib/files/photo-target';
 import { goBack } from '@/lib/navigation/go-back';
+import { queueMessage } from '@/store/messages/queue-message';
 
 import { PhotoCapture } from './photo-capture';
+import { PhotoTargetForm } from './photo-target-form';
 
 interface TargetCameraProps {
   target: PhotoTarget;
-  onChangeTarget: () => void;
+  onChangeTarget: (target: PhotoTarget) => void;
 }
 
 export function TargetCamera({
@@ -23,8 +27,10 @@ export function TargetCamera({
 }: TargetCameraProps) {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const uploadFile = useUploadFile();
-  const sendMessage = useSendMessage();
+  const { runAction, isPending } = useAction();
+  const client = useAppClient();
+  const [capturedPhoto, setCapturedPhoto] = useState<LocalFile | null>(null);
+  const [isChangingTarget, setIsChangingTarget] = useState(false);
   const project = useRecord('projects', projectId);
   const item = useRecord('items', itemId);
   const thread = useRecord('threads', threadId);
@@ -32,13 +38,25 @@ export function TargetCamera({
     ? t(`messages.threadKinds.${thread.kind}`)
     : (item?.name ?? t('files.target.projectFiles'));
 
+  useLeaveGuard(capturedPhoto !== null && !isPending);
+
+  function selectTarget(target: PhotoTarget) {
+    onChangeTarget(target);
+    setIsChangingTarget(false);
+  }
+
   async function savePhoto(photo: LocalFile) {
-    if (threadId) await sendMessage({ id: threadId, projectId }, '', [photo]);
-    else await uploadFile(photo, { projectId, itemId });
+    if (threadId)
+      await queueMessage(client, { id: threadId, projectId }, { body: '', photos: [photo] });
+    else await client.queueUpload(photo, { projectId, itemId });
+    setCapturedPhoto(null);
     showToast({ message: t('files.camera.saved') });
     // On a site visit people take many photos for the project, so the camera stays open.
     if (threadId || itemId) goBack();
   }
+
+  if (isChangingTarget)
+    return <PhotoTargetForm initialProjectId={projectId} onSelect={selectTarget} />;
 
   return (
     <>
@@ -48,12 +66,15 @@ export function TargetCamera({
           subtitle={project?.name}
           value={t('files.target.change')}
           hasChevron
-          onPress={onChangeTarget}
+          onPress={() => setIsChangingTarget(true)}
         />
       </RowGroup>
       <PhotoCapture
+        photo={capturedPhoto}
         confirmLabel={t(threadId ? 'common.send' : 'files.upload')}
-        onConfirm={savePhoto}
+        isSaving={isPending}
+        onChange={setCapturedPhoto}
+        onConfirm={(photo) => void runAction(() => savePhoto(photo))}
       />
     </>
   );

@@ -12,18 +12,21 @@ import { Column, Row } from '@/components/ui/flex';
 import { IconButton } from '@/components/ui/icon-button';
 import { Input } from '@/components/ui/input';
 import { Notice } from '@/components/ui/notice';
-import { useSendMessage } from '@/hooks/messages/use-send-message';
 import { useAction } from '@/hooks/use-action';
+import { useAppClient } from '@/hooks/use-app-client';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useToast } from '@/hooks/use-toast';
 import type { LocalFile } from '@/lib/files/local-file';
 import { pickPhotos } from '@/lib/files/pickers';
 import { getFieldErrorMessage } from '@/lib/i18n/error-messages';
+import { queueMessage } from '@/store/messages/queue-message';
 
 import { DraftPhotos } from './draft-photos';
 
 export function MessageComposer({ thread, label }: { thread: Thread; label: string }) {
   const { t } = useTranslation();
-  const sendMessage = useSendMessage();
+  const client = useAppClient();
+  const { showToast } = useToast();
   const { runAction } = useAction();
   const [body, setBody] = useState('');
   const [photos, setPhotos] = useState<LocalFile[]>([]);
@@ -40,11 +43,18 @@ export function MessageComposer({ thread, label }: { thread: Thread; label: stri
     addPhotos(await pickPhotos(MAX_MESSAGE_PHOTOS - photos.length));
   }
 
+  async function queueDraft() {
+    const failedPhotos = await queueMessage(client, thread, { body, photos });
+    if (failedPhotos.length === 0) return;
+    addPhotos(failedPhotos);
+    showToast({ message: t('messages.photosNotSent'), isError: true });
+  }
+
   // The draft is cleared before the write, so that text typed meanwhile is not cleared with it.
   async function sendDraft() {
     setBody('');
     setPhotos([]);
-    if (await runAction(() => sendMessage(thread, body, photos))) return;
+    if (await runAction(queueDraft)) return;
     setBody((newText) => body + newText);
     addPhotos(photos);
   }

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useSyncExternalStore } from 'react';
 
+import { useIsAppLocked } from '@/hooks/app-lock/use-is-app-locked';
 import { useCurrentUser } from '@/hooks/use-account';
 import { useDevice } from '@/hooks/use-device';
 import { useStoreSelector } from '@/hooks/use-store-selector';
@@ -13,11 +14,12 @@ export function useMarkRead(threadId: string): void {
   const userId = useCurrentUser().id;
   const submitWrite = useWrite();
   const isFocused = useIsFocused();
+  const isLocked = useIsAppLocked();
   const appState = useSyncExternalStore(system.onAppStateChange, system.getAppState);
   const readUpTo = useStoreSelector(
     (state) => selectUnreadMessages(state, threadId, userId).at(-1)?.sentAt,
   );
-  const isOnScreen = isFocused && appState === 'active';
+  const isOnScreen = isFocused && appState === 'active' && !isLocked;
 
   useEffect(() => {
     if (!isOnScreen || !readUpTo) return;

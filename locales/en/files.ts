@@ -5,6 +5,7 @@ export const filesTexts = {
   emptyMessage: 'Take a site photo, or upload plans and quotes.',
   upload: 'Upload',
   uploading: 'Uploading',
+  unreadablePhoto: 'This phone can’t read the photo.',
   uploadFailure: '{{name}}: {{reason}}',
   takePhoto: 'Take photo',
   choosePhoto: 'Choose a photo',

@@ -18,6 +18,8 @@ export const messagesTexts = {
   you: 'You',
   photo: 'Photo',
   photoPending: 'A photo is on its way',
+  photosNotSent:
+    'The message was sent without the photos that are still here. Check the phone’s free space and send them again.',
   addPhoto: 'Add a photo',
   openPhoto: 'Open photo',
   sent: 'Sent',

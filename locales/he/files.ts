@@ -8,6 +8,7 @@ export const filesTexts: Translation<typeof english> = {
   emptyMessage: 'אפשר לצלם באתר, או להעלות תוכניות והצעות מחיר.',
   upload: 'העלאה',
   uploading: 'בהעלאה',
+  unreadablePhoto: 'אי אפשר לקרוא את התמונה בטלפון הזה.',
   uploadFailure: '{{name}}: {{reason}}',
   takePhoto: 'צילום תמונה',
   choosePhoto: 'בחירת תמונה',

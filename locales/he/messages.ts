@@ -21,6 +21,8 @@ export const messagesTexts: Translation<typeof english> = {
   you: 'אני',
   photo: 'תמונה',
   photoPending: 'תמונה בדרך',
+  photosNotSent:
+    'ההודעה נשלחה בלי התמונות שנשארו כאן. כדאי לבדוק שיש מקום פנוי בטלפון ולשלוח אותן שוב.',
   addPhoto: 'הוספת תמונה',
   openPhoto: 'פתיחת התמונה',
   sent: 'נשלחה',

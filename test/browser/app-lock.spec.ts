@@ -1,11 +1,5 @@
+import { enableAppLock } from '../support/browser/enable-app-lock';
 import { expect, test } from '../support/browser/fixtures';
-
-async function enableAppLock(device) {
-  await device.openRoute('/settings');
-  const lockSwitch = device.page.getByRole('switch', { name: 'App lock' });
-  await Promise.all([device.page.waitForResponse(/\/me$/), lockSwitch.check()]);
-  return lockSwitch;
-}
 
 async function simulateMinuteInBackground(device) {
   await device.setAppState('background');

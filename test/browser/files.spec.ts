@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 
 import { expect, test } from '../support/browser/fixtures';
+import { takePhoto } from '../support/browser/take-photo';
 import { createJpeg } from '../support/images';
 import { createLoftProject } from '../support/loft-project';
 
@@ -34,8 +35,7 @@ test('Acceptance check 5: a denied camera is explained, and a photo shows in Fil
   await device.setAppState('background');
   await page.context().grantPermissions(['camera']);
   await device.setAppState('active');
-  await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
-  await device.pressButton('Take photo');
+  await takePhoto(device);
   await device.pressButton('Upload');
   expect((await waitForUploadedFile(studio.admin)).itemId).toBe(itemId);
 
@@ -106,4 +106,63 @@ test('a file that was opened once opens offline', async ({ studio, openDevice })
 
   const { name, bytes } = await device.receiveSharedFile();
   expect([name, Buffer.from(bytes).toString()]).toEqual(['Quote.txt', '450.00']);
+});
+
+async function openPhotoPreview(studio, openDevice) {
+  const { projectId } = await createLoftProject(studio);
+  const device = await openDevice(studio.member);
+  await device.openRoute(`/camera?projectId=${projectId}`);
+  await takePhoto(device);
+  return device;
+}
+
+test('leaving the camera with an unconfirmed photo asks first', async ({ studio, openDevice }) => {
+  const { page, pressButton, t } = await openPhotoPreview(studio, openDevice);
+
+  await pressButton('Back');
+  await pressButton(t('common.unsaved.keepEditing'));
+
+  await expect(page.getByRole('button', { name: 'Retake' })).toBeVisible();
+});
+
+test('an unconfirmed photo is kept when its target changes', async ({ studio, openDevice }) => {
+  const { page, pressButton } = await openPhotoPreview(studio, openDevice);
+
+  await pressButton(/Change/);
+  await pressButton(/Client thread/);
+  await pressButton('Send');
+
+  expect((await waitForUploadedFile(studio.client)).messageId).not.toBeNull();
+  await expect(page.getByRole('tab', { name: 'Tracker' })).toBeVisible();
+});
+
+test('a logo chosen in the studio settings is uploaded', async ({ studio, openDevice }) => {
+  const { page, openRoute, pressButton, t } = await openDevice(studio.admin);
+  await openRoute('/settings/studio');
+
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(t('files.logo.choose'));
+  await (
+    await fileChooser
+  ).setFiles({ name: 'logo.jpg', mimeType: 'image/jpeg', buffer: await createJpeg() });
+
+  const { id } = await waitForUploadedFile(studio.client);
+  expect((await studio.client.pullAll()).studios[0].logoFileId).toBe(id);
+});
+
+test('a corrupt photo is named and does not stop the rest of a selection', async ({
+  studio,
+  openDevice,
+}) => {
+  const { projectId } = await createLoftProject(studio);
+  const device = await openDevice(studio.member);
+  await device.openRoute(`/projects/${projectId}?tab=files`);
+
+  await chooseFile(device, [
+    { name: 'corrupt.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a JPEG') },
+    { name: 'site.jpg', mimeType: 'image/jpeg', buffer: await createJpeg() },
+  ]);
+
+  await expect(device.page.getByText(/corrupt\.jpg.*can’t read/)).toBeVisible();
+  expect((await waitForUploadedFile(studio.admin)).name).toBe('site.jpg');
 });

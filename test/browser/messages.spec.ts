@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { getThreadId } from '@traklin/domain/messages/threads';
 
+import { enableAppLock } from '../support/browser/enable-app-lock';
 import { expect, test } from '../support/browser/fixtures';
+import { takePhoto } from '../support/browser/take-photo';
 import { createLoftProject } from '../support/loft-project';
 
 test('a banner opens the new message, and its sender sees that it was read', async ({
@@ -61,4 +63,51 @@ test('a long thread opens at its newest message', async ({ studio, openDevice })
   await designer.openRoute(`/threads/${threadId}`);
 
   await expect(designer.page.getByRole('log').getByText('Message 299')).toBeInViewport();
+});
+
+test('a photo in a client’s message is shown to the studio', async ({ studio, openDevice }) => {
+  const { projectId } = await createLoftProject(studio);
+  const route = `/threads/${getThreadId(projectId, 'client')}`;
+  const client = await openDevice(studio.client);
+  await client.openRoute(route);
+
+  await client.pressButton('Add a photo');
+  await client.pressButton('Take photo');
+  await takePhoto(client);
+  await client.pressButton('Use photo');
+  await client.pressButton('Send');
+
+  const designer = await openDevice(studio.member);
+  await designer.openRoute(route);
+  await expect(
+    designer.page.getByRole('button', { name: 'Open photo' }).locator('img'),
+  ).toBeVisible();
+});
+
+test('a message that arrives behind the app lock is marked read only after unlocking', async ({
+  studio,
+  openDevice,
+}) => {
+  const { projectId } = await createLoftProject(studio);
+  const threadId = getThreadId(projectId, 'team');
+  const device = await openDevice(studio.member);
+  const countReadMarkers = async () => (await studio.admin.pullAll()).readMarkers?.length ?? 0;
+  await enableAppLock(device);
+  await device.openRoute(`/threads/${threadId}`);
+  await device.page.reload();
+  await expect(device.unlockPrompt).toBeVisible();
+
+  await studio.admin.call('sendMessage', {
+    id: randomUUID(),
+    threadId,
+    body: 'The tiles are here',
+  });
+  await expect(device.page.getByRole('log', { includeHidden: true })).toContainText(
+    'The tiles are here',
+  );
+  await device.waitUntilIdle();
+  expect(await countReadMarkers()).toBe(0);
+
+  await device.answerUnlockPrompt('Pass');
+  await expect.poll(countReadMarkers).toBe(1);
 });

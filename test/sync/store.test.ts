@@ -1,4 +1,5 @@
 import './file-cache.suite';
+import './messages.suite';
 import './network.suite';
 import './outbox.suite';
 import './rejected-edits.suite';

@@ -1,0 +1,34 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+
+import { getThreadId } from '@traklin/domain/messages/threads';
+
+import { queueMessage } from '@/store/messages/queue-message';
+
+import { server } from '../support/shared-server';
+import { launchMemberApp } from './test-app';
+
+const UNREADABLE_PHOTO = { uri: 'unreadable', name: 'site.jpg', mime: 'image/jpeg' };
+
+async function launchWithThread(testContext) {
+  const { app, projectId } = await launchMemberApp(testContext, server);
+  const thread = { id: getThreadId(projectId, 'team'), projectId };
+  return {
+    app,
+    sendDraft: (body) => queueMessage(app, thread, { body, photos: [UNREADABLE_PHOTO] }),
+  };
+}
+
+describe('a photo that cannot be queued', () => {
+  test('is returned without failing the text of its message', async (testContext) => {
+    const { sendDraft } = await launchWithThread(testContext);
+    assert.deepEqual(await sendDraft('The tiles are here'), [UNREADABLE_PHOTO]);
+  });
+
+  test('leaves no empty message', async (testContext) => {
+    const { app, sendDraft } = await launchWithThread(testContext);
+    await assert.rejects(sendDraft(''));
+    await app.waitForEmptyOutbox();
+    assert.deepEqual(app.listRecords('messages'), []);
+  });
+});
