@@ -17,7 +17,7 @@ const STAFF_ROUTES = [
   'people',
   'time',
   'time-off',
-  'work-list',
+  'camera',
   'invoices/index',
   'invoices/new',
   'invoices/[id]/edit',

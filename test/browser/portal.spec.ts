@@ -1,5 +1,6 @@
 import { expect, test } from '../support/browser/fixtures';
 import { AWAITING, createLoftProject } from '../support/loft-project';
+import { getMailLink } from '../support/mailbox';
 
 test('Acceptance check 9: a rejection needs a comment, which the studio sees', async ({
   studio,
@@ -21,4 +22,40 @@ test('Acceptance check 9: a rejection needs a comment, which the studio sees', a
   await client.pressButton('Reject');
   await expect(itemRow).toContainText('Rejected');
   await expect(itemRow).toContainText('Too large for the island');
+});
+
+test('the link in an approval mail opens the awaiting items for a client', async ({
+  studio,
+  server,
+  openDevice,
+}) => {
+  const { createItem } = await createLoftProject(studio);
+  await createItem(AWAITING);
+  await createItem({ ...AWAITING, name: 'Stool' });
+  await server.runDelayedJobs();
+  const link = getMailLink(await server.mailbox.takeMail(studio.client.email));
+  const { page, openRoute, t } = await openDevice(studio.client);
+
+  await openRoute(link.searchParams.get('path'));
+
+  await expect(page.getByRole('heading', { name: t('projects.workLists.awaiting') })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Stool.*Awaiting approval/ })).toBeVisible();
+});
+
+test('a client switches to the project whose chip counts an awaiting item', async ({
+  studio,
+  openDevice,
+}) => {
+  const villa = await createLoftProject(studio);
+  await studio.admin.call('updateProject', { id: villa.projectId, name: 'Villa' });
+  await villa.createItem(AWAITING);
+  await createLoftProject(studio);
+  const { page } = await openDevice(studio.client);
+  const approveButton = page.getByRole('button', { name: 'Approve Pendant' });
+  await expect(page.getByRole('radio', { name: 'Loft' })).toBeChecked();
+  await expect(approveButton).toBeHidden();
+
+  await page.getByRole('radio', { name: /Villa.*1/ }).click();
+
+  await expect(approveButton).toBeVisible();
 });
