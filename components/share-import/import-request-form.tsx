@@ -56,7 +56,6 @@ export function ImportRequestForm({ defaultValues, children, onSubmit }: ImportR
         kind="url"
         label={t('shareImport.link')}
         hint={url === '' ? t('shareImport.linkHint') : undefined}
-        placeholder="https://"
       />
       {url === '' && (
         <Button

@@ -12,7 +12,7 @@ export const shareImportTexts = {
   reading: 'Reading the page…',
   failed: 'The link hasn’t been read yet',
   outcomes: {
-    complete: 'Filled in from the page. Check the details, then save.',
+    complete: 'Filled in from the page. Check the details: a shop’s price often includes tax.',
     noPrice: 'The page shows no clear price. Enter it, or 0 for now.',
     unreadable: 'This page couldn’t be read. Fill in the details, or save the link as it is.',
   },

@@ -98,6 +98,11 @@ describe('a declared price checked against the page', () => {
     ['yields to the sale price', `${declarePrice(600)}<del>$600</del> $450`, '45000 USD'],
     ['yields to the price with tax', `${declarePrice(100)}$100 ($120 inc. VAT)`, '12000 USD'],
     ['yields to an unlabelled price with tax', `${declarePrice(45.45)}<p>$50`, '5000 USD'],
+    [
+      'yields to the headline price when it is a bulk rate',
+      `${declarePrice(380)}<p class="product-price">$450<p>10 or more: $380`,
+      '45000 USD',
+    ],
     ['is corrected from minor units', `${declarePrice(45000)}<p>$450`, '45000 USD'],
     ['wins over an unrelated amount', `${declarePrice(450)}<p>Bulbs cost $12`, '45000 USD'],
   ]);
@@ -114,6 +119,12 @@ describe('a visible price', () => {
       ['is the lower of an unmarked pair', '<span>£600</span> <span>£450</span>', '45000 GBP'],
       ['skips a saving', '<p>Save £150<p>£450', '45000 GBP'],
       ['skips a shipping threshold', '<p>Free delivery over £50<p>£450', '45000 GBP'],
+      ['follows a free-delivery badge', '<p>Free delivery<p>£450', '45000 GBP'],
+      [
+        'is read from the footer of a panel',
+        '<div class="panel-footer"><p class="price">£450',
+        '45000 GBP',
+      ],
       ['skips an instalment', '<p>£37.50/month<p>£450', '45000 GBP'],
       ['skips a unit price', '<p>18,00 €/l<p>45,00 €', '4500 EUR'],
       ['includes tax', '<p>£375.00 ex VAT £450.00', '45000 GBP'],
@@ -177,6 +188,11 @@ describe('the other fields', () => {
 
   test('the name has its entities decoded', () => {
     assert.equal(readPage(buildProduct({ name: 'Oak &amp; brass' })).name, 'Oak & brass');
+  });
+
+  test('the name is the heading when the declared name is a brand', () => {
+    const html = `<title>Dome pendant</title>${buildProduct({ name: 'Arco' })}${HEADING}`;
+    assert.equal(readPage(html).name, 'Dome pendant');
   });
 
   test('a bot check has no name', () => {

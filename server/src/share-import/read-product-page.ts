@@ -7,9 +7,10 @@ import { readJsonLd } from './reader/json-ld';
 import { readMicrodata } from './reader/microdata';
 import { parsePage } from './reader/page';
 import { listPageCurrencies } from './reader/page-currencies';
+import { listNameHints, listPageTitles, removeSiteName } from './reader/page-titles';
 import type { Price } from './reader/price-text';
 import { findVendor, listImageUrls } from './reader/product-details';
-import { findHeading, getElementText, listPageTitles, selectName } from './reader/product-name';
+import { findHeading, getElementText, selectName } from './reader/product-name';
 import { getText } from './reader/schema-nodes';
 import { findMainProduct } from './reader/schema-product';
 import { selectPrice } from './reader/select-price';
@@ -41,9 +42,10 @@ export function readProductPage(html: string, url: string): PageProduct {
   const titles = listPageTitles(page);
   const rootNodes = [...readJsonLd(page), ...readMicrodata(page)];
   const product = findMainProduct(page, rootNodes, [...titles, getElementText(page.$('h1')[0])]);
-  const declaredName = getText(product?.name);
-  const heading = findHeading(page, [declaredName, ...titles]);
-  const name = selectName(getElementText(heading), declaredName, titles);
+  const declaredName = removeSiteName(getText(product?.name), page);
+  const nameHints = listNameHints(page, titles);
+  const heading = findHeading(page, [declaredName, ...titles, ...nameHints]);
+  const name = selectName(getElementText(heading), declaredName, titles, nameHints);
   if (!name) return { name: null, vendor: null, sku: null, ...NO_PRICE, imageUrls: [] };
 
   const pageCurrencies = listPageCurrencies(page);

@@ -28,13 +28,19 @@ const SYMBOL_TABLE: [symbols: string, currencies: string][] = [
   ['ft', 'HUF'],
   ['lei', 'RON MDL'],
   ['лв|лв.', 'BGN'],
-  ['₽|руб|руб.|рублей|р.|rur', 'RUB BYN'],
+  ['₽|руб|руб.|рублей|р.|р|rur', 'RUB BYN'],
   ['₴|грн|грн.', 'UAH'],
   ['₸|тг', 'KZT'],
   ['₺|tl', 'TRY'],
   ['฿|บาท', 'THB'],
   ['₫|đ|vnđ', 'VND'],
   ['₱', 'PHP'],
+  ['₾', 'GEL'],
+  ['₼', 'AZN'],
+  ['дин|din', 'RSD'],
+  ['сум', 'UZS'],
+  ['s/|s/.', 'PEN'],
+  ['ج.م|جنيه', 'EGP'],
   ['₦', 'NGN'],
   ['৳|tk', 'BDT'],
   ['rp|rp.', 'IDR'],
@@ -42,13 +48,13 @@ const SYMBOL_TABLE: [symbols: string, currencies: string][] = [
   ['r', 'ZAR'],
   ['ksh', 'KES'],
   ['kd|د.ك', 'KWD'],
-  ['د.إ|dhs', 'AED MAD'],
-  ['ر.س|sr', 'SAR'],
+  ['د.إ|درهم|dhs|dh', 'AED MAD'],
+  ['ر.س|ريال|sr', 'SAR QAR OMR'],
 ];
 
-/** These are also words, units or model prefixes, so they count only in the currency's country. */
+/** These are also words, units or model prefixes, so they need further evidence. */
 const LOCAL_SYMBOL =
-  /^(r|rm|rp|ft|tl|tk|kd|sr|fr\.|lei|all|top|cup|try|pen|mad|gel|mop|bob|sos|amd|php|bam|cop|std|x[a-z]{2})$/i;
+  /^(r|р|din|dh|s\/|rm|rp|ft|tl|tk|kd|sr|fr\.|lei|all|top|cup|try|pen|mad|gel|mop|bob|sos|amd|php|bam|cop|std|x[a-z]{2})$/i;
 
 const currenciesBySymbol = new Map(
   SYMBOL_TABLE.flatMap(([symbols, currencies]) =>

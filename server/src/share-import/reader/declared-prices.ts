@@ -10,6 +10,7 @@ export interface DeclaredPrice extends Price {
   isSelectedByUrl?: boolean;
 }
 
+const OPEN_GRAPH_PREFIXES = ['product:sale_price', 'product:price', 'og:price', 'og:product:price'];
 const OTHER_PRICE_TYPE = /list|strikethrough|msrp|srp|regular|installment|subscription/i;
 
 function buildPrices(
@@ -67,10 +68,21 @@ function listProductPrices(page: Page, product: SchemaNode, pageCurrencies: stri
     );
 }
 
-function listMetaPrices({ getMeta }: Page, pageCurrencies: string[]): Price[] {
-  return ['product:sale_price', 'product:price', 'og:price', 'og:product:price'].flatMap((prefix) =>
-    buildPrices(getMeta(`${prefix}:amount`, prefix), getMeta(`${prefix}:currency`), pageCurrencies),
-  );
+function listMetaPrices({ $, getMeta }: Page, pageCurrencies: string[]): Price[] {
+  const priceTags = $('[itemprop=price][content]');
+  const unscopedAmount = priceTags.length === 1 ? priceTags.attr('content') : undefined;
+  const hasCardPrice = /^price$/i.test(getMeta('twitter:label1') ?? '');
+  return [
+    ...OPEN_GRAPH_PREFIXES.flatMap((prefix) =>
+      buildPrices(
+        getMeta(`${prefix}:amount`, prefix),
+        getMeta(`${prefix}:currency`),
+        pageCurrencies,
+      ),
+    ),
+    ...buildPrices(unscopedAmount, undefined, pageCurrencies),
+    ...(hasCardPrice ? buildPrices(getMeta('twitter:data1'), undefined, pageCurrencies) : []),
+  ];
 }
 
 /** Lists the prices that structured data gives for the main product, the most likely one first. */

@@ -10,12 +10,14 @@ export interface EmbeddedPrice extends DeclaredPrice {
 }
 
 // Script state is JavaScript as often as JSON, so it is scanned for key-value pairs, never run.
-const NAME_PAIR = /\b(?:product_?|item_?|content_)?(?:name|title)["']?\s?:\s*(["'])(.{3,200}?)\1/gi;
+const NAME_PAIR =
+  /\b(?:product_?|item_?|content_)?(?:name|title)["']?\s?:\s*\[?(["'])(.{3,200}?)\1/gi;
 const PRICE_PAIR =
-  /\b((?:sale|final|current|special|selling|product|unit)?_?price)["']?\s?:\s*(?:\{[^{}]{0,80}?\b(?:value|amount)["']?\s?:\s*)?["']?(\d+(?:\.\d+)?)["']?\s*[,}]/gi;
+  /\b((?:sale|final|current|special|selling|product|unit)?_?price)["']?\s?:\s*(?:\{[^{}]{0,80}?\b(?:value|amount)["']?\s?:\s*)?\[?["']?([$€£₪]\d[\d,.]*|\d+(?:\.\d+)?)["']?\s*[,}\]]/gi;
 const REDUCED_PRICE_KEY = /sale|final|current|special|selling/i;
 /** Shopify's theme objects hold integer hundredths of the major unit, whatever the currency. */
 const SHOPIFY_STATE = /Shopify\.(shop|theme|currency)|ShopifyAnalytics/;
+const MIN_PLAUSIBLE_MINOR_UNITS = 200;
 const MIN_NAME_SIMILARITY = 0.85;
 const MAX_PAIR_DISTANCE = 600;
 
@@ -25,9 +27,10 @@ function decodeEscapes(script: string): string {
     .replace(/\\(["/])/g, '$1');
 }
 
-/** Returns the text from `index` to the end of the object literal that contains it. */
-function getObjectRemainder(script: string, index: number): string {
-  const text = script.slice(index, index + MAX_PAIR_DISTANCE);
+/** Returns the text of the object literal around `index`, from the last brace before `index`. */
+function getObjectText(script: string, index: number): string {
+  const textBefore = script.slice(Math.max(0, index - MAX_PAIR_DISTANCE), index);
+  const text = textBefore.split(/[{}]/).at(-1) + script.slice(index, index + MAX_PAIR_DISTANCE);
   let depth = 0;
   for (const brace of text.matchAll(/[{}]/g)) {
     depth += brace[0] === '{' ? 1 : -1;
@@ -42,13 +45,13 @@ export function listEmbeddedPrices({ $, url }: Page, productName: string): Embed
   const hasMinorUnits = SHOPIFY_STATE.test(script);
 
   function readPrices(index: number, isSelectedByUrl: boolean): EmbeddedPrice[] {
-    const pairs = [...getObjectRemainder(script, index).matchAll(PRICE_PAIR)];
+    const pairs = [...getObjectText(script, index).matchAll(PRICE_PAIR)];
     const amountText = findBest(pairs, ([, key = '']) => Number(REDUCED_PRICE_KEY.test(key)))?.[2];
     const amount = parseDeclaredAmount(amountText);
     if (!amount) return [];
-    const isDecimal = Boolean(amountText?.includes('.'));
-    const divisor = hasMinorUnits && !isDecimal ? 100 : 1;
-    const isUnitKnown = hasMinorUnits || isDecimal;
+    const isInteger = /^\d+$/.test(amountText ?? '');
+    const divisor = hasMinorUnits && isInteger ? 100 : 1;
+    const isUnitKnown = hasMinorUnits || !isInteger || amount < MIN_PLAUSIBLE_MINOR_UNITS;
     return [{ amount: amount / divisor, currency: undefined, isSelectedByUrl, isUnitKnown }];
   }
 

@@ -25,13 +25,13 @@ const PREVIOUS_PREFIX = buildPrefixPattern(
   'במקום|מחיר קודם|מחיר רגיל|מחיר מקורי|מחירון|המחיר המקורי היה',
 );
 const OTHER_PREFIX = buildPrefixPattern(
-  'save|savings?|discount|shipping|delivery|postage|over|above|under|spend|orders?|deposit|fee',
+  'save|savings?|discount|(?<!free )(?:shipping|delivery|postage)|over|above|under|spend|orders|deposit|fee',
   'payments|installments|instalments|as low as|subtotal|(?<!to )(?:cart|basket)|worth|extra|additional',
-  'sparen|versand|versandkosten|grundpreis|économisez|livraison|(?:gratuite?|offerte?) dès|dont|économie|ersparnis|korting|risparmi|economize|ahorra|envío|spedizione',
+  'sparen|(?<!(?:zzgl|inkl)\\. |kostenloser |gratis )versand(?:kosten)?|grundpreis|économisez|livraison|(?:gratuite?|offerte?) dès|dont|économie|ersparnis|korting|risparmi|economize|ahorra|envío|spedizione',
   String.raw`доставка|экономия|\d+ ?x|משלוח|הובלה|הרכבה|מעל|חיסכון|חסכת|הנחה|תשלומים|בתוספת|באילת|אילת`,
 );
 const OTHER_SUFFIX = buildSuffixPattern(
-  'off|discount|savings?|shipping(?! calculated| included)|delivery|deposit|credit|gift|voucher|rabatt',
+  'off|discount|savings?|(?:shipping|delivery)(?! (?!fee|charge|cost)[a-z])|deposit|gift card|voucher|rabatt',
   String.raw`(?:\/|per|a|pro|par|al) ?(?:mo|month|week|wk|monat|mois|mes|mese)|monthly|p\/m|or more`,
   String.raw`(?:\/|per|pro) ?\d* ?(?:kg|g|l|ml|litre|liter|oz|lb)|לחודש|הנחה|ל-?100`,
 );
@@ -42,8 +42,12 @@ const WITH_TAX_PREFIX = buildPrefixPattern(WITH_TAX);
 const WITH_TAX_SUFFIX = buildSuffixPattern(WITH_TAX);
 const SIGN_PREFIX = /([+=] ?|(^|\n|\()[-−] ?| [-−])$/;
 
+/** A whole phrase on the line above is not the price's label, unless a colon ends it. */
+const PHRASE_ABOVE = /\S+ \S+ \S*[^:\s]\n$/;
+
 /** Classifies a price by the text on each side of it. */
-export function getLabelRole(textBefore: string, textAfter: string): PriceRole | undefined {
+export function getLabelRole(precedingText: string, textAfter: string): PriceRole | undefined {
+  const textBefore = PHRASE_ABOVE.test(precedingText) ? '' : precedingText;
   if (OTHER_PREFIX.test(textBefore) || OTHER_SUFFIX.test(textAfter)) return 'other';
   if (SIGN_PREFIX.test(textBefore)) return 'other';
   if (PREVIOUS_PREFIX.test(textBefore)) return 'previous';

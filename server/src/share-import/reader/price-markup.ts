@@ -2,6 +2,8 @@ import { isTag, type Element } from 'domhandler';
 
 import { getIdentifiers, getSlug, resolveWebUrl, type Page } from './page';
 import type { PriceRole } from './price-labels';
+import { findPrices } from './price-text';
+import { renderText } from './rendered-text';
 
 /** How many of a price's innermost elements describe the price rather than its surroundings. */
 const PRICE_DEPTH = 3;
@@ -15,9 +17,11 @@ const BEFORE_TAX = /\b(ex|exc|excl|excluding|without|no) ?(vat|tax|gst)\b|\bnett
 const OTHER_AMOUNT =
   /\b(you ?save|save|savings?|shipping|delivery|instal+ments?|monthly|financ\w+|per unit|klarna|afterpay|affirm)\b/;
 const OTHER_SECTION =
-  /relate|recommend|up ?sell|cross ?sell|similar|recently|also|carousel|best ?seller|suggest|accessor|mini ?(cart|basket)|cart (drawer|total|summary)|\b(footer|nav|navbar|menu|newsletter|announcement)\b/;
+  /relate|recommend|up ?sell|cross ?sell|similar|recently|also|carousel|best ?seller|suggest|accessor|mini ?(cart|basket)|cart (drawer|total|summary)|newsletter|announcement/;
+const NAVIGATION = /\b(footer|nav|navbar|menu)\b/;
 const EMPHASIS_TAG = /^(h[2-5]|b|big|strong)$/;
 const EMPHASIS_STYLE = /font[\w-]*:[^;]*(bold|\b[2-5]\dpx)/i;
+const IMAGE_FILE = /\.(jpe?g|png|webp)/i;
 const HIDDEN_CLASS = /(^|\s)(hidden|hide|d-none)(\s|$)/;
 
 // Each function takes the elements around a price, innermost first, up to but not including the
@@ -82,30 +86,32 @@ function isLinkToOtherPage({ name, attribs }: Element, pageUrl: URL): boolean {
   return getSlug(url) !== getSlug(pageUrl) || (url.search !== '' && url.search !== pageUrl.search);
 }
 
-/** A product card has a linked picture, and siblings of the same shape. */
+/** A product card has a linked picture and a price, and so do its siblings of the same shape. */
 function isProductCard(element: Element, { $, url }: Page): boolean {
   const getShape = ({ name, attribs }: Element) => `${name}.${attribs.class?.match(/\S+/)?.[0]}`;
-  const hasLinkedImage = (card: Element) =>
-    $(card)
-      .find('a:has(img)')
-      .is(
-        (_, link) =>
-          isLinkToOtherPage(link, url) && !/\.(jpe?g|png|webp)/i.test(link.attribs.href ?? ''),
-      );
-  const cards = (element.parent?.children ?? [])
+  const isProductLink = (link: Element) =>
+    isLinkToOtherPage(link, url) && !IMAGE_FILE.test(link.attribs.href ?? '');
+  const hasCardContent = (card: Element) =>
+    $(card).find('a:has(img)').toArray().some(isProductLink) &&
+    findPrices(renderText(card).text, []).length > 0;
+  const siblings = (element.parent?.children ?? [])
     .filter(isTag)
-    .filter((sibling) => getShape(sibling) === getShape(element));
-  return cards.length > 1 && hasLinkedImage(element) && cards.slice(0, 3).every(hasLinkedImage);
+    .filter((sibling) => sibling !== element && getShape(sibling) === getShape(element));
+  return siblings.length > 0 && [element, ...siblings.slice(0, 2)].every(hasCardContent);
+}
+
+/** Weaker than `isOutsideProduct`, because a purchase panel can have a footer of its own. */
+export function isInNavigation(ancestors: Element[]): boolean {
+  return (
+    ancestors.some(({ name }) => NAVIGATION.test(name)) || hasIdentifier(ancestors, NAVIGATION)
+  );
 }
 
 export function isOutsideProduct(ancestors: Element[], page: Page): boolean {
   return (
     hasIdentifier(ancestors, OTHER_SECTION) ||
     ancestors.some(
-      (element) =>
-        /^(nav|footer)$/.test(element.name) ||
-        isLinkToOtherPage(element, page.url) ||
-        isProductCard(element, page),
+      (element) => isLinkToOtherPage(element, page.url) || isProductCard(element, page),
     )
   );
 }

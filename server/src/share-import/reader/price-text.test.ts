@@ -18,6 +18,8 @@ const CASES = [
   ['£25 100% linen', '25 GBP'],
   ['600 € 450 €', '600 EUR, 450 EUR'],
   ['₪ 600 ₪ 450', '600 ILS, 450 ILS'],
+  ['RM 45.00', '45 MYR'],
+  ['RM 500 frame, 6.25 ft', ''],
   ['TOP 10 lamps, see all 24', ''],
 ];
 

@@ -56,11 +56,15 @@ export function findPrices(text: string, pageCurrencies: readonly string[]): Pri
   const prices: PriceMatch[] = [];
   for (const { 0: symbol, index } of text.matchAll(SYMBOL)) {
     const currency = resolveCurrency(symbol, pageCurrencies);
-    if (!currency || (isLocalSymbol(symbol) && !pageCurrencies.includes(currency))) continue;
+    if (!currency) continue;
 
     const previousPrice = prices.at(-1);
     const symbolRange = { start: index, end: index + symbol.length };
     const match = findAmount(text, symbolRange, previousPrice?.end ?? 0);
+    // "RM 45.00" is a price on any page, but "RM 500" or "6.25 ft" only in the currency's country.
+    const hasMoneyFormat = /^\p{Lu}/u.test(symbol) && /[.,]\d\d/.test(match?.amountText ?? '');
+    if (isLocalSymbol(symbol) && !hasMoneyFormat && !pageCurrencies.includes(currency)) continue;
+
     const isTrailingCode =
       previousPrice &&
       isCurrency(symbol) &&

@@ -16,6 +16,8 @@ interface PriceEvidence {
 const MIN_SCORE = 3;
 /** The score that a visible price needs in order to contradict structured data. */
 const MIN_OVERRIDE_SCORE = 5.5;
+/** By how much it must outscore the declared price, if a hidden variant or a table displays that. */
+const MIN_SCORE_LEAD = 2.5;
 const WEIGHTS = { embeddedMatch: 1.5, replacement: 1.25, lowerOfPair: 0.5, notCurrent: -1 };
 /** Prices within this many characters of each other are displayed as a pair. */
 const MAX_PAIR_DISTANCE = 70;
@@ -99,12 +101,17 @@ function crossCheckPrice(declaredPrice: DeclaredPrice, evidence: PriceEvidence):
   const displayedPrice = visiblePrices.find(
     (price) => price.role !== 'other' && alternatives.some((other) => hasSameAmount(price, other)),
   );
-  if (displayedPrice) return findReplacement(displayedPrice, visiblePrices) ?? displayedPrice;
+  const replacement = displayedPrice && findReplacement(displayedPrice, visiblePrices);
+  if (replacement) return replacement;
 
-  const isDisplayed = visiblePrices.some((price) => hasSameAmount(price, declaredPrice));
-  if (isDisplayed || declaredPrice.isSelectedByUrl) return declaredPrice;
-  const visiblePrice = selectVisiblePrice(evidence);
-  return visiblePrice ? resolveConflict(declaredPrice, visiblePrice) : declaredPrice;
+  const confirmedPrice = displayedPrice ?? declaredPrice;
+  const bestPrice = selectVisiblePrice(evidence);
+  if (!bestPrice || declaredPrice.isSelectedByUrl) return confirmedPrice;
+
+  const match =
+    displayedPrice ?? visiblePrices.find((price) => hasSameAmount(price, declaredPrice));
+  const isProminent = match && !match.isStruck && bestPrice.score - match.score < MIN_SCORE_LEAD;
+  return isProminent ? confirmedPrice : resolveConflict(confirmedPrice, bestPrice);
 }
 
 /** Returns the price that a buyer pays for one unit, or undefined when the evidence is weak. */

@@ -14,6 +14,7 @@ import {
   isCurrentPriceMarkup,
   isEmphasized,
   isHidden,
+  isInNavigation,
   isOutsideProduct,
   isPriceMarkup,
   isStruck,
@@ -38,6 +39,7 @@ const WEIGHTS = {
   emphasis: 0.5,
   prose: -1.5,
   hidden: -2.5,
+  navigation: -2.5,
   noSymbol: -1.5,
 };
 /** Distances in characters of rendered text at which a proximity weight is halved. */
@@ -125,6 +127,7 @@ export function listVisiblePrices(
         WEIGHTS.priceLabel * Number(PRICE_LABEL.test(textBefore)) +
         WEIGHTS.emphasis * Number(isEmphasized(ancestors)) +
         WEIGHTS.prose * Number(isProse) +
+        WEIGHTS.navigation * Number(isInNavigation(ancestors)) +
         WEIGHTS.hidden * Number(isHidden(ancestors)) +
         WEIGHTS.noSymbol * Number(!price.currency);
       const isTaxIncluded = hasTaxIncludedLabel(textBefore, textAfter);
