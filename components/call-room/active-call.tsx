@@ -5,13 +5,13 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { THEMES } from '@/constants/colors';
+import { SPACING } from '@/constants/layout';
 import {
   useConfirmBeforeLeaving,
   useCoveredCallReminder,
 } from '@/hooks/call-room/use-call-navigation';
 import { ThemeContext } from '@/hooks/use-theme';
 import type { CallSession } from '@/lib/call-room/call-session';
-import { TILE_GAP } from '@/lib/call-room/tile-layout';
 
 import { CallControls } from './call-controls';
 import { CallHeader } from './call-header';
@@ -39,8 +39,8 @@ export function ActiveCall({ call, session }: { call: Call; session: CallSession
 const styles = StyleSheet.create({
   screen: {
     flex: 1,
-    gap: TILE_GAP,
-    padding: TILE_GAP,
+    gap: SPACING.sm,
+    padding: SPACING.sm,
     backgroundColor: THEMES.dark.colors.background,
   },
 });

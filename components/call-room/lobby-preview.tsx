@@ -13,7 +13,7 @@ export function LobbyPreview({ localMedia }: { localMedia: LocalMedia }) {
   return (
     <ThemeContext value={THEMES.dark}>
       <View style={styles.preview}>
-        <OwnTile localMedia={localMedia} style={styles.tile} />
+        <OwnTile localMedia={localMedia} />
         <Row justify="center" align="flex-start" padding="sm">
           <InputControls localMedia={localMedia} />
         </Row>
@@ -25,6 +25,7 @@ export function LobbyPreview({ localMedia }: { localMedia: LocalMedia }) {
 const styles = StyleSheet.create({
   preview: {
     flexGrow: 1,
+    minHeight: 290,
     gap: SPACING.xs,
     padding: SPACING.sm,
     paddingBottom: SPACING.xs,
@@ -33,5 +34,4 @@ const styles = StyleSheet.create({
     borderColor: THEMES.dark.colors.border,
     backgroundColor: THEMES.dark.colors.background,
   },
-  tile: { flexGrow: 1, minHeight: 180 },
 });

@@ -1,5 +1,3 @@
-import type { StyleProp, ViewStyle } from 'react-native';
-
 import { useObservable } from '@/hooks/call-room/use-observable';
 import { useCurrentUser } from '@/hooks/use-account';
 import type { LocalMedia } from '@/lib/call-room/local-media';
@@ -9,10 +7,9 @@ import { VideoTile } from './video-tile';
 interface OwnTileProps {
   localMedia: LocalMedia;
   isCompact?: boolean;
-  style: StyleProp<ViewStyle>;
 }
 
-export function OwnTile({ localMedia, isCompact, style }: OwnTileProps) {
+export function OwnTile({ localMedia, isCompact }: OwnTileProps) {
   const { displayName } = useCurrentUser();
   const { stream, isMicrophoneOn, isCameraOn, facing } = useObservable(localMedia);
 
@@ -25,7 +22,6 @@ export function OwnTile({ localMedia, isCompact, style }: OwnTileProps) {
       isLocal
       isMirrored={facing === 'user'}
       isCompact={isCompact}
-      style={style}
     />
   );
 }

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useParticipantName } from '@/hooks/call-room/use-participants';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -10,10 +9,10 @@ import { VideoTile } from './video-tile';
 interface PeerTileProps {
   peer: Peer;
   isSpeaking: boolean;
-  style: StyleProp<ViewStyle>;
+  isCompact: boolean;
 }
 
-export function PeerTile({ peer, isSpeaking, style }: PeerTileProps) {
+export function PeerTile({ peer, isSpeaking, isCompact }: PeerTileProps) {
   const { t } = useTranslation();
   const name = useParticipantName(peer.userId);
   const status = peer.failure && peer.isConnected ? 'failed' : peer.status;
@@ -27,7 +26,7 @@ export function PeerTile({ peer, isSpeaking, style }: PeerTileProps) {
       isCameraOn={peer.isCameraOn}
       statusText={status === 'connected' ? undefined : t(`callRoom.statuses.${status}`)}
       isSpeaking={isSpeaking}
-      style={style}
+      isCompact={isCompact}
     />
   );
 }

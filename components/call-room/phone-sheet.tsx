@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
 import { useOtherParticipants } from '@/hooks/call-room/use-participants';
 import { useCurrentUser, useStudio } from '@/hooks/use-account';
 import { useAction } from '@/hooks/use-action';
@@ -56,12 +57,10 @@ export function PhoneSheet({ call, onDial, onClose }: PhoneSheetProps) {
       {!isStaff(user) && (
         <Notice
           tone="info"
-          message={
-            user.phone
-              ? t('callRoom.phone.ownNumber', { phone: user.phone })
-              : t('calls.detail.phoneMissing')
-          }
-        />
+          message={t(user.phone ? 'callRoom.phone.ownNumber' : 'calls.detail.phoneMissing')}
+        >
+          {user.phone !== '' && <Text variant="label">{user.phone}</Text>}
+        </Notice>
       )}
     </Sheet>
   );

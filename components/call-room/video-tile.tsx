@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/avatar';
 import { Row } from '@/components/ui/flex';
@@ -22,7 +22,6 @@ interface VideoTileProps {
   isMirrored?: boolean;
   isSpeaking?: boolean;
   isCompact?: boolean;
-  style: StyleProp<ViewStyle>;
 }
 
 export function VideoTile({
@@ -35,7 +34,6 @@ export function VideoTile({
   isMirrored = false,
   isSpeaking,
   isCompact,
-  style,
 }: VideoTileProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -50,11 +48,11 @@ export function VideoTile({
   );
 
   return (
-    <View accessible role="img" aria-label={description} style={[styles.tile, style]}>
+    <View accessible role="img" aria-label={description} style={styles.tile}>
       {stream && <VideoView stream={stream} isLocal={isLocal} isMirrored={isMirrored} />}
       {(!stream || !isCameraOn || statusText !== undefined) && (
         <View style={styles.placeholder}>
-          <Avatar name={name} size={isCompact ? 44 : 76} />
+          <Avatar name={name} size={isCompact ? 48 : 76} />
           {statusText !== undefined && (
             <Text variant="caption" tone="muted" align="center">
               {statusText}
@@ -62,7 +60,7 @@ export function VideoTile({
           )}
         </View>
       )}
-      <View style={[styles.outline, isCompact && styles.compact, isSpeaking && styles.speaking]} />
+      <View style={[styles.outline, isSpeaking && styles.speaking]} />
       <Row gap="xs" style={styles.nameTag}>
         {!isMicrophoneOn && <Icon name="mic-off" size={14} tone="danger" />}
         {!isCameraOn && !isCompact && <Icon name="videocam-off" size={14} tone="muted" />}
@@ -76,6 +74,7 @@ export function VideoTile({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: {
+    flexGrow: 1,
     alignItems: 'flex-start',
     justifyContent: 'flex-end',
     padding: SPACING.sm,
@@ -87,11 +86,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
     ...StyleSheet.absoluteFillObject,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
+    paddingBottom: SPACING.xl,
     backgroundColor: colors.neutralTint,
   },
-  outline: { ...StyleSheet.absoluteFillObject, borderRadius: RADIUS.card },
-  compact: { borderWidth: 1, borderColor: colors.controlBorder },
+  outline: {
+    ...StyleSheet.absoluteFillObject,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   speaking: { borderWidth: 3, borderColor: colors.accent },
   nameTag: {
     maxWidth: '100%',

@@ -77,6 +77,9 @@ export function openPeerLink(options: PeerLinkOptions) {
       updateState({ status: 'connected', failure: null });
     } else if (getState().status === 'connected') {
       scheduleRestart(RECOVERY_TIMEOUT_MS);
+    } else if (connectionState === 'connecting') {
+      // On a slow network, signalling may have used up most of the attempt's time.
+      scheduleRestart(ATTEMPT_TIMEOUT_MS);
     }
   }
 

@@ -1,54 +1,35 @@
-export const TILE_GAP = 8;
 const MAX_PEER_COUNT_WITH_INSET = 2;
-const INSET_SIZE = { width: 96, height: 132 };
-const INSET_MARGIN = 10;
+const INSET_FRAME = { top: 8, end: 8, width: 104, height: 140 };
 
-export interface Size {
-  width: number;
-  height: number;
-}
+type Orientation = 'portrait' | 'landscape';
 
-interface TileFrame extends Size {
-  top: number;
-  start: number;
-}
-
-interface TileLayout {
-  peerFrames: TileFrame[];
-  ownFrame: TileFrame;
-  /** True when the user's own tile is a small inset above the others. */
-  isOwnTileInset: boolean;
-}
+const formatPercentage = (fraction: number) => `${fraction * 100}%` as const;
 
 /** The tiles of an incomplete last row share its whole width. */
-function getGridFrame(index: number, tileCount: number, stage: Size): TileFrame {
+function getGridFrame(index: number, tileCount: number, orientation: Orientation) {
   const shortSideCount = tileCount <= 2 ? 1 : 2;
   const columnCount =
-    stage.width > stage.height ? Math.ceil(tileCount / shortSideCount) : shortSideCount;
+    orientation === 'portrait' ? shortSideCount : Math.ceil(tileCount / shortSideCount);
   const rowCount = Math.ceil(tileCount / columnCount);
   const rowIndex = Math.floor(index / columnCount);
   const rowTileCount = Math.min(columnCount, tileCount - rowIndex * columnCount);
-  const width = (stage.width - TILE_GAP * (rowTileCount - 1)) / rowTileCount;
-  const height = (stage.height - TILE_GAP * (rowCount - 1)) / rowCount;
   return {
-    width,
-    height,
-    top: rowIndex * (height + TILE_GAP),
-    start: (index % columnCount) * (width + TILE_GAP),
+    top: formatPercentage(rowIndex / rowCount),
+    start: formatPercentage((index % columnCount) / rowTileCount),
+    width: formatPercentage(1 / rowTileCount),
+    height: formatPercentage(1 / rowCount),
   };
 }
 
-/** Frames are absolute, so that a change of layout never remounts a video view. */
-export function getTileLayout(peerCount: number, stage: Size): TileLayout {
+/** Frames are absolute positions, so that a change of layout never remounts a video view. */
+export function getTileLayout(peerCount: number, orientation: Orientation) {
   const isOwnTileInset = peerCount > 0 && peerCount <= MAX_PEER_COUNT_WITH_INSET;
   const gridTileCount = isOwnTileInset ? peerCount : peerCount + 1;
   return {
     peerFrames: Array.from({ length: peerCount }, (_, index) =>
-      getGridFrame(index, gridTileCount, stage),
+      getGridFrame(index, gridTileCount, orientation),
     ),
-    ownFrame: isOwnTileInset
-      ? { ...INSET_SIZE, top: INSET_MARGIN, start: stage.width - INSET_SIZE.width - INSET_MARGIN }
-      : getGridFrame(peerCount, gridTileCount, stage),
+    ownFrame: isOwnTileInset ? INSET_FRAME : getGridFrame(peerCount, gridTileCount, orientation),
     isOwnTileInset,
   };
 }

@@ -79,7 +79,7 @@ export const callRoomTexts = {
     title: 'Phone instead',
     hint: 'Dialling takes you out of the video call.',
     noNumber: 'No phone number',
-    ownNumber: 'The studio can also phone you on {{phone}}.',
+    ownNumber: 'The studio can phone you on this number:',
   },
   studioPhone: {
     label: 'Studio phone',

@@ -106,6 +106,22 @@ test('a lost socket does not interrupt the media', async ({ studio, openDevice }
   expect(await listConnectionStates(client)).toEqual(expectedStates);
 });
 
+test('a call continues behind the app lock', async ({ studio, openDevice }) => {
+  const call = await insertCurrentCall(studio, [studio.member, studio.client]);
+  const member = await openDevice(studio.member);
+  const client = await openDevice(studio.client);
+  await client.openRoute('/settings');
+  await client.page.getByRole('switch', { name: 'App lock' }).check();
+  for (const device of [member, client]) await joinCall(device, call);
+
+  await client.setAppState('background');
+  await client.page.clock.setSystemTime(Date.now() + 60_000);
+  await client.setAppState('active');
+
+  await expect(client.unlockPrompt).toBeVisible();
+  await expectFullMesh([member, client]);
+});
+
 test('a relay outage is explained, and the call recovers by itself', async ({
   studio,
   openDevice,

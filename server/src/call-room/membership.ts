@@ -7,9 +7,9 @@ import {
 import { DomainError } from '@traklin/domain/core/domain-error';
 import { parseInput } from '@traklin/domain/core/parse-input';
 import { and, eq } from 'drizzle-orm';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
 
 import type { CallerContext } from '../feature';
-import { consumeRateLimit } from '../rate-limits/rate-limit';
 import type { UserSocket } from '../sockets/rooms';
 import { runSystemWrite } from '../writes/run-write';
 import { admitMember } from './admit-member';
@@ -19,7 +19,7 @@ import { trackPresence } from './socket-presence';
 import { callMembers } from './tables';
 import { announceWaitingMember } from './waiting-banner';
 
-const ENTRY_LIMIT = { name: 'call_room_entries', maxCount: 30, windowSeconds: 60 };
+const entryLimiter = new RateLimiterMemory({ points: 30, duration: 60 });
 
 function isOwnMember(socket: UserSocket, peerId: string) {
   return isLiveMember(and(eq(callMembers.peerId, peerId), eq(callMembers.socketId, socket.id)));
@@ -32,7 +32,9 @@ export async function enterRoom(
 ): Promise<EnterRoomReply> {
   const { services, actor, studio } = context;
   const input = parseInput(enterRoomSchema, payload);
-  await consumeRateLimit(services, ENTRY_LIMIT, actor.id);
+  await entryLimiter.consume(actor.id).catch(() => {
+    throw new DomainError('rate_limited', `User ${actor.id} entered rooms too often`);
+  });
   // The studio's lock orders this entry against other entries and against a cancellation.
   const { call, peerId, replacedMember } = await runSystemWrite(services, studio.id, ({ db }) =>
     admitMember({ ...context, db }, socket.id, input),

@@ -4,6 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import { calls } from '../calls/tables';
 import type { Database } from '../database/connection';
+import { prepareQuery } from '../database/prepared-query';
 import type { CallerContext } from '../feature';
 import { listIds } from '../records/by-kind';
 import { listViewers } from '../records/viewers';
@@ -26,15 +27,17 @@ function toRoomMember({
 
 /** The version is the database's time in microseconds, the one clock that all processes share. */
 export async function loadRoster(db: Database, { callId, roomId }: RoomKey): Promise<Roster> {
-  const rows = await db
-    .select({
-      version: sql`extract(epoch from statement_timestamp()) * 1000000`.mapWith(Number),
-      member: callMembers,
-    })
-    .from(calls)
-    .leftJoin(callMembers, isLiveMember(eq(callMembers.callId, calls.id)))
-    .where(eq(calls.id, callId))
-    .orderBy(callMembers.entryOrder);
+  const rows = await prepareQuery(db, 'load_roster', () =>
+    db
+      .select({
+        version: sql`extract(epoch from statement_timestamp()) * 1000000`.mapWith(Number),
+        member: callMembers,
+      })
+      .from(calls)
+      .leftJoin(callMembers, isLiveMember(eq(callMembers.callId, calls.id)))
+      .where(eq(calls.id, sql.placeholder('callId')))
+      .orderBy(callMembers.entryOrder),
+  ).execute({ callId });
   return {
     roomId,
     version: rows[0]?.version ?? 0,
