@@ -7,19 +7,20 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { useCurrentUser } from '@/hooks/use-account';
+import { useAppClient } from '@/hooks/use-app-client';
 import { useServerNow } from '@/hooks/use-clock';
 import { useConfirmedAction } from '@/hooks/use-confirmed-action';
 import { useFormat } from '@/hooks/use-format';
 import { useRecords } from '@/hooks/use-records';
 import { useToast } from '@/hooks/use-toast';
-import { useWrite } from '@/hooks/use-write';
+import { deleteMessage } from '@/store/messages/delete-message';
 
 export function MessageActions({ message, onClose }: { message: Message; onClose: () => void }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const { showToast } = useToast();
   const { runAction, runConfirmedAction } = useConfirmedAction();
-  const submitWrite = useWrite();
+  const client = useAppClient();
   const now = useServerNow();
   const isOwn = message.senderId === useCurrentUser().id;
   const readerIds = getReadBy(message, useRecords('readMarkers', { threadId: message.threadId }));
@@ -33,14 +34,14 @@ export function MessageActions({ message, onClose }: { message: Message; onClose
     showToast({ message: t('common.copied') });
   }
 
-  function deleteMessage() {
+  function confirmDeletion() {
     const question = {
       title: t('messages.deleteQuestion'),
       message: t('messages.deleteExplanation'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     };
-    void runConfirmedAction(question, () => submitWrite('deleteMessage', { id: message.id }));
+    void runConfirmedAction(question, () => deleteMessage(client, message.id));
   }
 
   return (
@@ -69,7 +70,7 @@ export function MessageActions({ message, onClose }: { message: Message; onClose
             label: t('common.delete'),
             description: t('messages.deleteHint'),
             isDestructive: true,
-            onPress: deleteMessage,
+            onPress: confirmDeletion,
           },
       ]}
     />
