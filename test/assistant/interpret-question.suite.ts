@@ -33,6 +33,15 @@ test('an unknown name or period is never dropped from a question', () => {
   assert.deepEqual(unfilteredQuestions, []);
 });
 
+test('an unknown room made of vocabulary words is unresolved', () => {
+  assert.equal(describeQuestion('late orders in the living room', { entities: [] }), 'unknown');
+});
+
+test('a vendor whose name is a stop word is found', () => {
+  const entities = [{ kind: 'vendor', name: 'Made' }];
+  assert.equal(describeQuestion('late orders from made', { entities }), 'lateOrders, Made');
+});
+
 test('a word that fits two projects is ambiguous', () => {
   const entities = ['Cedar Loft', 'Cedar Villa'].map(buildProject);
   assert.equal(describeQuestion('overdue tasks in Cedar', { entities }), 'ambiguous');

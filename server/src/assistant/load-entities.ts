@@ -16,7 +16,7 @@ export type AskerScope = Pick<CallerContext, 'db' | 'studio' | 'actor'>;
 
 /** Items are prefiltered by the start of each word, which leaves room for a typo in the rest. */
 const ITEM_PREFIX_LENGTH = 3;
-const MAX_ITEM_SEARCH_WORD_COUNT = 3;
+const MAX_ITEM_SEARCH_WORD_COUNT = 6;
 
 /** Loads the distinct values of `field` among visible records. It must be a field that is never redacted. */
 async function loadDistinctNames(
@@ -62,7 +62,8 @@ export async function loadEntities(scope: AskerScope) {
 
 /** Loads the items whose names resemble one of `words`. A studio has too many to load them all. */
 export async function loadItemEntities(scope: AskerScope, words: string[]): Promise<Entity[]> {
-  const patterns = splitTokens(words.slice(0, MAX_ITEM_SEARCH_WORD_COUNT).join(' '))
+  if (words.length > MAX_ITEM_SEARCH_WORD_COUNT) return [];
+  const patterns = splitTokens(words.join(' '))
     .flatMap((token) => token.forms)
     .map((form) => `%${[...form].slice(0, ITEM_PREFIX_LENGTH).join('')}%`);
   const condition = sql`${items.name} ilike any(${sql.param(patterns)})`;

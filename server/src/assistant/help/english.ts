@@ -51,7 +51,7 @@ export const englishHelpTexts: HelpTexts = {
     tracker:
       'Open an approved item and tap “Mark ordered”. It then appears in “Tracker”, where tapping its stage moves it on to “Shipped”, “At warehouse” and “Delivered”. You can undo a move for ten minutes.\nEdit the item to set its “Lead time”, “Expected date” or “Tracking number”. An order is late from the day after its expected date.',
     shareImport:
-      'On a product’s page in your browser or another app, tap Share and choose Traklin. You can also paste the link in a project’s “Items”.\nPick the project and room, check the details filled in from the page, and tap “Save”. This requires a connection.',
+      'On a product’s page in your browser or another app, tap Share and choose Traklin. You can also tap the link icon, “Paste a link”, in a project’s “Items”.\nPick the project and room, check the details filled in from the page, and tap “Save”. This requires a connection.',
     photos:
       'Tap the round + button and choose “Photo”. Pick where it goes: “Project files”, “An item” or a thread. Take the photo, check it and save it. Without signal it uploads later by itself.\nIf the camera doesn’t open, allow camera access in your phone’s settings.',
     files:

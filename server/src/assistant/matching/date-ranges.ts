@@ -5,7 +5,7 @@ import { Temporal } from 'temporal-polyfill';
 
 import type { BasePeriod, Period, PeriodUnit } from './periods';
 
-export interface Calendar {
+interface Calendar {
   today: string;
   weekStart: WeekStart;
   /** Decides whether "on Monday" is the previous Monday (-1) or the next one (1). */

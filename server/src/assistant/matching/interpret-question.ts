@@ -33,7 +33,7 @@ type Intent =
   | { kind: 'ambiguous'; entities: Entity[] }
   | { kind: 'thanks' | 'unknown' | 'tooLong' };
 
-export type Interpretation = Intent & { language: Language };
+type Interpretation = Intent & { language: Language };
 
 /** Bounds the cost of matching, which is the number of words times the number of names. */
 const MAX_WORD_COUNT = 40;

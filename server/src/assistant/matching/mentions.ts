@@ -27,10 +27,12 @@ interface QuestionWord extends Token {
   isCommon: boolean;
   /** True for a word such as "house", which may or may not be part of a name. */
   isSiteWord: boolean;
+  /** True for a word such as "made", which names an entity only if it is the whole name. */
+  isLongStopWord: boolean;
 }
 
 /** The kinds of entity that narrow a question to their projects. */
-export const PROJECT_KINDS: EntityKind[] = ['project', 'client'];
+const PROJECT_KINDS: EntityKind[] = ['project', 'client'];
 
 /** Each weight outranks the sum of those below it. */
 const SCORES = { perWord: 8, exactSpelling: 4, wholeName: 2, notAnItem: 1 };
@@ -75,7 +77,8 @@ function matchEntity(
 
   const isWholeName = unusedWords.size === 0;
   const isDistinctive =
-    matchedWords.some((word) => !word.isCommon) || (isWholeName && matchedWords.length > 1);
+    matchedWords.some((word) => !word.isCommon) ||
+    (isWholeName && (matchedWords.length > 1 || matchedWords.some((word) => word.isLongStopWord)));
   if (!isDistinctive) return null;
 
   // "the" in a partial match must not make "The Loft Annex" outrank "Loft".
@@ -111,7 +114,9 @@ export function findMentions(tokens: Token[], terms: Term[], entities: Entity[])
       (candidate) => includesIndex(candidate, index) && candidate.matchKind !== 'typo',
     );
     const isSiteWord = hasConcept(term, 'site');
-    return { ...token, isSiteWord, isCommon: Boolean(term) && !isSiteWord && !token.isProperNoun };
+    const isLongStopWord = term?.concepts.length === 0 && token.word.length > 3;
+    const isCommon = Boolean(term) && !isSiteWord && !token.isProperNoun;
+    return { ...token, isSiteWord, isLongStopWord, isCommon };
   });
   const mentions = selectBestMatches(
     entities.flatMap((entity) => {

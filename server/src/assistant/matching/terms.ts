@@ -46,7 +46,8 @@ function listInflections(form: string): string[] {
 function listCorrections(form: string): string[] {
   const stem = getStem(form);
   const isMisspeltPlural = isHebrew(form)
-    ? (word: string) => stem.length >= MIN_CORRECTED_STEM_LENGTH && isTypoOf(stem, word)
+    ? (word: string) =>
+        stem.length >= MIN_CORRECTED_STEM_LENGTH && isTypoOf(stem, word) && getStem(word) === word
     : (word: string) => form.endsWith('s') && isTypoOf(form, `${word}s`);
   const words = [...knownWords].filter((word) => isTypoOf(form, word) || isMisspeltPlural(word));
   return sortByDistance(words, form);

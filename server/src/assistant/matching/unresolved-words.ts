@@ -14,7 +14,7 @@ const POSSESSIVE = /['’]s$/;
 const HEBREW_PREPOSITION = /^[בלמ]/;
 /** Common names that are also vocabulary words, or parse as one with a Hebrew prefix. */
 const ENGLISH_NAME_HOMOGRAPH = /^(will|bill|mark|may|hope|chase|price)$/;
-const HEBREW_NAME_HOMOGRAPH = /^[בל]?(שלמה|בבלי)$/;
+const HEBREW_NAME_HOMOGRAPH = /^[בל]?(שלמה|בבלי|מאיה)$/;
 
 /** Few names are a typo of a vocabulary word this long. */
 const MIN_SAFE_WORD_LENGTH = 7;
@@ -22,6 +22,7 @@ const MIN_SAFE_WORD_LENGTH = 7;
 /** These always change the answer, so a name misread as one of them cannot go unnoticed. */
 const DECISIVE_CONCEPTS: Concept[] = [
   'late',
+  'waiting',
   'task',
   'order',
   'decision',
@@ -48,7 +49,6 @@ const SUBJECT_CONCEPTS: Concept[] = [
   'vendor',
   'due',
   'open',
-  'waiting',
   'done',
   'paid',
   'approved',
@@ -63,9 +63,16 @@ const SUBJECT_CONCEPTS: Concept[] = [
 ];
 
 function isInNamePosition(term: Term, token: Token, { tokens }: ParsedQuestion): boolean {
-  const hasPrefix = HEBREW_PREPOSITION.test(token.word) && token.word[0] !== term.words[0]?.[0];
+  // בחיפה is one letter from בחירה, whose ב is not a prefix.
+  const isShortTypo = term.matchKind === 'typo' && token.word.length < MIN_SAFE_WORD_LENGTH;
+  const hasPrefix =
+    HEBREW_PREPOSITION.test(token.word) && (token.word[0] !== term.words[0]?.[0] || isShortTypo);
   const previousWord = tokens[term.startIndex - 1]?.word ?? '';
   return hasPrefix || POSSESSIVE.test(token.text) || WORD_BEFORE_NAME.test(previousWord);
+}
+
+function isAfterQuestionWord({ startIndex }: Term, terms: Term[]): boolean {
+  return terms.some((other) => other.endIndex === startIndex && hasConcept(other, 'query'));
 }
 
 /** True when `token` matched the vocabulary as `term` but could as well be an unknown name. */
@@ -95,6 +102,7 @@ function mayBeName(term: Term, token: Token, question: ParsedQuestion): boolean 
 export function listUnresolvedWords(question: ParsedQuestion, otherTerms: Term[]): string[] {
   const { tokens, mentions, terms } = question;
   const has = createConceptTest(otherTerms);
+  const namesRoom = mentions.some(({ entities }) => entities.some(({ kind }) => kind === 'room'));
 
   function isUnresolved(token: Token, index: number): boolean {
     if (mentions.some((mention) => includesIndex(mention, index))) return false;
@@ -102,6 +110,8 @@ export function listUnresolvedWords(question: ParsedQuestion, otherTerms: Term[]
     if (!term || mayBeName(term, token, question)) return true;
     if (!otherTerms.includes(term)) return false;
     if (hasConcept(term, 'number')) return !has('invoice');
+    // "The meeting room" consists of vocabulary words, and still names a room.
+    if (hasConcept(term, 'room')) return !namesRoom && !isAfterQuestionWord(term, terms);
     if (hasConcept(term, 'site')) return mentions.length === 0;
     return hasConcept(term, 'ago', 'weekday', 'monthName', 'unsupported');
   }

@@ -87,7 +87,7 @@ export const hebrewAnswerTexts: typeof englishAnswerTexts = {
   unassigned: 'ללא שיוך',
   ownProjects: 'הפרויקטים שלך',
   wholeTeam: 'כל הצוות',
-  allTime: 'מאז ומעולם',
+  allTime: 'כל התקופה',
   noTasks: 'אין משימות עדיין',
   hourUnit: 'שע׳',
   minuteUnit: 'דק׳',
