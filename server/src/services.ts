@@ -9,6 +9,7 @@ import type { PaymentProvider } from './invoices/payment-provider';
 import type { Settings } from './settings';
 import type { SocketServer } from './sockets/rooms';
 import type { EmitSync } from './sync/sync-emitter';
+import type { RunInStudioQueue } from './writes/studio-queue';
 
 /** What an entry point hands to the server. */
 export interface ServerAdapters {
@@ -28,6 +29,7 @@ export interface Services extends ServerAdapters {
   db: PooledDatabase;
   io: SocketServer;
   emitSync: EmitSync;
+  runInStudioQueue: RunInStudioQueue;
   accessTokens: AccessTokens;
   features: readonly Feature[];
 }

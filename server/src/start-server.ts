@@ -15,6 +15,7 @@ import { acceptSockets } from './sockets/accept-sockets';
 import { startSessionSweep } from './sockets/session-sweep';
 import { createSocketServer } from './sockets/socket-server';
 import { createSyncEmitter } from './sync/sync-emitter';
+import { createStudioQueue } from './writes/studio-queue';
 
 /** One connection to LISTEN on and one for queries. */
 const LISTENER_POOL_SIZE = 2;
@@ -68,6 +69,7 @@ export async function startServer(
     db,
     io,
     emitSync: createSyncEmitter(io),
+    runInStudioQueue: createStudioQueue(),
     accessTokens,
     features,
   };

@@ -6,6 +6,7 @@ import { idSchema } from '@traklin/domain/core/fields';
 import type { IdsByKind, WriteReply } from '@traklin/domain/records';
 
 import { loadSession, loadStudio } from '../account/load-session';
+import type { Database } from '../database/connection';
 import { runTransaction } from '../database/transaction';
 import type { CallerContext } from '../feature';
 import { loadChangedRecords } from '../records/load-changed';
@@ -27,6 +28,14 @@ function getWriteKey({ actor, idempotencyKey }: CallerContext): string {
   return idSchema.safeParse(idempotencyKey).success
     ? idempotencyKey
     : deriveId(actor.id, idempotencyKey);
+}
+
+function runStudioTransaction<Result>(
+  services: Services,
+  studioId: string,
+  work: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  return services.runInStudioQueue(studioId, () => runTransaction(services.db, work));
 }
 
 function createOutcome(): WriteOutcome {
@@ -68,7 +77,7 @@ export async function runWrite(
   const { services, sessionId, idempotencyKey = null } = context;
   const outcome = createOutcome();
   try {
-    const reply = await runTransaction(services.db, async (db) => {
+    const reply = await runStudioTransaction(services, context.studio.id, async (db) => {
       // These run in order, so both reads see whatever committed during the wait for the lock.
       const [version, { actor, studio }, loggedIds] = await Promise.all([
         raiseStudioVersion(db, context.studio.id),
@@ -115,7 +124,7 @@ export async function runSystemWrite<Result>(
   work: (write: Write<null>) => Promise<Result>,
 ): Promise<Result> {
   const outcome = createOutcome();
-  const result = await runTransaction(services.db, async (db) => {
+  const result = await runStudioTransaction(services, studioId, async (db) => {
     const version = await raiseStudioVersion(db, studioId);
     await logWrite(db, { studioId, version, userId: null, idempotencyKey: null, changedIds: {} });
     const studio = await loadStudio(db, studioId);

@@ -119,3 +119,25 @@ test('a write that cannot get the lock in time answers 503', async () => {
   assert.equal(response.status, 503);
   assert.equal(response.headers.get('Retry-After'), '1');
 });
+
+test("writes that wait for one studio's lock do not delay another studio", async () => {
+  const lockedStudio = await server.createStudio();
+  const { admin, buildTask } = await createStudioWithProject();
+  const unlockStudio = await lockStudio(server, lockedStudio.id);
+  const blockedWrites = Array.from({ length: server.settings.databasePoolSize }, () =>
+    lockedStudio.insertRecords({}),
+  );
+  const otherWrite = admin.call('createTask', buildTask('Unrelated')).finally(unlockStudio);
+
+  // With the pool exhausted, otherWrite would start only after a blocked write had timed out.
+  await assert.doesNotReject(Promise.all([otherWrite, ...blockedWrites]));
+});
+
+test('an edit that clears a JSON field stores SQL null', async () => {
+  const { member } = await server.createStudio();
+  await member.call('updateMe', { displayName: 'Renamed', workingHours: null });
+  const rows = await server.query('select from users where id = $1 and working_hours is null', [
+    member.id,
+  ]);
+  assert.equal(rows.length, 1);
+});
