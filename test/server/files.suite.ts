@@ -85,6 +85,16 @@ describe('uploads', () => {
     );
   });
 
+  test('an image of 4,000 megapixels is kept as an ordinary file', async () => {
+    const { admin, uploadFile } = await createFixture();
+    const oversizeJpeg = Buffer.from(jpeg);
+    // Height and width follow the frame header's marker, length and precision.
+    const sizeOffset = oversizeJpeg.lastIndexOf('ffc0', undefined, 'hex') + 5;
+    oversizeJpeg.writeUInt16BE(64_000, sizeOffset);
+    oversizeJpeg.writeUInt16BE(62_500, sizeOffset + 2);
+    assert.equal((await uploadFile(admin, {}, oversizeJpeg)).mime, 'application/octet-stream');
+  });
+
   test('a file of exactly 25 MB is accepted', async () => {
     const { admin, uploadFile } = await createFixture();
     assert.equal(

@@ -1,12 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 
 import { APPROVED, AWAITING, createLoftProject } from '../support/loft-project';
-import { startTestServer } from '../support/server';
-
-const server = await startTestServer();
-after(() => server.stop());
+import { server } from '../support/shared-server';
 
 async function createProject() {
   const studio = await server.createStudio();

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 
 import {
   bookCalls,
@@ -9,12 +9,9 @@ import {
   getInstant,
   pullCalls,
 } from '../support/call-studio';
-import { startTestServer } from '../support/server';
+import { server } from '../support/shared-server';
 
 const WEEKLY = { intervalWeeks: 1, occurrenceCount: 3 };
-
-const server = await startTestServer();
-after(() => server.stop());
 
 async function listDaySlots(user, participant, query = {}) {
   const input = {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 
 import { compareByStart } from '@traklin/domain/time/intervals';
 
@@ -9,10 +9,7 @@ import { selectRecords } from '@/store/records/selectors';
 
 import { createLoftProject } from '../support/loft-project';
 import { createMemoryDevice } from '../support/memory-device';
-import { startTestServer } from '../support/server';
-
-const server = await startTestServer();
-after(() => server.stop());
+import { server } from '../support/shared-server';
 
 const toInstant = (time) => `2026-03-10T${time}:00.000Z`;
 

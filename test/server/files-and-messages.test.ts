@@ -1,2 +1,0 @@
-import './files.suite';
-import './messages.suite';
