@@ -7,7 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { ChipsField } from '@/components/ui/chips-field';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { TextField } from '@/components/ui/text-field';
+import { TimeZoneField } from '@/components/ui/time-zone-field';
 import { useRoleOptions } from '@/hooks/account/use-role-options';
+import { useStudio } from '@/hooks/use-account';
 import { useCreateId } from '@/hooks/use-create-id';
 import { useLanguage } from '@/hooks/use-language';
 import { useToast } from '@/hooks/use-toast';
@@ -23,6 +25,7 @@ interface InviteSheetProps {
 export function InviteSheet({ isClientOnly, onInvited, onClose }: InviteSheetProps) {
   const { t } = useTranslation();
   const { language } = useLanguage();
+  const { timeZone } = useStudio();
   const { showToast } = useToast();
   const submitWrite = useWrite();
   const roleOptions = useRoleOptions();
@@ -33,6 +36,7 @@ export function InviteSheet({ isClientOnly, onInvited, onClose }: InviteSheetPro
     email: '',
     role: isClientOnly ? 'client' : 'member',
     language,
+    timeZone,
   });
   const role = useWatch({ control: form.control, name: 'role' });
 
@@ -80,6 +84,12 @@ export function InviteSheet({ isClientOnly, onInvited, onClose }: InviteSheetPro
           value,
           label: t(`common.languages.${value}`),
         }))}
+      />
+      <TimeZoneField
+        control={form.control}
+        name="timeZone"
+        label={t('account.timeZone')}
+        hint={t('account.invite.timeZoneHint')}
       />
     </FormSheet>
   );

@@ -91,6 +91,7 @@ export const accountTexts = {
     clientTitle: 'Invite a client',
     intro: 'They get a link by email, good for 14 days.',
     language: 'Language of the invitation',
+    timeZoneHint: 'For call times. Once they join, their own device sets it.',
     submit: 'Send invitation',
     sent: 'Invitation sent to {{name}}',
   },

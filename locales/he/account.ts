@@ -96,6 +96,7 @@ export const accountTexts: Translation<typeof english> = {
     clientTitle: 'הזמנת לקוח/ה',
     intro: 'יישלח מייל עם קישור שתקף ל־14 ימים.',
     language: 'שפת ההזמנה',
+    timeZoneHint: 'לתיאום שיחות. עם ההצטרפות הוא יתעדכן לפי המכשיר.',
     submit: 'שליחת ההזמנה',
     sent: 'ההזמנה נשלחה אל {{name}}',
   },

@@ -57,6 +57,21 @@ test('a client invited to a project sets a password from the mail and sees the p
   await expect(client.page.getByText('Loft').first()).toBeVisible();
 });
 
+test('a client who accepts an invitation in New York gets that zone', async ({
+  openDevice,
+  studio,
+  server,
+}) => {
+  const [id, email] = [randomUUID(), generateEmail()];
+  await studio.admin.call('inviteUser', { id, email, displayName: 'Invitee', role: 'client' });
+  const device = await openDevice(null, { timezoneId: 'America/New_York' });
+
+  await setPasswordFromMail(device, await server.mailbox.takeMail(email), randomUUID());
+
+  const { users } = await studio.admin.pullAll();
+  expect(users.find((user) => user.id === id).timeZone).toBe('America/New_York');
+});
+
 test('a forgotten password is replaced through the mailed link', async ({
   openDevice,
   studio,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createEditSchema } from '../core/edit';
-import { emailSchema, shortTextSchema } from '../core/fields';
+import { emailSchema, shortTextSchema, timeZoneSchema } from '../core/fields';
 import { studioSchema, userSchema } from './records';
 import { languageSchema } from './session';
 
@@ -30,7 +30,12 @@ export const passwordResetSchema = z.object({
   email: emailSchema,
   language: deviceFields.language,
 });
-export const setPasswordSchema = z.object({ token: tokenSchema, password: newPasswordSchema });
+export const setPasswordSchema = z.object({
+  token: tokenSchema,
+  password: newPasswordSchema,
+  /** The device's zone, which an invited user adopts. */
+  timeZone: timeZoneSchema.optional(),
+});
 export const changePasswordSchema = z.object({
   currentPassword: typedPasswordSchema,
   newPassword: newPasswordSchema,
@@ -38,8 +43,8 @@ export const changePasswordSchema = z.object({
 export const deleteAccountSchema = z.object({ password: typedPasswordSchema });
 
 export const inviteUserSchema = userSchema
-  .pick({ id: true, displayName: true, role: true, phone: true })
-  .partial({ phone: true })
+  .pick({ id: true, displayName: true, role: true, phone: true, timeZone: true })
+  .partial({ phone: true, timeZone: true })
   .extend({
     email: emailSchema,
     /** The language of the invitation. The default is the inviter's. */

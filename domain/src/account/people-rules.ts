@@ -48,7 +48,7 @@ function detachUser(records: RecordReader, userId: string): RecordsByKind {
 }
 
 export const inviteUser: Rule<typeof inviteUserSchema> = (input, { actor, studio }) => {
-  const { id, email, displayName, role, phone = '' } = input;
+  const { id, email, displayName, role, phone = '', timeZone = studio.timeZone } = input;
   assertMayInvite(actor, role);
   const user = buildUser({
     id,
@@ -57,7 +57,7 @@ export const inviteUser: Rule<typeof inviteUserSchema> = (input, { actor, studio
     role,
     phone,
     studioId: studio.id,
-    timeZone: studio.timeZone,
+    timeZone,
   });
   return { created: { users: [user] } };
 };

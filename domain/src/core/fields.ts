@@ -13,6 +13,8 @@ export const MAX_URL_LENGTH = 2_000;
 export const MAX_AMOUNT_MINOR = 100_000_000_000;
 
 const LONE_SURROGATE = /[\uD800-\uDFFF]/u;
+/** Intl accepts ambiguous abbreviations, reading IST as India, but Temporal throws on them. */
+const ZONE_ABBREVIATION = /^(?!UTC|GMT)[A-Z]{3}$/i;
 const SUPPORTED_YEAR = /^(19|20|21)\d\d-/;
 
 /** PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate. */
@@ -21,6 +23,7 @@ function isStorableText(value: string): boolean {
 }
 
 function isTimeZone(timeZone: string): boolean {
+  if (ZONE_ABBREVIATION.test(timeZone)) return false;
   try {
     new Intl.DateTimeFormat('en-US', { timeZone });
     return true;

@@ -25,15 +25,13 @@ export async function createPasswordLink(
 ): Promise<string> {
   const token = generateToken();
   const expiresAt = addMinutes(new Date().toISOString(), LIFETIME_MINUTES[purpose]);
-  await db
-    .insert(passwordLinks)
-    .values({
-      hash: hashToken(token),
-      userId,
-      purpose,
-      expiresAt,
-      databaseId: CURRENT_DATABASE_ID,
-    });
+  await db.insert(passwordLinks).values({
+    hash: hashToken(token),
+    userId,
+    purpose,
+    expiresAt,
+    databaseId: CURRENT_DATABASE_ID,
+  });
   return token;
 }
 
@@ -71,7 +69,7 @@ async function requireLinkRecipient(db: Database, token: string) {
 
 /** Finishes a reset or an invitation. Every session and every other link of the user ends. */
 export async function setPassword(
-  { token, password }: ParsedInput<'setPassword'>,
+  { token, password, timeZone }: ParsedInput<'setPassword'>,
   { services }: { services: Services },
 ) {
   const { studioId } = await requireLinkRecipient(services.db, token);
@@ -83,8 +81,10 @@ export async function setPassword(
     await deletePasswordLinks(write.db, user.id);
     await saveAccount(write.db, { userId: user.id, passwordHash });
     await endUserSessions(write, user.id);
-    if (user.status === 'invited')
-      await write.save({ updated: { users: [{ ...user, status: 'active' }] } });
+    if (user.status === 'invited') {
+      const changes = { status: 'active', timeZone: timeZone ?? user.timeZone } as const;
+      await write.save({ updated: { users: [{ ...user, ...changes }] } });
+    }
     return { email: user.email };
   });
 }

@@ -22,6 +22,8 @@ const formSchema = z.object({
   token: textFieldSchema,
   password: textFieldSchema,
   email: textFieldSchema,
+  // A browser that reports an unknown zone must still be able to save the password.
+  timeZone: setPasswordSchema.shape.timeZone.catch(undefined),
 });
 
 /** Shows the form on GET and saves it on POST, so that a mail scanner cannot use a link up. */
@@ -31,7 +33,7 @@ async function handlePasswordPage(
   response: Response,
 ): Promise<void> {
   const isSubmission = request.method === 'POST';
-  const { token, password } = formSchema.parse({
+  const { token, password, timeZone } = formSchema.parse({
     ...(isSubmission ? request.body : request.query),
   });
   const link = await findPasswordLink(services.db, token);
@@ -40,7 +42,7 @@ async function handlePasswordPage(
   if (link.isExpired)
     return sendPage(response.status(410), buildExpiredLinkPage(link.recipient.language, token));
 
-  const input = setPasswordSchema.safeParse({ token, password });
+  const input = setPasswordSchema.safeParse({ token, password, timeZone });
   if (isSubmission && input.success) {
     await setPassword(input.data, { services });
     return sendPage(response, buildPasswordSavedPage(link.recipient, services.settings));

@@ -39,6 +39,7 @@ export function buildPasswordFormPage({
     intro: isInvitation ? texts.invitationIntro : texts.resetIntro,
     content: html`<form method="post" action="password">
         <input type="hidden" name="token" value="${token}" />
+        <input id="time-zone" type="hidden" name="timeZone" />
         <label for="email">${texts.email}</label>
         <input
           id="email"
@@ -68,7 +69,7 @@ export function buildPasswordFormPage({
         >
         <button class="button">${texts.save}</button>
       </form>
-      <script src="static/show-password.js" type="module"></script>`,
+      <script src="static/password-form.js" type="module"></script>`,
   };
 }
 
