@@ -104,7 +104,7 @@ function buildWeeklyCalls(getInstant: GetInstant): Call[] {
       startsAt: getInstant(index * 7, 9.5),
       participantIds: [adminId, memberId, secondMemberId],
       seriesId: SAMPLE_CALL_IDS.weekly,
-      repeat,
+      repeat: { ...repeat, occurrenceIndex: index },
     }),
   );
 }

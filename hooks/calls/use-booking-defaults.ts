@@ -1,5 +1,5 @@
 import { DEFAULT_DURATION_MIN } from '@traklin/domain/calls/inputs';
-import { canInviteUser, isBookableUser } from '@traklin/domain/calls/participants';
+import { listInvitableUserIds } from '@traklin/domain/calls/participants';
 import { isStaff } from '@traklin/domain/core/roles';
 
 import { useCurrentUser } from '@/hooks/use-account';
@@ -16,10 +16,7 @@ export function useBookingDefaults(projectId?: string, templateId?: string): Cal
   const requestedProject = projects.find(({ id }) => id === (template?.projectId ?? projectId));
   const ownProject = projects.find(({ status }) => status === 'active') ?? projects[0];
   const project = requestedProject ?? (isStaff(user) ? undefined : ownProject);
-  const invitableIds = users
-    .filter((other) => other.id !== user.id && isBookableUser(other))
-    .filter((other) => canInviteUser(user, other, project))
-    .map((other) => other.id);
+  const invitableIds = listInvitableUserIds(user, users, project);
 
   function listLikelyParticipantIds(): string[] {
     if (template) return template.participantIds;

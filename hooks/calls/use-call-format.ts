@@ -1,11 +1,10 @@
 import type { Call } from '@traklin/domain/calls/records';
 import { getCallEnd } from '@traklin/domain/calls/timing';
-import { getDateInZone } from '@traklin/domain/core/dates';
 
 import { useFormat } from '@/hooks/use-format';
 import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
-import { getLocalDate } from '@/lib/calls/local-time';
+import { findDateInZone, getLocalDate } from '@/lib/calls/local-time';
 import { getRecordColor } from '@/lib/format/record-color';
 import { isolateText } from '@/lib/i18n/bidi';
 
@@ -24,9 +23,9 @@ export function useCallFormat() {
 
   /** Returns the time in `timeZone`, with its date if that differs; null if it is the phone's. */
   function formatForeignTime(instant: string, timeZone: string): string | null {
-    if (getDateInZone(instant, timeZone) !== getLocalDate(instant)) {
-      return formatDateTime(instant, timeZone);
-    }
+    const date = findDateInZone(instant, timeZone);
+    if (date === null) return null;
+    if (date !== getLocalDate(instant)) return formatDateTime(instant, timeZone);
     const time = formatTime(instant, timeZone);
     return time === formatTime(instant) ? null : time;
   }

@@ -1,6 +1,7 @@
 import { conflictReportSchema, type ConflictReport } from '@traklin/domain/calls/conflicts';
-import { DomainError } from '@traklin/domain/core/domain-error';
 import { useState } from 'react';
+
+import { hasErrorCode } from '@/lib/api/errors';
 
 interface BookingAttempt {
   startsAt: string;
@@ -10,7 +11,7 @@ interface BookingAttempt {
 export interface ClashPrompt {
   startsAt: string;
   report: ConflictReport;
-  /** Takes the next attempt, or null to give up. */
+  /** Takes the next attempt, or null to abort. */
   onChoose: (attempt: BookingAttempt | null) => void;
 }
 
@@ -19,7 +20,7 @@ export function useClashResolution() {
   const [clashPrompt, setClashPrompt] = useState<ClashPrompt | null>(null);
 
   async function requestNextAttempt(startsAt: string, error: unknown) {
-    if (!(error instanceof DomainError) || error.code !== 'call_clash') throw error;
+    if (!hasErrorCode(error, 'call_clash')) throw error;
     const report = conflictReportSchema.parse(error.details);
     const nextAttempt = await new Promise<BookingAttempt | null>((onChoose) =>
       setClashPrompt({ startsAt, report, onChoose }),
@@ -28,7 +29,7 @@ export function useClashResolution() {
     return nextAttempt;
   }
 
-  /** Resolves to the start that was saved, or to null if the user gave up. */
+  /** Resolves to the start that was saved, or to null if the user aborted. */
   async function saveBooking(
     startsAt: string,
     submitAttempt: (attempt: BookingAttempt) => Promise<unknown>,

@@ -1,3 +1,4 @@
+import { getDateInZone } from '@traklin/domain/core/dates';
 import dayjs from 'dayjs';
 
 /** Returns the date of `instant` in the phone's zone. */
@@ -19,6 +20,15 @@ export function getLocalDayStart(date: string): string {
 export function resolveLocalTime(date: string, time: string): string | null {
   const instant = dayjs(`${date}T${time}`).toISOString();
   return getLocalTime(instant) === time ? instant : null;
+}
+
+/** Returns null when the phone's zone database is older than `timeZone`, such as Europe/Kyiv. */
+export function findDateInZone(instant: string, timeZone: string): string | null {
+  try {
+    return getDateInZone(instant, timeZone);
+  } catch {
+    return null;
+  }
 }
 
 /** Groups `items` by their date in the phone's zone, keeping their order. */

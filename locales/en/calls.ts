@@ -115,6 +115,8 @@ export const callsTexts = {
     accepted: 'You’re going',
     declined: 'You declined',
     accept: 'Accept',
+    acceptAnyway: 'Accept anyway',
+    clash: 'You have another call or blocked time then.',
     decline: 'Decline',
     propose: 'Propose another time',
     sendProposal: 'Decline and propose',

@@ -120,6 +120,8 @@ export const callsTexts: Translation<typeof english> = {
     accepted: 'אישרת השתתפות',
     declined: 'ציינת שהמועד לא מתאים',
     accept: 'מתאים לי',
+    acceptAnyway: 'אישור בכל זאת',
+    clash: 'יש לך שיחה אחרת או זמן חסום במועד הזה.',
     decline: 'לא מתאים',
     propose: 'הצעת מועד אחר',
     sendProposal: 'שליחת ההצעה',

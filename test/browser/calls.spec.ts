@@ -42,6 +42,22 @@ test('a client books an offered slot in their own zone and adds it to their cale
   expect(event.getFirstPropertyValue('dtstart').toJSDate().toISOString()).toBe(getInstant('10:00'));
 });
 
+test('a slot that was taken while a client filled in the form is no longer offered', async ({
+  server,
+  openDevice,
+}) => {
+  const { admin, member, client } = await createCallStudio(server);
+  const device = await openDevice(client);
+  await device.openRoute(`/calls/new?date=${BOOKING_DATE}`);
+  await device.page.getByLabel('Title').fill('Tile samples');
+  await getSlot(device, '10:00 AM').click();
+  await bookCalls(admin, [member]);
+  await device.pressButton('Book');
+
+  await expect(getSlot(device, '10:45 AM')).toBeVisible();
+  await expect(getSlot(device, '10:00 AM')).toBeHidden();
+});
+
 test('a clash names who is busy and books the nearest free time', async ({
   server,
   openDevice,
@@ -114,6 +130,40 @@ test('a series is booked, edited from its second call and cancelled from its thi
     ['Site update', 'The site is closed'],
     ['Site update', 'The site is closed'],
   ]);
+});
+
+test('Join on the Calls tab enters the room, and leaving returns to the tab', async ({
+  studio,
+  openDevice,
+}) => {
+  await bookCalls(studio.member, [studio.client], { startsAt: new Date().toISOString() });
+  const { page, pressButton } = await openDevice(studio.member);
+  await page.getByRole('tab', { name: 'Calls' }).click();
+  await page
+    .getByRole('button', { name: /^Join .*Kitchen review/ })
+    .first()
+    .click();
+  await pressButton('Join now');
+  await expect(page.getByRole('timer')).toBeVisible();
+
+  await pressButton('Leave call');
+  await expect(page.getByText('Happening now')).toBeVisible();
+});
+
+test('accepting a declined call asks for confirmation when its time has been taken', async ({
+  server,
+  openDevice,
+}) => {
+  const { admin, member, client } = await createCallStudio(server);
+  const [{ id }] = await bookCalls(admin, [member]);
+  await member.call('replyToCall', { id, status: 'declined' });
+  await bookCalls(client, [member]);
+  const { page, openRoute, pressButton } = await openDevice(member);
+  await openRoute(`/calls/${id}`);
+
+  await pressButton('Accept');
+  await pressButton('Accept anyway');
+  await expect(page.getByText('You’re going')).toBeVisible();
 });
 
 test('a local time that does not exist is explained', async ({ studio, openDevice }) => {

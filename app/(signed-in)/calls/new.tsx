@@ -1,4 +1,3 @@
-import { DomainError } from '@traklin/domain/core/domain-error';
 import { dateSchema } from '@traklin/domain/core/fields';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -11,13 +10,14 @@ import { useCreateId } from '@/hooks/use-create-id';
 import { useDevice } from '@/hooks/use-device';
 import { useToast } from '@/hooks/use-toast';
 import { useWrite } from '@/hooks/use-write';
+import { hasErrorCode } from '@/lib/api/errors';
 import type { CallFormValues } from '@/lib/calls/call-form';
 
 type BookingParams = { projectId?: string; date?: string; templateId?: string };
 
 /** `id_taken` means that an earlier attempt succeeded but its response was lost. */
 function ignoreRepeatedBooking(error: unknown) {
-  if (!(error instanceof DomainError) || error.code !== 'id_taken') throw error;
+  if (!hasErrorCode(error, 'id_taken')) throw error;
 }
 
 export default function BookCallScreen() {

@@ -17,11 +17,13 @@ import { SlotGrid } from './slot-grid';
 interface DaySlotsProps {
   calendar: ReturnType<typeof useSlotCalendar>;
   value: string;
+  /** Also lists `value` when it is not a free slot. */
+  canChooseAnyTime: boolean;
   onChange: (startsAt: string) => void;
 }
 
 /** The suggested times of the selected day, together with the chosen time if it is on that day. */
-export function DaySlots({ calendar, value, onChange }: DaySlotsProps) {
+export function DaySlots({ calendar, value, canChooseAnyTime, onChange }: DaySlotsProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { colors } = useTheme();
@@ -32,8 +34,10 @@ export function DaySlots({ calendar, value, onChange }: DaySlotsProps) {
     return <Notice tone="warning" message={getErrorMessage(t, error)} action={action} />;
   }
 
-  const slots = new Set(listSuggestedSlots(calendar.slotsByDate.get(selectedDate) ?? []));
-  if (value && getLocalDate(value) === selectedDate) slots.add(value);
+  const freeSlots = calendar.slotsByDate.get(selectedDate) ?? [];
+  const slots = new Set(listSuggestedSlots(freeSlots));
+  const isValueBookable = canChooseAnyTime || freeSlots.includes(value);
+  if (value && isValueBookable && getLocalDate(value) === selectedDate) slots.add(value);
   if (slots.size > 0 && !isLoading) {
     return <SlotGrid slots={[...slots].sort()} value={value} onChange={onChange} />;
   }

@@ -1,4 +1,4 @@
-import { canInviteUser, isBookableUser } from '@traklin/domain/calls/participants';
+import { listInvitableUserIds } from '@traklin/domain/calls/participants';
 import { isStaff } from '@traklin/domain/core/roles';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,16 +16,14 @@ export function PeopleFields({ control }: { control: Control<CallFormValues> }) 
   const { t } = useTranslation();
   const currentUser = useCurrentUser();
   const projects = useRecords('projects');
-  const others = useRecords('users').filter(({ id }) => id !== currentUser.id);
+  const users = useRecords('users');
   const [projectId, participantIds] = useWatch({ control, name: ['projectId', 'participantIds'] });
   const projectField = useField(control, 'projectId');
   const participantsField = useField(control, 'participantIds');
 
   function listInvitableIds(forProjectId: string | null): string[] {
     const project = projects.find(({ id }) => id === forProjectId);
-    return others
-      .filter((user) => isBookableUser(user) && canInviteUser(currentUser, user, project))
-      .map((user) => user.id);
+    return listInvitableUserIds(currentUser, users, project);
   }
 
   function selectProject(newProjectId: string | null) {
@@ -42,7 +40,7 @@ export function PeopleFields({ control }: { control: Control<CallFormValues> }) 
   const options = isStaff(currentUser) ? [noProjectOption, ...projectOptions] : projectOptions;
 
   const listedIds = [...listInvitableIds(projectId), ...participantIds];
-  const participantOptions = others
+  const participantOptions = users
     .filter((user) => listedIds.includes(user.id))
     .sort((first, second) => first.displayName.localeCompare(second.displayName))
     .map((user) => ({

@@ -66,7 +66,12 @@ function SlotPicker<Values extends FieldValues>(props: SlotFieldProps<Values>) {
             isDisabled={(date) => date < today}
           />
         </SwipeArea>
-        <DaySlots calendar={calendar} value={value} onChange={onChange} />
+        <DaySlots
+          calendar={calendar}
+          value={value}
+          canChooseAnyTime={canChooseAnyTime}
+          onChange={onChange}
+        />
         {report && <ConflictNotices conflicts={report.conflicts} startsAt={value} />}
         {canChooseAnyTime && (
           <OtherTimeButton

@@ -10,10 +10,10 @@ import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/flex';
 import { Text } from '@/components/ui/text';
 import { useHasFollowingCalls } from '@/hooks/calls/use-calls';
+import { useReplyToCall } from '@/hooks/calls/use-reply-to-call';
 import { useCurrentUser } from '@/hooks/use-account';
 import { useAction } from '@/hooks/use-action';
 import { useFormat } from '@/hooks/use-format';
-import { useWrite } from '@/hooks/use-write';
 
 import { CallTimeSheet } from './call-time-sheet';
 
@@ -23,14 +23,14 @@ export function ReplyCard({ call }: { call: Call }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const { runAction, isPending } = useAction();
-  const submitWrite = useWrite();
+  const replyToCall = useReplyToCall();
   const hasFollowingCalls = useHasFollowingCalls(call);
   const reply = getReply(call, useCurrentUser().id);
   const [statusAwaitingScope, setStatusAwaitingScope] = useState<ReplyStatus | null>(null);
   const [isProposing, setIsProposing] = useState(false);
 
   function submitReply(status: ReplyStatus, scope: SeriesScope) {
-    void runAction(() => submitWrite('replyToCall', { id: call.id, status, scope }));
+    void runAction(() => replyToCall({ id: call.id, status, scope }));
   }
 
   function chooseStatus(status: ReplyStatus) {
@@ -39,7 +39,7 @@ export function ReplyCard({ call }: { call: Call }) {
   }
 
   function submitProposal(proposedStartsAt: string) {
-    return submitWrite('replyToCall', { id: call.id, status: 'declined', proposedStartsAt });
+    return replyToCall({ id: call.id, status: 'declined', proposedStartsAt });
   }
 
   return (

@@ -58,6 +58,8 @@ export const replyToCallSchema = z.object({
   /** Kept only when `status` is `declined`. */
   proposedStartsAt: callReplySchema.shape.proposedStartsAt.default(null),
   scope: scopeSchema.default('this'),
+  /** Accepts a declined call although the caller has since become busy at its time. */
+  allowClash: z.boolean().default(false),
 });
 
 export const callNotesSchema = callSchema.pick({ notes: true });

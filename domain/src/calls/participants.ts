@@ -13,6 +13,11 @@ export function hasDeclined(call: Pick<Call, 'replies'>, userId: string): boolea
   return call.replies.some((reply) => reply.userId === userId && reply.status === 'declined');
 }
 
+/** False once the call is cancelled or done, or `userId` has been removed from it. */
+export function isExpectedInCall(call: Call, userId: string): boolean {
+  return call.status === 'scheduled' && call.participantIds.includes(userId);
+}
+
 /** Returns the proposed times that have not passed. */
 export function listOpenProposals(call: Call, now: string) {
   return call.replies.flatMap(({ userId, proposedStartsAt }) =>
@@ -30,15 +35,32 @@ export function isBookableUser(user: User): boolean {
   return user.status === 'active' || user.status === 'invited';
 }
 
+/** A call about a project admits no client of another project. */
+export function isEligibleForProjectCall(user: User, project: Project | undefined): boolean {
+  return isStaff(user) || !project || project.clientUserIds.includes(user.id);
+}
+
 /** Staff invite any colleague and the project's clients; a client invites the project's team. */
-export function canInviteUser(
+function canInviteUser(
   inviter: Pick<Actor, 'id' | 'role'>,
   user: User,
   project: Project | undefined,
 ): boolean {
   if (user.id === inviter.id) return true;
   if (!isStaff(inviter)) return project?.memberIds.includes(user.id) ?? false;
-  return isStaff(user) || !project || project.clientUserIds.includes(user.id);
+  return isEligibleForProjectCall(user, project);
+}
+
+/** Returns the ids of the other users whom `inviter` may invite to a call about `project`. */
+export function listInvitableUserIds(
+  inviter: Pick<Actor, 'id' | 'role'>,
+  users: readonly User[],
+  project: Project | undefined,
+): string[] {
+  return users
+    .filter((user) => user.id !== inviter.id && isBookableUser(user))
+    .filter((user) => canInviteUser(inviter, user, project))
+    .map((user) => user.id);
 }
 
 function createParticipantsError(code: ErrorCode, message: string, user?: User): DomainError {

@@ -48,10 +48,11 @@ export const callSchema = z.object({
   roomId: idSchema,
   /** Shared by the occurrences of a repeating call. */
   seriesId: idSchema.nullable(),
-  repeat: repeatSchema.nullable(),
+  /** `occurrenceIndex` is the position in the series. Moving a call does not change it. */
+  repeat: repeatSchema.extend({ occurrenceIndex: z.int().min(0) }).nullable(),
   /** The iCalendar SEQUENCE. */
   sequence: z.int().min(0),
-  /** When `startsAt` was last set. A reminder that was due before then is not sent. */
+  /** When `startsAt` was last set. No reminder is due before then. */
   scheduledAt: instantSchema,
   /** False for a later occurrence of a series until its calendar invitation has been mailed. */
   invitationSent: z.boolean(),

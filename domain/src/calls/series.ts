@@ -11,11 +11,16 @@ export function compareByStart(first: Call, second: Call): number {
   return compareStrings(first.startsAt, second.startsAt) || compareStrings(first.id, second.id);
 }
 
+export function getOccurrenceIndex(call: Pick<Call, 'repeat'>): number {
+  return call.repeat?.occurrenceIndex ?? 0;
+}
+
 /** Returns the later occurrences of the call's series that are still scheduled, earliest first. */
 export function listFollowingCalls(call: Call, calls: readonly Call[], now: string): Call[] {
   if (!call.seriesId) return [];
   return calls
-    .filter((other) => other.seriesId === call.seriesId && other.startsAt > call.startsAt)
+    .filter((other) => other.seriesId === call.seriesId)
+    .filter((other) => getOccurrenceIndex(other) > getOccurrenceIndex(call))
     .filter((other) => isUpcomingCall(other, now))
     .sort(compareByStart);
 }

@@ -64,7 +64,7 @@ export async function createCall(write: Write, input: CreateCallInput): Promise<
     cancelReason: '',
     roomId: randomUUID(),
     seriesId: repeat ? id : null,
-    repeat,
+    repeat: repeat && { ...repeat, occurrenceIndex: index },
     sequence: 0,
     scheduledAt: now,
     invitationSent: index === 0,

@@ -1,4 +1,3 @@
-import { replyToCall } from '@traklin/domain/calls/rules';
 import { DomainError } from '@traklin/domain/core/domain-error';
 import { requireRecord } from '@traklin/domain/core/record-reader';
 import { isStaff } from '@traklin/domain/core/roles';
@@ -10,15 +9,16 @@ import { loadRecipients } from '../mail/recipients';
 import { consumeRateLimit } from '../rate-limits/rate-limit';
 import { createRecordCache } from '../records/record-cache';
 import { runWrite } from '../writes/run-write';
-import { applyRule, type Write } from '../writes/write';
+import type { Write } from '../writes/write';
 import { getCallAvailability, getCallConflicts } from './availability';
 import { createCall } from './create-call';
 import { dueCallsJob } from './due-calls';
 import { removeUsersWithoutAccess } from './lost-access';
 import { announceCallChanges } from './notices/announce-changes';
-import { announceReply } from './notices/announce-reply';
 import { buildCallView, buildViewCalendarFile } from './notices/call-view';
+import { noticeMailJob } from './notices/notice-mail-job';
 import { reminderMailJob } from './reminders';
+import { replyToCall } from './reply-to-call';
 import { updateCall } from './update-call';
 
 const CLIENT_BOOKING_LIMIT = { name: 'client_bookings', maxCount: 200, windowSeconds: 3600 };
@@ -45,15 +45,11 @@ export const callsFeature: Feature = {
     getCallCalendarFile,
     createCall: (input, context) => runBookingWrite(context, (write) => createCall(write, input)),
     updateCall: (input, context) => runBookingWrite(context, (write) => updateCall(write, input)),
-    replyToCall: (input, context) =>
-      runBookingWrite(context, async (write) => {
-        const { updated } = await applyRule(write, replyToCall, input);
-        await announceReply(write, updated?.calls ?? []);
-      }),
+    replyToCall: (input, context) => runBookingWrite(context, (write) => replyToCall(write, input)),
   },
   async onSave(write, changes) {
     await announceCallChanges(write, changes);
     await removeUsersWithoutAccess(write, changes);
   },
-  jobs: [dueCallsJob, reminderMailJob],
+  jobs: [dueCallsJob, noticeMailJob, reminderMailJob],
 };

@@ -1,5 +1,5 @@
 import type { User } from '@traklin/domain/account/records';
-import { isBookableUser } from '@traklin/domain/calls/participants';
+import { isBookableUser, isEligibleForProjectCall } from '@traklin/domain/calls/participants';
 import type { Call } from '@traklin/domain/calls/records';
 import { removeParticipants } from '@traklin/domain/calls/revisions';
 import { isUpcomingCall } from '@traklin/domain/calls/timing';
@@ -26,11 +26,23 @@ function listAffectedUserIds({ updated, previous }: SavedChanges): string[] {
   return [...listIds(changedUsers), ...removedClientIds];
 }
 
-function removeIneligibleParticipants(records: RecordReader, call: Call, now: string): Call[] {
+/** Returns the staff users who have become clients. */
+function listFormerStaffIds({ updated, previous }: SavedChanges): string[] {
+  const clientIds = listIds(updated.users?.filter((user) => !isStaff(user)));
+  return listIds(previous.users?.filter((user) => isStaff(user) && clientIds.includes(user.id)));
+}
+
+function removeIneligibleParticipants(
+  records: RecordReader,
+  call: Call,
+  { formerStaffIds, now }: { formerStaffIds: string[]; now: string },
+): Call[] {
   const project = call.projectId ? records.get('projects', call.projectId) : undefined;
   const participants = requireUsers(records, call.participantIds);
   const isEligible = (user: User) =>
-    isBookableUser(user) && (isStaff(user) || !project || project.clientUserIds.includes(user.id));
+    isBookableUser(user) &&
+    isEligibleForProjectCall(user, project) &&
+    !formerStaffIds.includes(user.id);
 
   const removedIds = listIds(participants.filter((user) => !isEligible(user)));
   if (removedIds.length === 0) return [];
@@ -38,7 +50,7 @@ function removeIneligibleParticipants(records: RecordReader, call: Call, now: st
   return [removeParticipants(call, removedIds, { staffIds, now })];
 }
 
-/** Takes deactivated users, and clients who have left a project, out of upcoming calls. */
+/** Removes deactivated users, former staff and a project's former clients from upcoming calls. */
 export async function removeUsersWithoutAccess(
   write: Write<User | null>,
   changes: SavedChanges,
@@ -51,10 +63,11 @@ export async function removeUsersWithoutAccess(
     arrayOverlaps(calls.participantIds, userIds),
   );
   const affectedCalls = await loadUnredactedRecords({ ...write, actor: null }, 'calls', isAffected);
+  const context = { formerStaffIds: listFormerStaffIds(changes), now: write.now };
   const revisedCalls = await write.readAll((records) =>
     affectedCalls
       .filter((call) => isUpcomingCall(call, write.now))
-      .flatMap((call) => removeIneligibleParticipants(records, call, write.now)),
+      .flatMap((call) => removeIneligibleParticipants(records, call, context)),
   );
   if (revisedCalls.length > 0) await write.save({ updated: { calls: revisedCalls } });
 }

@@ -1,7 +1,8 @@
-import { hasDeclined } from '@traklin/domain/calls/participants';
-import { isUpcomingCall } from '@traklin/domain/calls/timing';
+import { hasDeclined, isExpectedInCall } from '@traklin/domain/calls/participants';
+import type { Call } from '@traklin/domain/calls/records';
+import { addMinutes } from '@traklin/domain/core/dates';
 import { requireRecord } from '@traklin/domain/core/record-reader';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, gte, isNotNull, isNull, sql } from 'drizzle-orm';
 
 import { loadStudio } from '../account/load-session';
 import { users } from '../account/tables';
@@ -9,7 +10,7 @@ import { includesId } from '../database/conditions';
 import type { Database } from '../database/connection';
 import { enqueueJob, type Job } from '../jobs/job';
 import { loadSubscribedRecipients } from '../mail/recipients';
-import { sendMail } from '../mail/send-mail';
+import { buildMail, sendMail } from '../mail/send-mail';
 import { emitBanners } from '../notifications/notify-users';
 import { createRecordCache } from '../records/record-cache';
 import type { Write } from '../writes/write';
@@ -18,6 +19,11 @@ import { buildCallView } from './notices/call-view';
 import { callMailTexts } from './notices/mail-texts';
 import { buildCallMail } from './notices/mails';
 import { calls, sentCallReminders } from './tables';
+
+/** Replaces a lead time that had already elapsed when the call was booked or moved. */
+const FALLBACK_LEAD_MIN = 15;
+/** After an outage, a reminder is dropped once the call has been running for this long. */
+const MAX_REMINDER_DELAY_MIN = 5;
 
 interface Reminder {
   studioId: string;
@@ -33,9 +39,11 @@ export function listDueReminders(
   studioId?: string,
 ): Promise<Reminder[]> {
   const leadInstant = sql`${calls.startsAt} - make_interval(mins => ${users.callReminderMin})`;
-  // A call booked inside the lead time reminds at its start. A null lead time gives null: never.
-  const dueInstant = sql`case when ${leadInstant} < ${calls.scheduledAt}
-    then ${calls.startsAt} else ${leadInstant} end`;
+  const fallbackInstant = sql`${calls.startsAt} - make_interval(mins => ${FALLBACK_LEAD_MIN})`;
+  const dueInstant = sql`case
+    when ${leadInstant} >= ${calls.scheduledAt} then ${leadInstant}
+    when ${fallbackInstant} >= ${calls.scheduledAt} then ${fallbackInstant}
+    else ${calls.startsAt} end`;
   const declinedReplies = sql`jsonb_build_array(
     jsonb_build_object('userId', ${users.id}, 'status', 'declined'))`;
   const isSameReminder = and(
@@ -61,6 +69,8 @@ export function listDueReminders(
       and(
         studioId ? eq(calls.studioId, studioId) : undefined,
         eq(calls.status, 'scheduled'),
+        gte(calls.startsAt, addMinutes(now, -MAX_REMINDER_DELAY_MIN)),
+        isNotNull(users.callReminderMin),
         sql`${dueInstant} between ${calls.scheduledAt} and ${now}`,
         sql`not ${calls.replies} @> ${declinedReplies}`,
         isNull(sentCallReminders.callId),
@@ -68,30 +78,34 @@ export function listDueReminders(
     );
 }
 
+function isReminderCurrent({ userId, scheduledAt }: Reminder, call: Call): boolean {
+  return (
+    isExpectedInCall(call, userId) &&
+    !hasDeclined(call, userId) &&
+    call.scheduledAt === scheduledAt &&
+    new Date().toISOString() <= addMinutes(call.startsAt, MAX_REMINDER_DELAY_MIN)
+  );
+}
+
 /** Reads the call again on every attempt, so a retry after an SMTP failure is never stale. */
 export const reminderMailJob: Job<Reminder> = {
   name: 'send_call_reminder_mail',
-  async run({ studioId, callId, userId, scheduledAt }, services) {
+  async run(reminder, services) {
+    const { studioId, callId, userId } = reminder;
     const scope = { db: services.db, studio: await loadStudio(services.db, studioId), actor: null };
     const [recipient] = await loadSubscribedRecipients(scope, [userId], 'calls');
     if (!recipient) return;
     const view = await createRecordCache(scope).read((records) =>
       buildCallView(records, requireRecord(records, 'calls', callId), recipient),
     );
-    const isUpcoming = isUpcomingCall(view.call, new Date().toISOString());
-    if (!isUpcoming || view.call.scheduledAt !== scheduledAt || hasDeclined(view.call, userId))
-      return;
+    if (!isReminderCurrent(reminder, view.call)) return;
 
     const { headlines, introductions } = callMailTexts[recipient.language];
-    await sendMail(services, {
-      to: { name: recipient.displayName, address: recipient.email },
-      language: recipient.language,
-      studioName: scope.studio.name,
-      content: buildCallMail(view, {
-        headline: headlines.reminder,
-        introduction: introductions.reminder,
-      }),
+    const content = buildCallMail(view, {
+      headline: headlines.reminder,
+      introduction: introductions.reminder,
     });
+    await sendMail(services, buildMail(recipient, scope.studio.name, content));
   },
 };
 

@@ -1,4 +1,4 @@
-import { assertParticipants } from '@traklin/domain/calls/participants';
+import { assertParticipants, hasDeclined } from '@traklin/domain/calls/participants';
 import type { Call } from '@traklin/domain/calls/records';
 import { reviseCall } from '@traklin/domain/calls/revisions';
 import { assertCanManageCalls, requireScheduledCalls } from '@traklin/domain/calls/series';
@@ -22,12 +22,13 @@ function listAddedIds({ before, after }: Revision): string[] {
   return after.participantIds.filter((userId) => !before.participantIds.includes(userId));
 }
 
-/** Returns the participants from whom the revision asks time that the call did not hold before. */
+/** Returns the participants whose schedules must be checked for conflicts with the revision. */
 function listAffectedIds(revision: Revision): string[] {
   const { before, after } = revision;
   const takesOtherTime =
     after.startsAt !== before.startsAt || after.durationMin > before.durationMin;
-  return takesOtherTime ? after.participantIds : listAddedIds(revision);
+  if (!takesOtherTime) return listAddedIds(revision);
+  return after.participantIds.filter((userId) => !hasDeclined(after, userId));
 }
 
 function assertRevisedParticipants(records: RecordReader, revision: Revision, actor: Actor): void {
@@ -39,20 +40,42 @@ function assertRevisedParticipants(records: RecordReader, revision: Revision, ac
   assertParticipants({ actor, medium, project, participants, invitees });
 }
 
+/**
+ * Applies the additions and removals that turn `previousIds` into `requestedIds`, so that each
+ * occurrence keeps the participants who were added to it or removed from it alone.
+ */
+function applyParticipantChanges(
+  call: Call,
+  { previousIds, requestedIds }: { previousIds: string[]; requestedIds: string[] },
+): string[] {
+  const addedIds = requestedIds.filter((userId) => !previousIds.includes(userId));
+  const removedIds = previousIds.filter((userId) => !requestedIds.includes(userId));
+  const keptIds = call.participantIds.filter((userId) => !removedIds.includes(userId));
+  return [...new Set([...keptIds, ...addedIds])];
+}
+
 export async function updateCall(write: Write, input: ParsedInput<'updateCall'>): Promise<void> {
   const { actor, now } = write;
   const { id, scope, allowClash, was, ...fields } = input;
   const calls = await write.read((records) => requireScheduledCalls(records, { id, scope }, now));
   assertCanManageCalls(calls, actor);
 
-  const { startsAt } = applyEdit(calls[0], { ...fields, was });
+  const { startsAt, participantIds } = applyEdit(calls[0], { ...fields, was });
   if (startsAt !== calls[0].startsAt) assertStartInRange(startsAt, now);
   const listStarts = (firstStartsAt: string) => listMovedStarts(calls, firstStartsAt);
   const starts = listStarts(startsAt);
-  const revisions = calls.map((before, index) => ({
-    before,
-    after: reviseCall(before, { ...fields, startsAt: starts[index] }, { actorId: actor.id, now }),
-  }));
+  const participantChanges = {
+    previousIds: calls[0].participantIds,
+    requestedIds: [actor.id, ...participantIds],
+  };
+  const revisions = calls.map((before, index) => {
+    const changes = {
+      ...fields,
+      startsAt: starts[index],
+      participantIds: applyParticipantChanges(before, participantChanges),
+    };
+    return { before, after: reviseCall(before, changes, { actorId: actor.id, now }) };
+  });
 
   const participants = await write.read((records) => {
     for (const revision of revisions) assertRevisedParticipants(records, revision, actor);

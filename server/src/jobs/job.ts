@@ -9,7 +9,7 @@ export interface Job<Payload> {
   name: string;
   /** A five-field crontab expression in UTC. One process runs each occurrence. */
   cron?: string;
-  run(payload: Payload, services: Services): Promise<void>;
+  run(payload: Payload, services: Services, attempt: { isRetry: boolean }): Promise<void>;
 }
 
 interface EnqueueOptions {

@@ -14,9 +14,9 @@ const RESTART_DELAY_MS = 1_000;
 const CRON_OPTIONS = { backfillPeriod: 0, maxAttempts: 1, priority: -1 };
 
 function createTask(job: Job<never>, services: Services): Task {
-  return async (payload) => {
+  return async (payload, helpers) => {
     try {
-      await job.run(payload as never, services);
+      await job.run(payload as never, services, { isRetry: helpers.job.attempts > 1 });
     } catch (error) {
       // The worker logs and stores what it catches, so it gets the redacted message alone.
       throw new Error(describeError(error));

@@ -12,6 +12,11 @@ export function buildOpenUrl(publicUrl: string, path: string): string {
   return `${publicUrl}/open?path=${encodeURIComponent(path).replaceAll('%2F', '/')}`;
 }
 
+export function buildMail(recipient: Recipient, studioName: string, content: MailContent): Mail {
+  const to = { name: recipient.displayName, address: recipient.email };
+  return { to, language: recipient.language, studioName, content };
+}
+
 /** Sends at once, so call it only from a job. */
 export async function sendMail({ mailer, settings }: Services, mail: Mail): Promise<void> {
   const { subject, action, icalEvent } = mail.content;
@@ -49,13 +54,6 @@ export async function enqueueMail(
   const recipients = await loadSubscribedRecipients({ db, studio }, userIds, kind);
   for (const recipient of recipients) {
     const content = await buildContent(recipient);
-    if (!content) continue;
-    const to = { name: recipient.displayName, address: recipient.email };
-    await enqueueJob(db, sendMailJob, {
-      to,
-      language: recipient.language,
-      studioName: studio.name,
-      content,
-    });
+    if (content) await enqueueJob(db, sendMailJob, buildMail(recipient, studio.name, content));
   }
 }

@@ -1,13 +1,16 @@
 import type { User } from '@traklin/domain/account/records';
 
-import { enqueueMail } from '../../mail/send-mail';
+import { enqueueJob } from '../../jobs/job';
+import { loadSubscribedRecipients } from '../../mail/recipients';
+import { buildMail } from '../../mail/send-mail';
 import { emitBanners } from '../../notifications/notify-users';
 import { emitToViewers } from '../../sockets/emit-to-viewers';
 import type { SavedChanges, Write } from '../../writes/write';
 import { buildCallBanner } from './banner';
 import { buildCallView } from './call-view';
 import { buildNoticeMail } from './mails';
-import { planNotices, type CallChange, type CallNotice } from './plan-notices';
+import { noticeMailJob } from './notice-mail-job';
+import { isCancellation, planNotices, type CallChange, type CallNotice } from './plan-notices';
 
 function listCallChanges({ created, updated, previous }: SavedChanges): CallChange[] {
   return [...(created.calls ?? []), ...(updated.calls ?? [])].map((after) => ({
@@ -16,19 +19,27 @@ function listCallChanges({ created, updated, previous }: SavedChanges): CallChan
   }));
 }
 
-async function sendNotice(write: Write<User | null>, notice: CallNotice): Promise<void> {
-  const audience = { userIds: [notice.recipientId], kind: 'calls' } as const;
-  // The actor gets the mail too, because its attachment updates their calendar.
-  await enqueueMail(write, {
-    ...audience,
-    async buildContent(recipient) {
-      const view = await write.readAll((records) => buildCallView(records, notice.call, recipient));
-      return buildNoticeMail(view, notice, write.services.settings);
-    },
+async function enqueueNoticeMail(write: Write<User | null>, notice: CallNotice): Promise<void> {
+  const { kind, call, recipientId } = notice;
+  const [recipient] = await loadSubscribedRecipients(write, [recipientId], 'calls');
+  if (!recipient) return;
+  const view = await write.readAll((records) => buildCallView(records, call, recipient));
+  const content = buildNoticeMail(view, notice, write.services.settings);
+  await enqueueJob(write.db, noticeMailJob, {
+    mail: buildMail(recipient, write.studio.name, content),
+    callId: call.id,
+    recipientId,
+    startsAt: isCancellation(kind) ? null : call.startsAt,
   });
+}
+
+async function sendNotice(write: Write<User | null>, notice: CallNotice): Promise<void> {
+  // The actor gets the mail too, because its attachment updates their calendar.
+  await enqueueNoticeMail(write, notice);
   if (notice.isAttachmentOnly || notice.recipientId === write.actor?.id) return;
   await emitBanners(write, {
-    ...audience,
+    userIds: [notice.recipientId],
+    kind: 'calls',
     buildContent: (recipient) => buildCallBanner(notice.call, recipient, notice.kind),
   });
 }

@@ -46,6 +46,11 @@ test("the alarm follows the reader's reminder lead time", () => {
   assert.equal(alarm.getFirstPropertyValue('trigger').toSeconds(), -30 * 60);
 });
 
+test('a lead time of zero puts the alarm at the start', () => {
+  const alarm = parseEvent(buildFile({ alarmMin: 0 })).getFirstSubcomponent('valarm');
+  assert.equal(alarm.getFirstPropertyValue('trigger').toSeconds(), 0);
+});
+
 test("the alarm follows all of the event's properties", () => {
   assert.ok(buildFile().includes('END:VALARM\r\nEND:VEVENT'));
 });

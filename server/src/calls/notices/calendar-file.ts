@@ -67,7 +67,7 @@ export function buildCalendarFile(options: CalendarFileOptions): string {
     });
   }
   if (!isCancelled) {
-    const leadSeconds = (options.alarmMin || DEFAULT_ALARM_MIN) * 60;
+    const leadSeconds = (options.alarmMin ?? DEFAULT_ALARM_MIN) * 60;
     event.createAlarm({ type: ICalAlarmType.display, trigger: leadSeconds });
   }
   // RFC 5545 requires alarms after all properties and a final CRLF; ical-generator does neither.

@@ -19,15 +19,14 @@ export function buildCallMail(view: CallView, options: CallMailOptions): MailCon
   const { call, recipient } = view;
   const { headline, introduction, timeDetails = [], followingCalls = [] } = options;
   const { labels, media, actions } = callMailTexts[recipient.language];
-  const { formatStart, formatDateAndTimes, formatZoneName } = createTimeFormats(recipient);
-  const starts = [call, ...followingCalls].map(({ startsAt }) => formatStart(startsAt));
-
+  const { formatStart, formatDateAndTimes, formatOccurrence, formatZoneName } =
+    createTimeFormats(recipient);
   const isCancelled = call.status === 'cancelled';
 
   const details = [
     { label: labels.title, value: call.title },
-    starts.length > 1
-      ? { label: labels.dates, value: starts.join('\n') }
+    followingCalls.length > 0
+      ? { label: labels.dates, value: [call, ...followingCalls].map(formatOccurrence).join('\n') }
       : { label: labels.when, value: formatDateAndTimes(call) },
     ...timeDetails,
     { label: labels.timeZone, value: formatZoneName() },

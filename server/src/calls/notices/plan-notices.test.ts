@@ -22,6 +22,15 @@ test('a removed participant receives the title that they knew', () => {
   assert.deepEqual([notice.kind, notice.call.title], ['removed', 'Kitchen review']);
 });
 
+test('a participant who declined a later occurrence is not mailed its invitation', () => {
+  const replies = [{ userId: 'guest', status: 'declined', proposedStartsAt: null }];
+  const call = buildCall({ replies, invitationSent: false });
+  assert.deepEqual(
+    planChange([call], { invitationSent: true }).map((notice) => notice.recipientId),
+    ['organizer'],
+  );
+});
+
 test('editing notes notifies nobody', () => {
   assert.deepEqual(planChange([buildCall()], { notes: 'Order samples' }), []);
 });

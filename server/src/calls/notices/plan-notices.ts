@@ -1,3 +1,4 @@
+import { hasDeclined, isExpectedInCall } from '@traklin/domain/calls/participants';
 import type { Call } from '@traklin/domain/calls/records';
 import { isRescheduled } from '@traklin/domain/calls/revisions';
 import { compareByStart } from '@traklin/domain/calls/series';
@@ -25,16 +26,17 @@ export function isCancellation(kind: NoticeKind): boolean {
   return kind === 'cancelled' || kind === 'removed';
 }
 
-function isExpected(call: Call | undefined, userId: string): boolean {
-  return call?.status === 'scheduled' && call.participantIds.includes(userId);
-}
-
 function getNoticeKind({ before, after }: CallChange, userId: string): NoticeKind | null {
   if (after.status === 'done') return null;
-  if (!before || !isExpected(before, userId)) return isExpected(after, userId) ? 'invited' : null;
+  if (!before || !isExpectedInCall(before, userId)) {
+    return isExpectedInCall(after, userId) ? 'invited' : null;
+  }
+  if (!after.participantIds.includes(userId)) return 'removed';
   if (after.status === 'cancelled') return 'cancelled';
-  if (!isExpected(after, userId)) return 'removed';
+  // A REQUEST would put the declined call, and its alarm, back in the user's calendar.
+  if (hasDeclined(after, userId)) return null;
   if (isRescheduled(before, after)) return 'rescheduled';
+  if (hasDeclined(before, userId)) return 'invited';
   if (after.invitationSent && !before.invitationSent) return 'occurrence';
 
   const describedFields = ['title', 'agenda', 'medium'] as const;

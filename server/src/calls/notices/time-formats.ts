@@ -18,10 +18,17 @@ export function createTimeFormats({ language, timeZone }: Recipient) {
     return `${shortDateFormat.format(new Date(instant))}, ${formatTime(instant)}`;
   }
 
+  function formatTimeRange(call: Call): string {
+    return isolateText(`${formatTime(call.startsAt)}–${formatTime(getCallEnd(call))}`);
+  }
+
   function formatDateAndTimes(call: Call): string {
     const date = createFormat({ dateStyle: 'full' }).format(new Date(call.startsAt));
-    const times = `${formatTime(call.startsAt)}–${formatTime(getCallEnd(call))}`;
-    return `${date}\n${isolateText(times)}`;
+    return `${date}\n${formatTimeRange(call)}`;
+  }
+
+  function formatOccurrence(call: Call): string {
+    return `${shortDateFormat.format(new Date(call.startsAt))}, ${formatTimeRange(call)}`;
   }
 
   function formatZoneName(): string {
@@ -29,5 +36,5 @@ export function createTimeFormats({ language, timeZone }: Recipient) {
     return parts.find((part) => part.type === 'timeZoneName')?.value ?? timeZone;
   }
 
-  return { formatStart, formatDateAndTimes, formatZoneName };
+  return { formatStart, formatDateAndTimes, formatOccurrence, formatZoneName };
 }

@@ -1,4 +1,4 @@
-import { isClash, type ConflictReport } from '@traklin/domain/calls/conflicts';
+import { isClash, type Conflict, type ConflictReport } from '@traklin/domain/calls/conflicts';
 import { DAY_MS, MINUTE_MS } from '@traklin/domain/calls/timing';
 import { DomainError } from '@traklin/domain/core/domain-error';
 import { isStaff } from '@traklin/domain/core/roles';
@@ -56,12 +56,19 @@ function findNearestSlots(source: ScheduleSource, booking: Booking): string[] {
   return nearestSlots.sort();
 }
 
+export function listCallConflicts(
+  source: ScheduleSource,
+  { startsAt, durationMin }: Pick<Booking, 'startsAt' | 'durationMin'>,
+): Conflict[] {
+  const interval = getCallInterval({ startsAt, durationMin });
+  const schedule = buildSchedule(source, interval);
+  return findConflicts(schedule, interval).map((conflict) => ({ ...conflict, startsAt }));
+}
+
 export function buildConflictReport(source: ScheduleSource, booking: Booking): ConflictReport {
-  const conflicts = booking.listStarts(booking.startsAt).flatMap((startsAt) => {
-    const interval = getCallInterval({ ...booking, startsAt });
-    const schedule = buildSchedule(source, interval);
-    return findConflicts(schedule, interval).map((conflict) => ({ ...conflict, startsAt }));
-  });
+  const conflicts = booking
+    .listStarts(booking.startsAt)
+    .flatMap((startsAt) => listCallConflicts(source, { ...booking, startsAt }));
   const nearestSlots = conflicts.some(isClash) ? findNearestSlots(source, booking) : [];
   return { conflicts, nearestSlots };
 }
@@ -89,8 +96,7 @@ function assertClientCanBook(source: ScheduleSource, booking: Booking): void {
   });
 }
 
-function assertNoClash(source: ScheduleSource, booking: Booking): void {
-  const report = buildConflictReport(source, booking);
+export function assertNoClash(source: ScheduleSource, report: ConflictReport): void {
   const busyIds = report.conflicts.filter(isClash).map((conflict) => conflict.userId);
   if (busyIds.length === 0) return;
 
@@ -105,5 +111,5 @@ function assertNoClash(source: ScheduleSource, booking: Booking): void {
 /** A client may book only offered slots; staff are refused only a clash without `allowClash`. */
 export function assertBookable(source: ScheduleSource, booking: Booking, allowClash: boolean) {
   if (!isStaff(source.actor)) assertClientCanBook(source, booking);
-  else if (!allowClash) assertNoClash(source, booking);
+  else if (!allowClash) assertNoClash(source, buildConflictReport(source, booking));
 }

@@ -37,18 +37,18 @@ test('an occurrence at a skipped local time is refused with its date and time', 
 });
 
 test('moving a series keeps the gap of a cancelled occurrence', () => {
-  const calls = ['2027-03-16T14:00:00.000Z', '2027-03-30T13:00:00.000Z'].map((startsAt) => ({
+  const calls = ['2027-03-16T14:00:00.000Z', '2027-03-30T13:00:00.000Z'].map((startsAt, index) => ({
     startsAt,
-    repeat: WEEKLY,
+    repeat: { ...WEEKLY, occurrenceIndex: 1 + index * 2 },
   }));
   const starts = listMovedStarts(calls, '2027-03-17T09:00:00.000Z');
   assert.deepEqual(formatLocalTimes(starts, 'Asia/Jerusalem'), ['03-17 11:00', '03-31 11:00']);
 });
 
 test('moving a series never gives two occurrences the same start', () => {
-  const calls = ['2027-02-02T14:00:00.000Z', '2027-02-03T14:00:00.000Z'].map((startsAt) => ({
+  const calls = ['2027-02-02T14:00:00.000Z', '2027-02-03T14:00:00.000Z'].map((startsAt, index) => ({
     startsAt,
-    repeat: WEEKLY,
+    repeat: { ...WEEKLY, occurrenceIndex: index },
   }));
   const starts = listMovedStarts(calls, '2027-02-02T15:00:00.000Z');
   assert.deepEqual(starts, ['2027-02-02T15:00:00.000Z', '2027-02-09T15:00:00.000Z']);

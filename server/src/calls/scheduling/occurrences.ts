@@ -1,10 +1,8 @@
-import type { Repeat } from '@traklin/domain/calls/records';
-import { DAY_MS } from '@traklin/domain/calls/timing';
+import type { Call, Repeat } from '@traklin/domain/calls/records';
+import { getOccurrenceIndex } from '@traklin/domain/calls/series';
 import { DomainError } from '@traklin/domain/core/domain-error';
 
 import { getLocalDateTime } from './zones';
-
-const WEEK_MS = 7 * DAY_MS;
 
 /** Returns the instant with the wall-clock time of `startsAt`, `weekCount` weeks later. */
 function addLocalWeeks(startsAt: string, weekCount: number, timeZone: string): string {
@@ -37,7 +35,7 @@ export function listOccurrenceStarts(startsAt: string, repeat: Repeat | null): s
  * weekday and wall-clock time, and a gap left by a cancelled occurrence is kept.
  */
 export function listMovedStarts(
-  calls: { startsAt: string; repeat: Repeat | null }[],
+  calls: Pick<Call, 'startsAt' | 'repeat'>[],
   startsAt: string,
 ): string[] {
   const [firstCall] = calls;
@@ -45,12 +43,8 @@ export function listMovedStarts(
   if (firstCall.startsAt === startsAt) return calls.map((call) => call.startsAt);
 
   const { intervalWeeks, timeZone } = firstCall.repeat;
-  const intervalMs = intervalWeeks * WEEK_MS;
-  let previousIndex = -1;
   return calls.map((call) => {
-    const elapsedMs = Date.parse(call.startsAt) - Date.parse(firstCall.startsAt);
-    // An occurrence that was moved alone can round to its neighbour's index.
-    previousIndex = Math.max(Math.round(elapsedMs / intervalMs), previousIndex + 1);
-    return addLocalWeeks(startsAt, previousIndex * intervalWeeks, timeZone);
+    const intervalCount = getOccurrenceIndex(call) - getOccurrenceIndex(firstCall);
+    return addLocalWeeks(startsAt, intervalCount * intervalWeeks, timeZone);
   });
 }
