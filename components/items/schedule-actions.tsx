@@ -12,12 +12,7 @@ export function ScheduleActions({ projectId }: { projectId: string }) {
   const [isEditingRooms, setIsEditingRooms] = useState(false);
   return (
     <Row>
-      <Button
-        variant="neutral"
-        icon="grid-outline"
-        label={t('rooms.title')}
-        onPress={() => setIsEditingRooms(true)}
-      />
+      <Button variant="neutral" label={t('rooms.title')} onPress={() => setIsEditingRooms(true)} />
       <Button
         fill
         icon="add"
