@@ -83,7 +83,9 @@ export function OptionSheet<Value extends OptionValue>({
       footer={footer}
     >
       <List
-        items={options.filter((option) => matchesSearch(query, option.label, option.description))}
+        items={options.filter((option) =>
+          matchesSearch(query, option.label, option.description, option.keywords),
+        )}
         getKey={(option) => String(option.value)}
         renderRow={renderOption}
         empty={

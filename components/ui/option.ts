@@ -10,6 +10,8 @@ export interface Option<Value extends OptionValue = string> {
   label: string;
   /** A second line in a select. It is searched too. */
   description?: string;
+  /** Text that a select searches but does not show. */
+  keywords?: string;
   icon?: IconName;
   /** A picture or avatar, in a select. */
   leading?: ReactNode;

@@ -1,14 +1,16 @@
 import timeZones from '@vvo/tzdb/raw-time-zones.json';
 
 import type { Language } from '@/lib/i18n/languages';
+import hebrewCities from '@/locales/he/time-zone-cities.json';
 
 import { getCountryName } from './countries';
 import { getFormats } from './formats';
 
-const MAX_CITY_COUNT = 2;
+/** A zone's identifier holds its English city name, which is also the fallback. */
+const CITY_NAMES: Record<Language, Partial<Record<string, string>>> = { en: {}, he: hebrewCities };
 
-export function getZoneCity(timeZone: string): string {
-  return timeZone.replace(/.*\//, '').replaceAll('_', ' ');
+export function getZoneCity(timeZone: string, language: Language): string {
+  return CITY_NAMES[language][timeZone] ?? timeZone.replace(/.*\//, '').replaceAll('_', ' ');
 }
 
 /** Lists the time zones by country, after `firstTimeZones`, which may be aliases such as UTC. */
@@ -20,11 +22,13 @@ export function listTimeZoneOptions(language: Language, firstTimeZones: string[]
     name: string,
     zone = timeZones.find((candidate) => candidate.name === name),
   ) {
+    const country = zone && getCountryName(zone.countryCode, language);
+    const englishNames = zone && `${zone.alternativeName}: ${zone.mainCities.join(', ')}`;
     return {
       value: name,
-      label: joinParts(zone && getCountryName(zone.countryCode, language), getZoneCity(name)),
-      description:
-        zone && `${zone.alternativeName}: ${zone.mainCities.slice(0, MAX_CITY_COUNT).join(', ')}`,
+      label: joinParts(country, getZoneCity(name, language)),
+      description: language === 'en' ? zone?.alternativeName : undefined,
+      keywords: joinParts(getZoneCity(name, 'en'), englishNames),
     };
   }
 

@@ -41,7 +41,10 @@ export function WorkingHoursSection() {
   }
 
   return (
-    <Section title={t('calls.availability.workingHours')} detail={getZoneCity(user.timeZone)}>
+    <Section
+      title={t('calls.availability.workingHours')}
+      detail={getZoneCity(user.timeZone, language)}
+    >
       <ZoneNotice />
       <RowGroup>
         {dates.map((date) => (

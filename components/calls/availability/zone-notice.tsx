@@ -6,12 +6,14 @@ import { useCurrentUser } from '@/hooks/use-account';
 import { useAction } from '@/hooks/use-action';
 import { useNow } from '@/hooks/use-clock';
 import { useDevice } from '@/hooks/use-device';
+import { useLanguage } from '@/hooks/use-language';
 import { useWrite } from '@/hooks/use-write';
 import { getZoneCity } from '@/lib/format/time-zones';
 
 /** Offers to adopt the phone's zone while its clock differs from the account's. */
 export function ZoneNotice() {
   const { t } = useTranslation();
+  const { language } = useLanguage();
   const { formatForeignTime } = useCallFormat();
   const { runAction } = useAction();
   const submitWrite = useWrite();
@@ -25,8 +27,8 @@ export function ZoneNotice() {
       tone="info"
       icon="globe-outline"
       message={t('calls.availability.zoneMismatch', {
-        accountZone: getZoneCity(user.timeZone),
-        phoneZone: getZoneCity(phoneZone),
+        accountZone: getZoneCity(user.timeZone, language),
+        phoneZone: getZoneCity(phoneZone, language),
       })}
       action={{
         label: t('calls.availability.usePhoneZone'),
