@@ -20,7 +20,6 @@ export function useRecords<Kind extends RecordKind>(
   return useStoreSelector((state) => selectRecords(state, kind, filter));
 }
 
-/** False during a launch while one of `kinds` (by default, any kind) is being read from storage. */
-export function useAreRecordsLoaded(kinds?: readonly RecordKind[]): boolean {
-  return useStoreSelector((state) => selectAreRecordsLoaded(state, kinds));
+export function useAreRecordsLoaded(): boolean {
+  return useStoreSelector(selectAreRecordsLoaded);
 }

@@ -6,7 +6,7 @@ import { selectTotalUnreadCount } from '@/store/messages/selectors';
 
 export function UnreadBadge() {
   const userId = useCurrentUser().id;
-  const isLoaded = useAreRecordsLoaded(['threads', 'messages', 'readMarkers']);
+  const isLoaded = useAreRecordsLoaded();
   const unreadCount = useStoreSelector((state) =>
     isLoaded ? selectTotalUnreadCount(state, userId) : 0,
   );

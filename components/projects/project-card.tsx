@@ -25,7 +25,7 @@ const MIN_PICTURE_COUNT = 3;
 
 export function ProjectCard({ project, today }: { project: Project; today: string }) {
   const { t } = useTranslation();
-  const isLoaded = useAreRecordsLoaded(['tasks', 'items']);
+  const isLoaded = useAreRecordsLoaded();
   const previewItems = useStoreSelector((state) => selectPreviewItems(state, project.id));
   const { progress, overdueCount, awaitingCount } = useStoreSelector(
     (state) => selectProjectSummary(state, project, today),

@@ -19,7 +19,7 @@ export function StudioSummary({ today }: { today: string }) {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormat();
   const studio = useStudio();
-  const isLoaded = useAreRecordsLoaded(['tasks', 'items']);
+  const isLoaded = useAreRecordsLoaded();
   const counts = useStoreSelector((state) => selectStudioSummary(state, today), shallowEqual);
 
   return (

@@ -7,7 +7,7 @@ import type { Device } from '@/lib/device/device';
 import { createAppClient, type AppClient } from '@/store/app-client';
 
 // The root mounts again after an error boundary's retry and when Android recreates the activity.
-// A second client on the same storage would overwrite the first one's shards.
+// A second client on the same storage would overwrite the first one's replica.
 const clientsByDevice = new WeakMap<Device, AppClient>();
 
 function getOrStartClient(device: Device): AppClient {

@@ -30,7 +30,7 @@ export function createReaderFactory(): ReaderFactory {
   function getBucket(tables: Tables, kind: RecordKind, field?: string, value?: unknown) {
     const table = getTable(tables, kind);
     const indexKey = `${kind}/${field}`;
-    const index = indexes.get(indexKey) ?? createTableIndex(table, field);
+    const index = indexes.get(indexKey) ?? createTableIndex(field);
     indexes.set(indexKey, index);
     return index(table, value);
   }

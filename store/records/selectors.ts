@@ -1,5 +1,5 @@
 import type { RecordFilter, RecordReader } from '@traklin/domain/core/record-reader';
-import { RECORD_KINDS, type RecordKind, type RecordOf } from '@traklin/domain/records';
+import type { RecordKind, RecordOf } from '@traklin/domain/records';
 
 import type { RootState } from '@/store/root-reducer';
 
@@ -25,12 +25,9 @@ export function selectRecords<Kind extends RecordKind>(
   return state.overlay.reader.list(kind, filter);
 }
 
-/** False during a launch while one of `kinds` is still being read from storage and looks empty. */
-export function selectAreRecordsLoaded(
-  state: RootState,
-  kinds: readonly RecordKind[] = RECORD_KINDS,
-): boolean {
-  return !state.replica.snapshot.unloadedKinds.some((kind) => kinds.includes(kind));
+/** False while a large replica is read at launch. Only studios, users and projects are present. */
+export function selectAreRecordsLoaded(state: RootState): boolean {
+  return state.replica.snapshot.unloadedKinds.length === 0;
 }
 
 export function selectHasSynced(state: RootState): boolean {

@@ -15,16 +15,18 @@ export type TableIndex = (table: Table, value: unknown) => readonly StoredRecord
  * in another version of the table first updates the index from the shards that differ, so a bucket
  * keeps its reference until one of its own records changes.
  */
-export function createTableIndex(initialTable: Table, field: string | undefined): TableIndex {
+export function createTableIndex(field: string | undefined): TableIndex {
   const getValue = (record: StoredRecord) => field && record[field as keyof StoredRecord];
   const buckets = new Map<unknown, StoredRecord[]>();
-  let indexedTable = initialTable;
+  let indexedTable: Table = [];
 
-  for (const shard of initialTable) {
-    for (const record of shard) {
-      const bucket = buckets.get(getValue(record));
-      if (bucket) bucket.push(record);
-      else buckets.set(getValue(record), [record]);
+  function fillBuckets(table: Table): void {
+    for (const shard of table) {
+      for (const record of shard) {
+        const bucket = buckets.get(getValue(record));
+        if (bucket) bucket.push(record);
+        else buckets.set(getValue(record), [record]);
+      }
     }
   }
 
@@ -49,11 +51,14 @@ export function createTableIndex(initialTable: Table, field: string | undefined)
       if (bucket.length > 0) buckets.set(value, bucket);
       else buckets.delete(value);
     });
-    indexedTable = table;
   }
 
   return (table, value) => {
-    if (table !== indexedTable) updateBuckets(table);
+    if (table !== indexedTable) {
+      if (buckets.size === 0) fillBuckets(table);
+      else updateBuckets(table);
+      indexedTable = table;
+    }
     return buckets.get(value) ?? NO_RECORDS;
   };
 }

@@ -1,7 +1,7 @@
 import { createAction, type Action } from '@reduxjs/toolkit';
 import type { RecordKind } from '@traklin/domain/records';
 
-import type { Table, Tables } from '@/store/records/table';
+import type { Tables } from '@/store/records/table';
 
 /** The server's records as of `cursor`. Its fields change, and are stored, together. */
 export interface ReplicaSnapshot {
@@ -24,25 +24,16 @@ const initialState: ReplicaState = {
 
 export const commitPull =
   createAction<Omit<ReplicaSnapshot, 'unloadedKinds'>>('replica/commitPull');
-export const addLoadedTable = createAction<{ kind: RecordKind; table: Table }>(
-  'replica/addLoadedTable',
-);
+export const addDeferredTables = createAction<Tables>('replica/addDeferredTables');
 export const clearReplica = createAction('replica/clear');
 
 /** Written without createSlice, whose Immer would traverse and freeze every record. */
 export function reduceReplica(state = initialState, action: Action): ReplicaState {
   if (commitPull.match(action)) return { snapshot: { ...state.snapshot, ...action.payload } };
   if (clearReplica.match(action)) return initialState;
-  if (addLoadedTable.match(action)) {
-    const { kind, table } = action.payload;
-    const { tables, unloadedKinds } = state.snapshot;
-    return {
-      snapshot: {
-        ...state.snapshot,
-        tables: { ...tables, [kind]: table },
-        unloadedKinds: unloadedKinds.filter((unloadedKind) => unloadedKind !== kind),
-      },
-    };
+  if (addDeferredTables.match(action)) {
+    const tables = { ...state.snapshot.tables, ...action.payload };
+    return { snapshot: { ...state.snapshot, tables, unloadedKinds: [] } };
   }
   return state;
 }

@@ -18,23 +18,21 @@ import {
 import type { ReplicaSnapshot } from './reducer';
 import { readTable, writeTable } from './table-storage';
 
-/** A kind with more records than this is read after the first screen has been shown. */
-const MAX_EAGER_RECORD_COUNT = 2_000;
+/** Of a replica with more records, only ALWAYS_EAGER_KINDS are read before the first screen. */
+const MAX_EAGER_RECORD_COUNT = 10_000;
 const ALWAYS_EAGER_KINDS: readonly RecordKind[] = ['studios', 'users', 'projects'];
 
 function listDeferredKinds({ tables }: Manifest): RecordKind[] {
-  return RECORD_KINDS.filter(
-    (kind) =>
-      !ALWAYS_EAGER_KINDS.includes(kind) &&
-      (tables[kind]?.recordCount ?? 0) > MAX_EAGER_RECORD_COUNT,
-  );
+  const recordCount = Object.values(tables).reduce((total, table) => total + table.recordCount, 0);
+  if (recordCount <= MAX_EAGER_RECORD_COUNT) return [];
+  return RECORD_KINDS.filter((kind) => tables[kind] && !ALWAYS_EAGER_KINDS.includes(kind));
 }
 
 export type ReplicaStorage = ReturnType<typeof createReplicaStorage>;
 
 /**
- * Stores a replica as shards and a manifest. A save writes the changed shards under new keys, then
- * the manifest, and then deletes the old keys, so a kill at any point leaves one whole version.
+ * Stores a replica as segments and a manifest. A save writes the changed segments under new keys,
+ * then the manifest, and then deletes the old keys, so a kill leaves one whole version.
  */
 export function createReplicaStorage(storage: KeyValueStorage) {
   const enqueueTask = createSerialQueue();
@@ -136,7 +134,7 @@ export function createReplicaStorage(storage: KeyValueStorage) {
   }
 
   return {
-    /** Resolves with null when nothing usable is stored, and rejects when a shard is damaged. */
+    /** Resolves with null when nothing usable is stored, and rejects when a segment is damaged. */
     loadSnapshot: () => enqueueTask(loadSnapshot),
     loadTable: (kind: RecordKind) => enqueueTask(() => loadTable(kind)),
     saveSnapshot: (snapshot: ReplicaSnapshot) => enqueueTask(() => saveSnapshot(snapshot)),

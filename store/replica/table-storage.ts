@@ -1,51 +1,66 @@
 import type { RecordKind } from '@traklin/domain/records';
 
 import type { KeyValueStorage } from '@/lib/device/storage';
-import { NO_RECORDS, type Shard, type Table } from '@/store/records/table';
+import { SHARD_COUNT, type Shard, type Table } from '@/store/records/table';
 
-import { EMPTY_SHARD_REVISION, getShardKey, type TableManifest } from './manifest';
+import { getSegmentKey, type Segment, type TableManifest } from './manifest';
 
+/** A longer segment is halved. An edit rewrites one segment, and a launch reads one key for each. */
+const MAX_SEGMENT_LENGTH = 48_000;
+/** A segment with more records is halved without being serialised first. */
+const MAX_SEGMENT_RECORD_COUNT = 128;
 /** Bounds the JSON work done between two storage calls, during which nothing can render. */
-const SHARDS_PER_BATCH = 64;
+const SEGMENTS_PER_BATCH = 32;
 
-function splitIntoBatches<Element>(elements: Element[]): Element[][] {
-  return Array.from({ length: Math.ceil(elements.length / SHARDS_PER_BATCH) }, (_, batchIndex) =>
-    elements.slice(batchIndex * SHARDS_PER_BATCH, (batchIndex + 1) * SHARDS_PER_BATCH),
-  );
+function countRecords(shards: readonly Shard[]): number {
+  return shards.reduce((recordCount, shard) => recordCount + shard.length, 0);
 }
 
-function countRecords(table: Table): number {
-  return table.reduce((recordCount, shard) => recordCount + shard.length, 0);
-}
-
-/** Returns no records for a missing or damaged shard, which then fails the table's count. */
-function parseShard(text: string | null): Shard {
+/** Returns no shards for a missing or damaged segment, which then fails the table's counts. */
+function parseSegment(text: string | null | undefined): Shard[] {
   try {
-    const shard: Shard = JSON.parse(text ?? '');
-    return shard.every((record) => typeof record.id === 'string') ? shard : NO_RECORDS;
+    const shards: Shard[] = JSON.parse(text ?? '');
+    return shards.every((shard) => shard.every(({ id }) => typeof id === 'string')) ? shards : [];
   } catch {
-    return NO_RECORDS;
+    return [];
   }
 }
 
-/** Rejects when a shard is missing or damaged. */
+/** Rejects when a segment is missing or damaged. */
 export async function readTable(
   storage: KeyValueStorage,
   kind: RecordKind,
-  { shardRevisions, recordCount }: TableManifest,
+  { segments, recordCount }: TableManifest,
 ): Promise<Table> {
-  const keys = shardRevisions.map((revision, index) => getShardKey(kind, index, revision));
-  const storedKeys = keys.filter((_, index) => shardRevisions[index] !== EMPTY_SHARD_REVISION);
-  const shardsByKey = new Map<string, Shard>();
-  for (const batch of splitIntoBatches(storedKeys)) {
-    for (const [key, text] of await storage.multiGet(batch)) shardsByKey.set(key, parseShard(text));
+  const unreadKeys = segments.map((segment) => getSegmentKey(kind, segment));
+  const table: Shard[] = [];
+  while (unreadKeys.length > 0) {
+    const keys = unreadKeys.splice(0, SEGMENTS_PER_BATCH);
+    const textsByKey = new Map(await storage.multiGet(keys));
+    for (const key of keys) table.push(...parseSegment(textsByKey.get(key)));
   }
 
-  const table = keys.map((key) => shardsByKey.get(key) ?? NO_RECORDS);
-  if (countRecords(table) === recordCount) return table;
+  if (table.length === SHARD_COUNT && countRecords(table) === recordCount) return table;
   throw new Error(
-    `Stored table ${kind} has ${countRecords(table)} records, expected ${recordCount}`,
+    `Stored table ${kind} has ${countRecords(table)} of ${recordCount} records in ${table.length} shards`,
   );
+}
+
+/** Yields `segment` with its JSON, or its halves when it is too large. */
+function* serializeSegment(table: Table, segment: Segment): Generator<[Segment, string]> {
+  const [startIndex, endIndex, revision] = segment;
+  const shards = table.slice(startIndex, endIndex);
+  const isIndivisible = shards.length === 1;
+  if (isIndivisible || countRecords(shards) <= MAX_SEGMENT_RECORD_COUNT) {
+    const text = JSON.stringify(shards);
+    if (isIndivisible || text.length <= MAX_SEGMENT_LENGTH) {
+      yield [segment, text];
+      return;
+    }
+  }
+  const middleIndex = startIndex + shards.length / 2;
+  yield* serializeSegment(table, [startIndex, middleIndex, revision]);
+  yield* serializeSegment(table, [middleIndex, endIndex, revision]);
 }
 
 interface TableWrite {
@@ -56,27 +71,34 @@ interface TableWrite {
   savedManifest: TableManifest | undefined;
 }
 
-/** Writes the shards that differ from `savedTable` under new keys, and deletes nothing. */
+/** Writes the segments that differ from `savedTable` under new keys, and deletes nothing. */
 export async function writeTable(
   storage: KeyValueStorage,
   { kind, table, revision, savedTable, savedManifest }: TableWrite,
 ): Promise<{ tableManifest: TableManifest; obsoleteKeys: string[] }> {
-  const changedShards: { key: string; shard: Shard }[] = [];
+  const segments: Segment[] = [];
   const obsoleteKeys: string[] = [];
+  const batch: [string, string][] = [];
 
-  const shardRevisions = table.map((shard, shardIndex) => {
-    const savedRevision = savedManifest?.shardRevisions[shardIndex] ?? EMPTY_SHARD_REVISION;
-    if (shard === savedTable[shardIndex]) return savedRevision;
-    if (savedRevision !== EMPTY_SHARD_REVISION) {
-      obsoleteKeys.push(getShardKey(kind, shardIndex, savedRevision));
+  async function writeRange(startIndex: number, endIndex: number): Promise<void> {
+    for (const [segment, text] of serializeSegment(table, [startIndex, endIndex, revision])) {
+      segments.push(segment);
+      batch.push([getSegmentKey(kind, segment), text]);
+      if (batch.length === SEGMENTS_PER_BATCH) await storage.multiSet(batch.splice(0));
     }
-    if (shard.length === 0) return EMPTY_SHARD_REVISION;
-    changedShards.push({ key: getShardKey(kind, shardIndex, revision), shard });
-    return revision;
-  });
-
-  for (const batch of splitIntoBatches(changedShards)) {
-    await storage.multiSet(batch.map(({ key, shard }) => [key, JSON.stringify(shard)]));
   }
-  return { tableManifest: { recordCount: countRecords(table), shardRevisions }, obsoleteKeys };
+
+  if (!savedManifest) await writeRange(0, SHARD_COUNT);
+  for (const segment of savedManifest?.segments ?? []) {
+    const [startIndex, endIndex] = segment;
+    const shards = table.slice(startIndex, endIndex);
+    if (shards.every((shard, offset) => shard === savedTable[startIndex + offset])) {
+      segments.push(segment);
+    } else {
+      obsoleteKeys.push(getSegmentKey(kind, segment));
+      await writeRange(startIndex, endIndex);
+    }
+  }
+  if (batch.length > 0) await storage.multiSet(batch);
+  return { tableManifest: { recordCount: countRecords(table), segments }, obsoleteKeys };
 }

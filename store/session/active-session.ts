@@ -1,6 +1,7 @@
 import { createOutbox, type Outbox } from '@/store/outbox/outbox';
 import { appendEntries } from '@/store/outbox/slice';
-import { addLoadedTable, clearReplica } from '@/store/replica/reducer';
+import type { Tables } from '@/store/records/table';
+import { addDeferredTables, clearReplica } from '@/store/replica/reducer';
 import type { Services, SessionContext } from '@/store/services';
 import { createSyncLoop, type SyncLoop } from '@/store/sync/sync-loop';
 import { connectSocket, subscribeToDevice } from '@/store/sync/sync-triggers';
@@ -18,12 +19,12 @@ export interface ActiveSession {
 }
 
 async function loadDeferredKinds({ store, device, loadTable, signal }: SessionContext) {
+  const { unloadedKinds } = store.getState().replica.snapshot;
+  if (unloadedKinds.length === 0) return;
   try {
-    for (const kind of store.getState().replica.snapshot.unloadedKinds) {
-      const table = await loadTable(kind);
-      if (signal.aborted) return;
-      store.dispatch(addLoadedTable({ kind, table }));
-    }
+    let tables: Tables = {};
+    for (const kind of unloadedKinds) tables = { ...tables, [kind]: await loadTable(kind) };
+    if (!signal.aborted) store.dispatch(addDeferredTables(tables));
   } catch (error) {
     // Without a cursor, the next pull fetches everything again.
     device.crashReporter.captureError(error);

@@ -49,8 +49,8 @@ describe('replica', () => {
     await app.syncNow();
     app.faults.handleRequest = failRequest;
     await app.submitWrite('createTask', buildTaskInput('Unsent'));
-    const shardKey = [...app.disk.values.keys()].find((key) => key.startsWith('replica/tasks/'));
-    app.disk.values.set(shardKey, '[{"id":');
+    const segmentKey = [...app.disk.values.keys()].find((key) => key.startsWith('replica/tasks/'));
+    app.disk.values.set(segmentKey, '[{"id":');
 
     const relaunchedApp = await app.relaunch();
     await relaunchedApp.waitForEmptyOutbox();
