@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Call } from '@traklin/domain/calls/records';
 import { useEffect, useState } from 'react';
 
@@ -8,6 +9,7 @@ import { createCallSession, type CallSession } from '@/lib/call-room/call-sessio
 /** The session lasts for as long as the calling component is mounted. */
 export function useCallSession({ id, roomId }: Call): CallSession {
   const device = useDevice();
+  const isFocused = useIsFocused();
   const { socket, emitEvent, callEndpoint } = useAppClient();
   const [session] = useState(() =>
     createCallSession({
@@ -19,5 +21,6 @@ export function useCallSession({ id, roomId }: Call): CallSession {
     }),
   );
   useEffect(() => session.openSession(), [session]);
+  useEffect(() => session.localMedia.setScreenFocused(isFocused), [session, isFocused]);
   return session;
 }

@@ -38,6 +38,13 @@ test('the background pauses the camera and keeps the microphone', async () => {
   assert.deepEqual({ isMicrophoneOn, isCameraOn }, { isMicrophoneOn: true, isCameraOn: false });
 });
 
+test('a screen that covers the call pauses the camera', async () => {
+  const { localMedia } = startLocalMedia();
+  await flushPromises();
+  localMedia.setScreenFocused(false);
+  assert.equal(localMedia.getState().stream.getVideoTracks()[0].enabled, false);
+});
+
 test('a camera that the user turned off stays off after the background', async () => {
   const { localMedia, setAppState } = startLocalMedia();
   localMedia.toggleInput('camera');

@@ -34,6 +34,7 @@ export function createLocalMedia({ callMedia, system }: Pick<Device, 'callMedia'
   const isEnabledByUser = { microphone: true, camera: true };
   let latestCaptureId = 0;
   let hasOpenedSettings = false;
+  let isScreenFocused = true;
 
   function updateTracks(changes: Partial<LocalMediaState> = {}): void {
     const { stream } = { ...getState(), ...changes };
@@ -41,8 +42,8 @@ export function createLocalMedia({ callMedia, system }: Pick<Device, 'callMedia'
     const videoTrack = stream?.getVideoTracks()[0];
     if (audioTrack) audioTrack.enabled = isEnabledByUser.microphone;
     // A phone stops the camera in the background, which would freeze the picture for the others.
-    if (videoTrack)
-      videoTrack.enabled = isEnabledByUser.camera && system.getAppState() !== 'background';
+    const isVisible = isScreenFocused && system.getAppState() !== 'background';
+    if (videoTrack) videoTrack.enabled = isEnabledByUser.camera && isVisible;
     updateState({
       ...changes,
       hasMicrophone: audioTrack !== undefined,
@@ -89,6 +90,11 @@ export function createLocalMedia({ callMedia, system }: Pick<Device, 'callMedia'
     },
     toggleInput(input: keyof typeof isEnabledByUser): void {
       isEnabledByUser[input] = !isEnabledByUser[input];
+      updateTracks();
+    },
+    /** A screen above the call may need the camera, and it hides the user's own picture. */
+    setScreenFocused(isFocused: boolean): void {
+      isScreenFocused = isFocused;
       updateTracks();
     },
     async flipCamera(): Promise<void> {

@@ -6,7 +6,7 @@ export { expect };
 
 export const test = browserTest.extend({
   turnServer: [
-    // Playwright reads a fixture's dependencies from this pattern.
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, provide) => {
       const turnServer = await startTurnServer();
       await provide(turnServer);
