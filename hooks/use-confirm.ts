@@ -1,8 +1,16 @@
 import { createContext, use } from 'react';
 
+/** Two formatted values of the field named `label`. */
+export interface Comparison {
+  label: string;
+  theirs: string;
+  mine: string;
+}
+
 export interface ConfirmOptions {
   title: string;
   message?: string;
+  comparisons?: Comparison[];
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;

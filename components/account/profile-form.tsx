@@ -9,8 +9,8 @@ import { FormPage } from '@/components/ui/form-page';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { TimeZoneField } from '@/components/ui/time-zone-field';
+import { useSaveEdit } from '@/hooks/sync/use-save-edit';
 import { useCurrentUser } from '@/hooks/use-account';
-import { useWrite } from '@/hooks/use-write';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { goBack } from '@/lib/navigation/go-back';
 
@@ -22,7 +22,7 @@ const profileFormSchema = profileFieldsSchema.pick({
 
 export function ProfileForm() {
   const { t } = useTranslation();
-  const submitWrite = useWrite();
+  const saveEdit = useSaveEdit();
   const [originalUser] = useState(useCurrentUser());
   const form = useZodForm(profileFormSchema, originalUser);
 
@@ -31,8 +31,7 @@ export function ProfileForm() {
       title={t('account.profile.title')}
       form={form}
       onSubmit={async (values) => {
-        const edit = buildSingletonEdit(originalUser, values);
-        if (edit) await submitWrite('updateMe', edit);
+        await saveEdit('updateMe', buildSingletonEdit(originalUser, values));
         goBack();
       }}
     >

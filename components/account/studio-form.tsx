@@ -13,7 +13,7 @@ import { NumberField } from '@/components/ui/number-field';
 import { Section } from '@/components/ui/section';
 import { TextField } from '@/components/ui/text-field';
 import { TimeZoneField } from '@/components/ui/time-zone-field';
-import { useSaveStudio } from '@/hooks/account/use-save-studio';
+import { useSaveEdit } from '@/hooks/sync/use-save-edit';
 import { useStudio } from '@/hooks/use-account';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { goBack } from '@/lib/navigation/go-back';
@@ -22,7 +22,7 @@ const studioFormSchema = studioFieldsSchema.omit({ logoFileId: true });
 
 export function StudioForm() {
   const { t } = useTranslation();
-  const saveStudio = useSaveStudio();
+  const saveEdit = useSaveEdit();
   const [originalStudio] = useState(useStudio());
   const form = useZodForm(studioFormSchema, originalStudio);
   const { control } = form;
@@ -32,8 +32,7 @@ export function StudioForm() {
       title={t('account.studio.title')}
       form={form}
       onSubmit={async (values) => {
-        const edit = buildSingletonEdit(originalStudio, values);
-        if (edit) await saveStudio(edit);
+        await saveEdit('updateStudio', buildSingletonEdit(originalStudio, values));
         goBack();
       }}
     >

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { Column, Row } from '@/components/ui/flex';
+import { Row } from '@/components/ui/flex';
 import { Text } from '@/components/ui/text';
-import { RADIUS } from '@/constants/layout';
+import { VersionComparison } from '@/components/ui/version-comparison';
 import { listEnteredFields } from '@/hooks/sync/entry-fields';
 import { useFieldFormatter } from '@/hooks/sync/use-field-formatter';
 import { useAction } from '@/hooks/use-action';
 import { useAppClient } from '@/hooks/use-app-client';
-import { useTheme } from '@/hooks/use-theme';
 import { buildOverwritingInput } from '@/store/outbox/conflict';
 import type { OutboxEntry } from '@/store/outbox/entry';
 
@@ -29,13 +28,12 @@ export function ConflictResolver({ entry, serverRecord }: ConflictResolverProps)
     <>
       <Text>{t('sync.conflict.explanation')}</Text>
       {listEnteredFields(entry.input).map((field) => (
-        <Column key={field} gap="xs">
-          <Text variant="label">{t(`sync.fields.${field}`)}</Text>
-          <Row align="stretch">
-            <ConflictValue author="theirs" value={formatField(field, serverRecord)} />
-            <ConflictValue author="mine" value={formatField(field, editedRecord)} />
-          </Row>
-        </Column>
+        <VersionComparison
+          key={field}
+          label={t(`sync.fields.${field}`)}
+          theirs={formatField(field, serverRecord)}
+          mine={formatField(field, editedRecord)}
+        />
       ))}
       <Row align="stretch">
         <Button
@@ -57,28 +55,5 @@ export function ConflictResolver({ entry, serverRecord }: ConflictResolverProps)
         />
       </Row>
     </>
-  );
-}
-
-function ConflictValue({ author, value }: { author: 'mine' | 'theirs'; value: string }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const isMine = author === 'mine';
-  const backgroundColor = isMine ? colors.accentTint : colors.background;
-  return (
-    <Column
-      accessible
-      fill
-      gap="none"
-      padding="md"
-      style={{ backgroundColor, borderRadius: RADIUS.control }}
-    >
-      <Text variant="small" tone={isMine ? 'accent' : 'muted'}>
-        {t(`sync.conflict.${author}`)}
-      </Text>
-      <Text variant="bodyStrong" selectable>
-        {value}
-      </Text>
-    </Column>
   );
 }

@@ -8,6 +8,7 @@ import { MoneyField } from '@/components/ui/money-field';
 import { NumberField } from '@/components/ui/number-field';
 import { SwitchField } from '@/components/ui/switch-field';
 import { TextField } from '@/components/ui/text-field';
+import { TimeZoneField } from '@/components/ui/time-zone-field';
 import { FIELD_TYPES, type FieldName } from '@/hooks/sync/entry-fields';
 import type { FieldProps } from '@/hooks/use-field';
 
@@ -36,6 +37,8 @@ export function EntryInput({ control, name, values }: EntryInputProps) {
       return <MoneyField {...fieldProps} currency={values.currency} />;
     case 'currency':
       return <CurrencyField {...fieldProps} />;
+    case 'timeZone':
+      return <TimeZoneField {...fieldProps} />;
     case 'date':
       return <DateField {...fieldProps} />;
     case 'instant':

@@ -11,6 +11,7 @@ import { Backdrop } from './backdrop';
 import { Button } from './button';
 import { Column } from './flex';
 import { Text } from './text';
+import { VersionComparison } from './version-comparison';
 
 export interface ConfirmDialogProps extends ConfirmOptions {
   onAnswer: (isConfirmed: boolean) => void;
@@ -19,6 +20,7 @@ export interface ConfirmDialogProps extends ConfirmOptions {
 export function ConfirmDialog({
   title,
   message,
+  comparisons,
   confirmLabel,
   cancelLabel,
   isDestructive,
@@ -51,6 +53,9 @@ export function ConfirmDialog({
             </Text>
             {message ? <Text tone="muted">{message}</Text> : null}
           </Column>
+          {comparisons?.map((comparison) => (
+            <VersionComparison key={comparison.label} {...comparison} />
+          ))}
           <Column gap="sm">
             <Button
               label={confirmLabel}

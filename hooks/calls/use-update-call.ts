@@ -3,9 +3,9 @@ import type { Call } from '@traklin/domain/calls/records';
 import { buildEdit } from '@traklin/domain/core/edit';
 import { useTranslation } from 'react-i18next';
 
+import { useSaveEdit } from '@/hooks/sync/use-save-edit';
 import { useFormat } from '@/hooks/use-format';
 import { useToast } from '@/hooks/use-toast';
-import { useWrite } from '@/hooks/use-write';
 
 import { useClashResolution } from './use-clash-resolution';
 
@@ -13,7 +13,7 @@ export function useUpdateCall() {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const { showToast } = useToast();
-  const submitWrite = useWrite();
+  const saveEdit = useSaveEdit();
   const { saveBooking, clashPrompt } = useClashResolution();
 
   /** Sends the `fields` that differ from `original`. Resolves to false if a clash stopped it. */
@@ -24,11 +24,11 @@ export function useUpdateCall() {
   ): Promise<boolean> {
     const savedStart = await saveBooking(fields.startsAt, async ({ startsAt, allowClash }) => {
       const edit = buildEdit(original, { ...fields, startsAt });
-      if (edit) await submitWrite('updateCall', { ...edit, scope, allowClash });
+      const savedEdit = await saveEdit('updateCall', edit && { ...edit, scope, allowClash });
+      if (savedEdit?.startsAt) {
+        showToast({ message: t('calls.detail.moved', { time: formatDateTime(startsAt) }) });
+      }
     });
-    if (savedStart && savedStart !== original.startsAt) {
-      showToast({ message: t('calls.detail.moved', { time: formatDateTime(savedStart) }) });
-    }
     return savedStart !== null;
   }
 

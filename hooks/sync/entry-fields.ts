@@ -2,7 +2,7 @@ import type { syncTexts } from '@/locales/en/sync';
 
 export type FieldName = keyof typeof syncTexts.fields;
 
-/** How each input field of a queued write is shown and edited, in display order. */
+/** How each input field of a write is shown and edited, in display order. */
 export const FIELD_TYPES = {
   name: 'text',
   displayName: 'text',
@@ -46,12 +46,26 @@ export const FIELD_TYPES = {
   phone: 'phone',
   locale: 'language',
   appLock: 'boolean',
-  timeZone: 'text',
+  timeZone: 'timeZone',
   workingHours: 'workingHours',
   callBufferMin: 'integer',
   callNoticeHours: 'integer',
   callReminderMin: 'integer',
   mutedNotifications: 'count',
+  startsAt: 'instant',
+  durationMin: 'integer',
+  medium: 'callMedium',
+  participantIds: 'people',
+  agenda: 'paragraph',
+  address: 'paragraph',
+  country: 'country',
+  taxNumber: 'text',
+  weekStart: 'weekStart',
+  defaultCurrency: 'currency',
+  defaultTaxRateBps: 'basisPoints',
+  paymentTermsDays: 'integer',
+  nextInvoiceNumber: 'integer',
+  bankDetails: 'paragraph',
 } as const satisfies Record<FieldName, string>;
 
 const FIELD_NAMES = Object.keys(FIELD_TYPES) as FieldName[];
@@ -61,6 +75,10 @@ const READ_ONLY_TYPES: readonly string[] = [
   'language',
   'workingHours',
   'count',
+  'callMedium',
+  'people',
+  'country',
+  'weekStart',
 ];
 
 function listInputFields(input: Record<string, unknown>): FieldName[] {

@@ -1,4 +1,5 @@
 import type { User, WorkingInterval } from '@traklin/domain/account/records';
+import type { Call } from '@traklin/domain/calls/records';
 import { addDays } from '@traklin/domain/core/dates';
 import type { RecordReader } from '@traklin/domain/core/record-reader';
 import type { InvoiceLine } from '@traklin/domain/invoices/records';
@@ -6,7 +7,10 @@ import type { ItemStatus } from '@traklin/domain/items/records';
 import { PROJECT_STATUSES } from '@traklin/domain/projects/records';
 import type { TFunction } from 'i18next';
 
+import { getCountryName } from '@/lib/format/countries';
 import type { Formats } from '@/lib/format/formats';
+import { getZoneCity } from '@/lib/format/time-zones';
+import type { Language } from '@/lib/i18n/languages';
 import { getRecordLabel } from '@/store/outbox/build-entry';
 
 import { FIELD_TYPES, type FieldName } from './entry-fields';
@@ -15,6 +19,7 @@ const REFERENCE_SUNDAY = '2023-01-01';
 
 interface ValueContext {
   t: TFunction;
+  language: Language;
   formats: Formats;
   records: RecordReader;
   currency: string;
@@ -41,7 +46,7 @@ function formatWorkingInterval(interval: WorkingInterval, formats: Formats): str
 }
 
 function formatPresentValue(field: FieldName, value: unknown, context: ValueContext): string {
-  const { t, formats, records, currency } = context;
+  const { t, language, formats, records, currency } = context;
   switch (FIELD_TYPES[field]) {
     case 'integer':
       return formats.formatNumber(Number(value));
@@ -62,6 +67,18 @@ function formatPresentValue(field: FieldName, value: unknown, context: ValueCont
     case 'assignee':
     case 'reference':
       return getRecordLabel(records, value) || t('sync.values.deleted');
+    case 'people':
+      return formats.joinParts(...(value as string[]).map((id) => getRecordLabel(records, id)));
+    case 'timeZone':
+      return getZoneCity(String(value), language);
+    case 'country':
+      return getCountryName(String(value), language);
+    case 'weekStart':
+      return t(
+        value === 'sun' ? 'account.studio.sundayToThursday' : 'account.studio.mondayToFriday',
+      );
+    case 'callMedium':
+      return t(`calls.media.${value as Call['medium']}`);
     case 'status':
       return formatStatus(value, t);
     case 'language':

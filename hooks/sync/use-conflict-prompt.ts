@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStudio } from '@/hooks/use-account';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useFormat } from '@/hooks/use-format';
+import { useLanguage } from '@/hooks/use-language';
 import { useAppStore } from '@/hooks/use-store-selector';
 import { selectRecordReader } from '@/store/records/selectors';
 
@@ -16,6 +17,7 @@ type Version = 'mine' | 'theirs';
 export function useConflictPrompt() {
   const { t } = useTranslation();
   const formats = useFormat();
+  const { language } = useLanguage();
   const store = useAppStore();
   const confirm = useConfirm();
   const { defaultCurrency } = useStudio();
@@ -23,7 +25,7 @@ export function useConflictPrompt() {
   function formatValue(field: FieldName, record: Fields): string {
     const records = selectRecordReader(store.getState());
     const currency = String(record.currency ?? defaultCurrency);
-    return formatFieldValue(field, record[field], { t, formats, records, currency });
+    return formatFieldValue(field, record[field], { t, language, formats, records, currency });
   }
 
   /** Resolves to null when the user cancels. */
@@ -31,17 +33,15 @@ export function useConflictPrompt() {
     fields: FieldName[],
     { mine, theirs }: Record<Version, Fields>,
   ): Promise<Version | null> {
-    const comparisons = fields.map((field) =>
-      t('sync.conflict.comparison', {
-        field: t(`sync.fields.${field}`),
-        theirs: formatValue(field, theirs),
-        mine: formatValue(field, mine),
-      }),
-    );
+    const comparisons = fields.map((field) => ({
+      label: t(`sync.fields.${field}`),
+      theirs: formatValue(field, theirs),
+      mine: formatValue(field, mine),
+    }));
     let keepsTheirs = false;
     const keepsMine = await confirm({
       title: t('sync.conflict.title'),
-      message: comparisons.join('\n\n'),
+      comparisons,
       confirmLabel: t('sync.conflict.keepMine'),
       alternative: { label: t('sync.conflict.keepTheirs'), onPress: () => (keepsTheirs = true) },
     });

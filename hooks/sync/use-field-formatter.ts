@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useStudio } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
+import { useLanguage } from '@/hooks/use-language';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { selectRecordReader } from '@/store/records/selectors';
 
@@ -12,11 +13,12 @@ import { formatFieldValue } from './format-field-value';
 export function useFieldFormatter() {
   const { t } = useTranslation();
   const formats = useFormat();
+  const { language } = useLanguage();
   const records = useStoreSelector(selectRecordReader);
   const { defaultCurrency } = useStudio();
 
   return (field: FieldName, values: Record<string, unknown>): string => {
     const currency = String(values.currency ?? defaultCurrency);
-    return formatFieldValue(field, values[field], { t, formats, records, currency });
+    return formatFieldValue(field, values[field], { t, language, formats, records, currency });
   };
 }

@@ -17,26 +17,41 @@ const EDITED_KINDS = {
   updateItem: 'items',
   updateInvoice: 'invoices',
   updateTimeEntry: 'timeEntries',
+  updateCall: 'calls',
+  updateMe: 'users',
+  updateStudio: 'studios',
 } as const;
 
 /**
- * Returns a function that submits a form's edit, or nothing when `edit` is null. If a synced change
- * to the same field arrived while the form was open, it asks which value to keep.
+ * Returns a function that submits a form's edit, or nothing when `edit` is null. If someone changed
+ * the same field while the form was open, it asks which value to keep.
  */
 export function useSaveEdit() {
   const store = useAppStore();
   const submitWrite = useWrite();
   const chooseVersion = useConflictPrompt();
 
+  /** Resolves to the edit that was saved, which lacks the fields whose other value was kept. */
   return async function saveEdit<Name extends keyof typeof EDITED_KINDS>(
     endpointName: Name,
     edit: EndpointInput<Name> | null,
     linkedFields: readonly string[] = [],
-  ): Promise<void> {
-    if (!edit) return;
-    await submitWrite(endpointName, edit).catch(async (error: unknown) => {
+  ): Promise<EndpointInput<Name> | null> {
+    if (!edit) return null;
+
+    async function submitEdit(input: EndpointInput<Name>) {
+      await submitWrite(endpointName, input);
+      return input;
+    }
+
+    return submitEdit(edit).catch(async (error: unknown) => {
       if (!hasErrorCode(error, 'edit_conflict')) throw error;
-      const theirs = { ...selectRecord(store.getState(), EDITED_KINDS[endpointName], edit.id) };
+      const id = 'id' in edit ? edit.id : null;
+      const theirs = {
+        ...selectRecord(store.getState(), EDITED_KINDS[endpointName], id),
+        // The server's refusal can hold values that the replica does not have yet.
+        ...(error.details?.current as object),
+      };
       const conflictingFields = Object.keys(error.fields ?? {});
       const { conflict, edits } = buildConflictResolutions(
         edit,
@@ -49,7 +64,7 @@ export function useSaveEdit() {
         theirs,
       });
       if (!version) throw error;
-      await submitWrite(endpointName, edits[version]);
+      return submitEdit(edits[version]);
     });
   };
 }

@@ -133,8 +133,6 @@ export const accountTexts = {
     nextInvoiceNumber: 'Next invoice number',
     bankDetails: 'Bank details',
     bankDetailsHint: 'Clients see these on invoices and when they pay.',
-    conflictTitle: 'Replace their changes?',
-    keepMine: 'Keep mine',
   },
   errors: {
     invalid_credentials: 'Wrong email or password.',

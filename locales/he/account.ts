@@ -138,8 +138,6 @@ export const accountTexts: Translation<typeof english> = {
     nextInvoiceNumber: 'מספר החשבונית הבאה',
     bankDetails: 'פרטי חשבון הבנק',
     bankDetailsHint: 'מופיעים ללקוחות בחשבוניות ובמסך התשלום.',
-    conflictTitle: 'להחליף את השינויים שנעשו?',
-    keepMine: 'שמירת הגרסה שלי',
   },
   errors: {
     invalid_credentials: 'האימייל או הסיסמה שגויים.',

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { useCurrentUser, useStudio } from '@/hooks/use-account';
 import { useToday } from '@/hooks/use-clock';
 import { useFormat } from '@/hooks/use-format';
+import { useLanguage } from '@/hooks/use-language';
 import { getZoneCity } from '@/lib/format/time-zones';
 
 import { WorkingDaySheet } from './working-day-sheet';
@@ -17,6 +18,7 @@ import { ZoneNotice } from './zone-notice';
 
 export function WorkingHoursSection() {
   const { t } = useTranslation();
+  const { language } = useLanguage();
   const { formatDate, formatMinuteOfDay } = useFormat();
   const user = useCurrentUser();
   const studio = useStudio();
