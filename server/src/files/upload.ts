@@ -1,4 +1,3 @@
-import { DomainError } from '@traklin/domain/core/domain-error';
 import { parseInput } from '@traklin/domain/core/parse-input';
 import { isImage } from '@traklin/domain/files/images';
 import { UNKNOWN_MIME_TYPE, uploadFileSchema } from '@traklin/domain/files/inputs';
