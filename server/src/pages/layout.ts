@@ -15,8 +15,9 @@ export function getDirection(language: Language): 'ltr' | 'rtl' {
   return language === 'he' ? 'rtl' : 'ltr';
 }
 
-export function getBrowserLanguage(request: Request): Language {
-  return request.acceptsLanguages('en', 'he') === 'he' ? 'he' : 'en';
+/** Returns `fallback` when the browser accepts neither language, or both equally. */
+export function getBrowserLanguage(request: Request, fallback: Language = 'en'): Language {
+  return (request.acceptsLanguages(fallback, 'en', 'he') || fallback) as Language;
 }
 
 /** Addresses within pages are relative, because PUBLIC_URL may have a path. */

@@ -57,6 +57,16 @@ test('an expired invitation offers another', async () => {
   assert.match(page('h1').text(), /^Join .Test Studio/);
 });
 
+test("an invitation opens in the browser's language", async () => {
+  const invitation = buildInvitation();
+  await (await server.createStudio()).admin.call('inviteUser', invitation);
+  const link = getMailLink(await server.mailbox.takeMail(invitation.email));
+
+  const page = await openPage(link, { headers: { 'Accept-Language': 'he-IL,he;q=0.9,en;q=0.8' } });
+
+  assert.equal(page('html').attr('lang'), 'he');
+});
+
 test("an unknown link asks for an address, in the browser's language", async () => {
   const page = await openPage('/password?token=a&token=b', {
     headers: { 'Accept-Language': 'he-IL,he;q=0.9' },

@@ -26,6 +26,14 @@ const formSchema = z.object({
   timeZone: setPasswordSchema.shape.timeZone.catch(undefined),
 });
 
+/** Finds the link of `token`. As in the app, the `system` locale follows the device. */
+async function findLocalizedLink(services: Services, request: Request, token: string) {
+  const link = await findPasswordLink(services.db, token);
+  if (link?.recipient.locale !== 'system') return link;
+  const language = getBrowserLanguage(request, link.recipient.language);
+  return { ...link, recipient: { ...link.recipient, language } };
+}
+
 /** Shows the form on GET and saves it on POST, so that a mail scanner cannot use a link up. */
 async function handlePasswordPage(
   services: Services,
@@ -36,7 +44,7 @@ async function handlePasswordPage(
   const { token, password, timeZone } = formSchema.parse({
     ...(isSubmission ? request.body : request.query),
   });
-  const link = await findPasswordLink(services.db, token);
+  const link = await findLocalizedLink(services, request, token);
   if (!link)
     return sendPage(response.status(410), buildInvalidLinkPage(getBrowserLanguage(request)));
   if (link.isExpired)
@@ -61,7 +69,7 @@ async function handleLinkRequest(
   response: Response,
 ): Promise<void> {
   const { token, email: typedEmail } = formSchema.parse({ ...request.body });
-  const link = await findPasswordLink(services.db, token);
+  const link = await findLocalizedLink(services, request, token);
   const language = link?.recipient.language ?? getBrowserLanguage(request);
   const input = passwordResetSchema.safeParse({
     email: link?.recipient.email ?? typedEmail,
