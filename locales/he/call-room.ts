@@ -24,7 +24,7 @@ export const callRoomTexts: Translation<typeof english> = {
     memberCount_one: 'אדם אחד כבר בשיחה',
     memberCount_two: 'שני אנשים כבר בשיחה',
     memberCount_other: '{{count}} אנשים כבר בשיחה',
-    onAnotherDevice: 'כבר הצטרפת לשיחה הזו. הצטרפות מכאן תעביר אותה למסך הזה.',
+    onAnotherDevice: 'כבר הצטרפת לשיחה הזו. הצטרפות מכאן תעביר אותה למכשיר הזה.',
   },
   controls: {
     mute: 'השתקה',
@@ -49,7 +49,7 @@ export const callRoomTexts: Translation<typeof english> = {
     cameraOff: 'המצלמה כבויה',
     inCall: 'בשיחה',
     notJoined: 'לא בשיחה',
-    declined: 'ההזמנה נדחתה',
+    declined: 'הזימון נדחה',
   },
   inputs: {
     denied: {
@@ -72,7 +72,7 @@ export const callRoomTexts: Translation<typeof english> = {
     peerTitle: 'אין חיבור אל {{name}}',
     no_relay: 'שיחת וידאו בין רשתות שונות צריכה שרת ממסר, והסטודיו עוד לא הגדיר שרת כזה.',
     relay_unreachable:
-      'אין גישה לשרת הממסר של הסטודיו מהרשת שלך. כדאי לנסות לעבור בין רשת אלחוטית לגלישה סלולרית.',
+      'אין גישה לשרת הממסר של הסטודיו מהרשת שלך. כדאי לנסות לעבור בין Wi-Fi לגלישה סלולרית.',
     peer_unreachable: 'ייתכן שהרשת בצד השני חלשה או חוסמת שיחות וידאו. אנחנו ממשיכים לנסות.',
     offlineTitle: 'החיבור התנתק',
     offline: 'אין גישה לשרת של הסטודיו. השיחה תתחדש ברגע שהחיבור יחזור.',

@@ -19,10 +19,10 @@ export const exportsTexts: Translation<typeof english> = {
   paper: 'גודל הדף',
   papers: { a4: 'A4', letter: 'Letter' },
   audience: 'עותק עבור',
-  audiences: { client: 'לקוח', vendor: 'ספק', studio: 'סטודיו' },
+  audiences: { client: 'לקוחות', vendor: 'ספק', studio: 'סטודיו' },
   audienceHints: {
     client: 'ללא מחירים מוסתרים והקישורים שלהם.',
-    vendor: 'ללא מחירים וללא שם הלקוח.',
+    vendor: 'ללא מחירים וללא שמות הלקוחות.',
     studio: 'כולל טיוטות ומחירים מוסתרים. כל עמוד מסומן.',
   },
   rooms: 'חדרים',

@@ -23,7 +23,7 @@ export const notificationsTexts: Translation<typeof english> = {
     },
     calls: {
       label: 'שיחות',
-      hint: 'הזמנות, שינויים ותזכורות',
+      hint: 'זימונים, שינויים ותזכורות',
     },
   },
 };

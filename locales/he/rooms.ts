@@ -17,9 +17,9 @@ export const roomsTexts: Translation<typeof english> = {
   moveAndDelete: 'העברת הפריטים ומחיקה',
   addFirstItem: 'הוספת פריט ראשון',
   submitDrafts_one: 'שליחת טיוטה אחת לאישור',
-  submitDrafts_two: 'שליחת 2 טיוטות לאישור',
+  submitDrafts_two: 'שליחת שתי טיוטות לאישור',
   submitDrafts_other: 'שליחת {{count}} טיוטות לאישור',
-  submitHint: 'הטיוטות בחדר ״{{name}}״ יוצגו ללקוח לצורך החלטה.',
+  submitHint: 'הטיוטות בחדר ״{{name}}״ יוצגו ללקוחות לצורך החלטה.',
   errors: {
     room_not_empty: 'יש בחדר הזה פריטים. קודם צריך להעביר אותם לחדר אחר.',
     room_in_other_project: 'יש לבחור חדר מהפרויקט הזה.',

@@ -22,6 +22,6 @@ export const tasksTexts: Translation<typeof english> = {
   doneLabel: 'הושלמה: {{title}}',
   completed: 'המשימה הושלמה',
   errors: {
-    assignee_not_staff: 'אפשר לשייך משימות רק לאנשי הסטודיו.',
+    assignee_not_staff: 'אפשר לשייך משימות רק לצוות הסטודיו.',
   },
 };

@@ -12,7 +12,7 @@ export const trackerTexts: Translation<typeof english> = {
   noMatches: 'אין הזמנות מתאימות',
   showAll: 'הצגת כל ההזמנות',
   expected: 'צפי: {{date}}',
-  noExpectedDate: 'אין תאריך צפוי',
+  noExpectedDate: 'אין צפי אספקה',
   leadTime_one: 'זמן אספקה: יום',
   leadTime_two: 'זמן אספקה: יומיים',
   leadTime_other: 'זמן אספקה: {{count}} ימים',

@@ -53,7 +53,7 @@ export const linkMailTexts: Record<Language, Record<LinkPurpose, BuildLinkMail>>
           : 'אפשר לעקוב אחרי הפרויקט, לאשר פריטים, לראות חשבוניות ולדבר עם הסטודיו, והכול מהטלפון.',
       ],
       action: { label: 'בחירת סיסמה', url },
-      footnote: 'הקישור חד־פעמי ותקף ל־14 יום. אם ההזמנה הגיעה אליך בטעות, אפשר להתעלם ממנה.',
+      footnote: 'הקישור חד־פעמי ותקף ל־14 ימים. אם ההזמנה הגיעה אליך בטעות, אפשר להתעלם ממנה.',
     }),
     reset: ({ studioName, url }) => ({
       subject: 'איפוס הסיסמה ב־Traklin',

@@ -26,8 +26,8 @@ const hebrew: typeof english = {
     `אלה הבחירות של ${studioName} לפרויקט ${projectName}. באפליקציה אפשר לראות תמונות ופרטים, ולאשר כל פריט או לכתוב מה כדאי לשנות.`,
   approvalAction: 'מעבר לפריטים',
   formatDecisionSubject: (decisionCount) =>
-    decisionCount === 1 ? 'החלטה חדשה מהלקוח' : `${decisionCount} החלטות חדשות מהלקוח`,
-  formatDecisionBody: (projectName) => `התקבלה תשובת הלקוח בפרויקט ${projectName}.`,
+    decisionCount === 1 ? 'החלטה חדשה מהלקוחות' : `${decisionCount} החלטות חדשות מהלקוחות`,
+  formatDecisionBody: (projectName) => `התקבלה תשובה מהלקוחות בפרויקט ${projectName}.`,
   decisionAction: 'פתיחת רשימת הפריטים',
   formatQuantity: (quantity) => `כמות: ${quantity}`,
   statuses: { approved: 'אושר', rejected: 'נדחה' },

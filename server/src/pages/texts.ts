@@ -17,7 +17,7 @@ const hebrewTexts: typeof englishTexts = {
   getApp: 'עוד אין לך את האפליקציה?',
   askStudio: 'עוד אין לך את האפליקציה? אפשר לבקש מהסטודיו קישור להורדה.',
   failureTitle: 'משהו השתבש',
-  failureIntro: 'אפשר לפתוח שוב את הקישור מהאימייל בעוד רגע.',
+  failureIntro: 'אפשר לפתוח שוב את הקישור מהמייל בעוד רגע.',
 };
 
 export const pageTexts: Record<Language, typeof englishTexts> = {

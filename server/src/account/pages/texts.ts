@@ -30,7 +30,7 @@ const englishTexts = {
 
 const hebrewTexts: typeof englishTexts = {
   invitationTitle: (studioName) => `הצטרפות אל ${isolateText(studioName)}`,
-  invitationIntro: 'נשאר רק לבחור סיסמה. הכניסה לאפליקציה תהיה איתה ועם כתובת האימייל שלך.',
+  invitationIntro: 'נשאר רק לבחור סיסמה. איתה ועם כתובת האימייל שלך מתחברים לאפליקציה.',
   resetTitle: 'בחירת סיסמה חדשה',
   resetIntro: 'שמירת הסיסמה תנתק את החשבון מכל המכשירים.',
   email: 'אימייל',
@@ -40,7 +40,7 @@ const hebrewTexts: typeof englishTexts = {
   showPassword: 'הצגת הסיסמה',
   save: 'שמירת הסיסמה',
   savedTitle: 'הסיסמה נשמרה',
-  savedIntro: (email) => `אפשר לפתוח את Traklin בטלפון ולהיכנס עם ${isolateText(email)}.`,
+  savedIntro: (email) => `אפשר לפתוח את Traklin בטלפון ולהתחבר עם ${isolateText(email)}.`,
   expiredTitle: 'תוקף הקישור פג',
   expiredIntro: 'אפשר לקבל קישור חדש לאותה כתובת.',
   invalidTitle: 'הקישור כבר לא פעיל',
@@ -49,7 +49,7 @@ const hebrewTexts: typeof englishTexts = {
   rateLimitError: 'נשלחו יותר מדי בקשות. אפשר להשתמש בקישור האחרון או לנסות שוב בעוד שעה.',
   sendLink: 'שליחת קישור חדש',
   signIn: 'כבר יש לי סיסמה',
-  sentTitle: 'כדאי לבדוק את תיבת הדואר',
+  sentTitle: 'כדאי לבדוק את המייל',
   sentIntro: 'אם יש חשבון עם הכתובת הזו, קישור חדש כבר בדרך. זה יכול לקחת דקה.',
 };
 

@@ -46,7 +46,7 @@ export const hebrewAnswerTexts: typeof englishAnswerTexts = {
     milestones: 'ציר הזמן גלוי רק לסטודיו. אפשר לשאול את הצוות בהודעות.',
     drafts: 'טיוטות גלויות רק לסטודיו.',
     hours: 'שעות העבודה גלויות רק לסטודיו.',
-    otherHours: 'רק השעות שלך גלויות לך. מנהלי הסטודיו רואים את השעות של כולם.',
+    otherHours: 'רק השעות שלך גלויות לך. הנהלת הסטודיו רואה את השעות של כולם.',
     invoices: 'גלויות לך רק חשבוניות של פרויקטים שצורפת לצוות שלהם.',
     prices: 'הסטודיו לא שיתף את המחירים האלה.',
   },
@@ -88,7 +88,7 @@ export const hebrewAnswerTexts: typeof englishAnswerTexts = {
   ownProjects: 'הפרויקטים שלך',
   wholeTeam: 'כל הצוות',
   allTime: 'כל התקופה',
-  noTasks: 'אין משימות עדיין',
+  noTasks: 'עדיין אין משימות',
   hourUnit: 'שע׳',
   minuteUnit: 'דק׳',
   formatUnresolved: (words) =>
