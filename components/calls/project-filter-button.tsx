@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/icon-button';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { useRecords } from '@/hooks/use-records';
+import { compareNames } from '@/lib/format/compare-names';
 
 interface ProjectFilterButtonProps {
   projectId: string | null;
@@ -18,7 +19,7 @@ export function ProjectFilterButton({ projectId, onChange }: ProjectFilterButton
   const options = useRecords('projects')
     .filter((project) => projectIds.has(project.id))
     .map((project) => ({ value: project.id, label: project.name }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+    .sort((first, second) => compareNames(first.label, second.label));
   if (projectIds.size < 2 && !projectId) return null;
 
   return (

@@ -10,6 +10,7 @@ import { Section } from '@/components/ui/section';
 import { Select } from '@/components/ui/select';
 import { useRecords } from '@/hooks/use-records';
 import type { PhotoTarget } from '@/lib/files/photo-target';
+import { compareNames } from '@/lib/format/compare-names';
 
 interface PhotoTargetFormProps {
   initialProjectId?: string;
@@ -19,7 +20,7 @@ interface PhotoTargetFormProps {
 function buildNameOptions(records: readonly { id: string; name: string }[]) {
   return records
     .map(({ id, name }) => ({ value: id, label: name }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+    .sort((first, second) => compareNames(first.label, second.label));
 }
 
 export function PhotoTargetForm({ initialProjectId, onSelect }: PhotoTargetFormProps) {

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { SelectField } from '@/components/ui/select-field';
 import type { FieldProps } from '@/hooks/use-field';
 import { useStoreSelector } from '@/hooks/use-store-selector';
+import { compareNames } from '@/lib/format/compare-names';
 import { selectRecordReader } from '@/store/records/selectors';
 
 type ReferenceType = 'project' | 'room' | 'assignee';
@@ -31,7 +32,7 @@ export function ReferenceField({ type, projectId, ...fieldProps }: ReferenceFiel
   const { t } = useTranslation();
   const records = useStoreSelector(selectRecordReader);
   const options = listOptions(records, type, projectId).sort((first, second) =>
-    first.label.localeCompare(second.label),
+    compareNames(first.label, second.label),
   );
   const emptyOptions = type === 'assignee' ? [{ value: null, label: t('sync.values.empty') }] : [];
   return <SelectField {...fieldProps} options={[...emptyOptions, ...options]} />;

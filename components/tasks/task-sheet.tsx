@@ -16,6 +16,7 @@ import { useCreateId } from '@/hooks/use-create-id';
 import { useRecords } from '@/hooks/use-records';
 import { useWrite } from '@/hooks/use-write';
 import { useZodForm } from '@/hooks/use-zod-form';
+import { compareNames } from '@/lib/format/compare-names';
 
 const formSchema = taskSchema.pick({
   projectId: true,
@@ -55,7 +56,7 @@ export function TaskSheet({ task, projectId = '', onClose }: TaskSheetProps) {
       label: user.displayName,
       leading: <Avatar name={user.displayName} size={32} />,
     }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+    .sort((first, second) => compareNames(first.label, second.label));
 
   function saveTask({ projectId: selectedProjectId, ...fields }: z.output<typeof formSchema>) {
     if (task) return saveEdit('updateTask', buildEdit(task, fields));

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/avatar';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { useRecords } from '@/hooks/use-records';
+import { compareNames } from '@/lib/format/compare-names';
 
 interface StaffSheetProps {
   selectedUserId: string;
@@ -16,7 +17,7 @@ export function StaffSheet({ selectedUserId, onSelect, onClose }: StaffSheetProp
   const { t } = useTranslation();
   const options = useRecords('users')
     .filter((user) => isStaff(user) && user.status !== 'invited')
-    .sort((first, second) => first.displayName.localeCompare(second.displayName))
+    .sort((first, second) => compareNames(first.displayName, second.displayName))
     .map(({ id, displayName }) => ({
       value: id,
       label: displayName,

@@ -1,6 +1,7 @@
 import type { User } from '@traklin/domain/account/records';
 import { isStaff } from '@traklin/domain/core/roles';
 
+import { compareNames } from '@/lib/format/compare-names';
 import { matchesSearch } from '@/lib/format/search';
 
 /** An invited person counts, so that they can be put on a project before their first sign-in. */
@@ -9,10 +10,7 @@ export function hasAccess(user: User): boolean {
 }
 
 export function sortPeople(users: readonly User[]): User[] {
-  const collator = new Intl.Collator();
-  return [...users].sort((first, second) =>
-    collator.compare(first.displayName, second.displayName),
-  );
+  return [...users].sort((first, second) => compareNames(first.displayName, second.displayName));
 }
 
 /** Returns the non-empty sections of the People screen. Deleted accounts are left out. */

@@ -10,6 +10,7 @@ import { useCurrentUser } from '@/hooks/use-account';
 import { useField } from '@/hooks/use-field';
 import { useRecords } from '@/hooks/use-records';
 import type { CallFormValues } from '@/lib/calls/call-form';
+import { compareNames } from '@/lib/format/compare-names';
 
 /** The project, and the participants whom it allows. */
 export function PeopleFields({ control }: { control: Control<CallFormValues> }) {
@@ -35,14 +36,14 @@ export function PeopleFields({ control }: { control: Control<CallFormValues> }) 
   const projectOptions = projects
     .filter((project) => project.status !== 'done' || project.id === projectId)
     .map((project) => ({ value: project.id, label: project.name }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+    .sort((first, second) => compareNames(first.label, second.label));
   const noProjectOption = { value: null, label: t('calls.form.noProject') };
   const options = isStaff(currentUser) ? [noProjectOption, ...projectOptions] : projectOptions;
 
   const listedIds = [...listInvitableIds(projectId), ...participantIds];
   const participantOptions = users
     .filter((user) => listedIds.includes(user.id))
-    .sort((first, second) => first.displayName.localeCompare(second.displayName))
+    .sort((first, second) => compareNames(first.displayName, second.displayName))
     .map((user) => ({
       value: user.id,
       label: user.displayName,
