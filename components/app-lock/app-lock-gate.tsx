@@ -17,7 +17,8 @@ export function AppLockGate({ children }: { children: ReactNode }) {
       <InertView isInert={isHidden} style={[styles.content, isHidden && styles.hidden]}>
         <AppLockedContext value={isHidden}>{children}</AppLockedContext>
       </InertView>
-      {isHidden && <LockScreen onUnlock={requestUnlock} />}
+      {/* Android also reports `background` under a picker or a permission prompt. */}
+      {status === 'locked' && <LockScreen onUnlock={requestUnlock} />}
     </>
   );
 }

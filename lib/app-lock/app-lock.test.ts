@@ -19,7 +19,8 @@ function createFixture({ isEnabled = true, answerPrompt = async () => 'unlocked'
     nowMs += durationMs;
     appLock.handleAppStateChange('active');
   }
-  return { appLock, requestUnlock, simulateBackground };
+  const advanceClock = (durationMs) => void (nowMs += durationMs);
+  return { appLock, requestUnlock, simulateBackground, advanceClock };
 }
 
 test('a cold start is locked', () => {
@@ -59,6 +60,21 @@ test("Android's background state during a slow prompt does not lock again", asyn
   await pendingUnlock;
   assert.equal(appLock.getStatus(), 'unlocked');
 });
+
+for (const [durationMs, expectedStatus] of [
+  [100, 'unlocked'],
+  [60_000, 'locked'],
+]) {
+  test(`a return ${durationMs} ms after unlocking in the background is ${expectedStatus}`, async () => {
+    const { appLock, advanceClock } = createFixture();
+    const pendingUnlock = appLock.requestUnlock(PROMPT);
+    appLock.handleAppStateChange('background');
+    await pendingUnlock;
+    advanceClock(durationMs);
+    appLock.handleAppStateChange('active');
+    assert.equal(appLock.getStatus(), expectedStatus);
+  });
+}
 
 test('a failed prompt leaves the app locked', async () => {
   const { appLock } = createFixture({ answerPrompt: async () => 'failed' });

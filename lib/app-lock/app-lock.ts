@@ -22,6 +22,7 @@ export function createAppLock({
   let status: LockStatus = isEnabled ? 'locked' : 'unlocked';
   let coveredAtMs = 0;
   let isPromptOpen = false;
+  let isInBackground = false;
 
   function setStatus(nextStatus: LockStatus) {
     status = nextStatus;
@@ -34,11 +35,16 @@ export function createAppLock({
     if (!isEnabled) setStatus('unlocked');
   }
 
-  // A locked app ignores app states, so Android's `background` during the prompt has no effect.
+  function coverContent() {
+    coveredAtMs = getNowMs();
+    setStatus('covered');
+  }
+
+  // The timeout runs only once unlocked, so Android's `background` during the prompt does not count.
   function handleAppStateChange(appState: AppState) {
-    if (isEnabled && status === 'unlocked' && appState === 'background') {
-      coveredAtMs = getNowMs();
-      setStatus('covered');
+    isInBackground = appState === 'background';
+    if (isEnabled && status === 'unlocked' && isInBackground) {
+      coverContent();
     } else if (status === 'covered' && appState === 'active') {
       const elapsedMs = getNowMs() - coveredAtMs;
       // A negative time means that the clock was set back, so the real time is unknown.
@@ -52,7 +58,10 @@ export function createAppLock({
     const result = await screenLock.requestUnlock(prompt).catch(() => 'failed');
     isPromptOpen = false;
     // `not_set_up` unlocks too: a phone whose screen lock was removed must not be locked out.
-    if (result !== 'failed') setStatus('unlocked');
+    if (result === 'failed' || status !== 'locked') return;
+    // The result can arrive after the user has left, and no further event would start the timeout.
+    if (isInBackground) coverContent();
+    else setStatus('unlocked');
   }
 
   function subscribe(listener: () => void) {

@@ -25,14 +25,14 @@ export const screenLock: ScreenLock = {
     return (await isSetUp()) ? 'failed' : 'not_set_up';
   },
 
-  setAppSwitcherPrivacy(isEnabled) {
+  async setAppSwitcherPrivacy(isEnabled) {
     if (Platform.OS === 'ios') {
       return isEnabled
         ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
         : ScreenCapture.disableAppSwitcherProtectionAsync();
     }
-    return isEnabled
-      ? ScreenCapture.preventScreenCaptureAsync()
-      : ScreenCapture.allowScreenCaptureAsync();
+    // The library ignores a repeated `prevent`, but a recreated activity's window has lost the flag.
+    await ScreenCapture.allowScreenCaptureAsync();
+    if (isEnabled) await ScreenCapture.preventScreenCaptureAsync();
   },
 };

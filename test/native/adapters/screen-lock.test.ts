@@ -1,5 +1,4 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
-import * as ScreenCapture from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
 import { screenLock } from '@/lib/device/native/screen-lock';
@@ -10,9 +9,12 @@ jest.mock('expo-local-authentication', () => ({
   getEnrolledLevelAsync: jest.fn(),
 }));
 jest.mock('expo-screen-capture', () => ({
-  enableAppSwitcherProtectionAsync: jest.fn(),
-  preventScreenCaptureAsync: jest.fn(),
+  enableAppSwitcherProtectionAsync: async () => mockPrivacyCalls.push('blur'),
+  allowScreenCaptureAsync: async () => mockPrivacyCalls.push('allow'),
+  preventScreenCaptureAsync: async () => mockPrivacyCalls.push('prevent'),
 }));
+
+const mockPrivacyCalls = [];
 
 test('a phone with only a passcode has a screen lock', async () => {
   getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.SECRET);
@@ -34,10 +36,8 @@ test.each([
   );
 });
 
-test('app switcher privacy blurs on iOS and secures the window on Android', async () => {
+test('app switcher privacy blurs on iOS and sets the window flag anew on Android', async () => {
   await screenLock.setAppSwitcherPrivacy(true);
 
-  const isIos = Platform.OS === 'ios';
-  expect(ScreenCapture.enableAppSwitcherProtectionAsync).toHaveBeenCalledTimes(isIos ? 1 : 0);
-  expect(ScreenCapture.preventScreenCaptureAsync).toHaveBeenCalledTimes(isIos ? 0 : 1);
+  expect(mockPrivacyCalls).toEqual(Platform.OS === 'ios' ? ['blur'] : ['allow', 'prevent']);
 });
