@@ -1,8 +1,10 @@
 import { countDaysLate, ORDER_STAGES } from '@traklin/domain/items/orders';
 import type { Item } from '@traklin/domain/items/records';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StageBar } from '@/components/tracker/stage-bar';
+import { Button } from '@/components/ui/button';
 import { DetailRow } from '@/components/ui/detail-row';
 import { Column, Row } from '@/components/ui/flex';
 import { RowGroup } from '@/components/ui/row-group';
@@ -10,7 +12,9 @@ import { Text } from '@/components/ui/text';
 import { useToday } from '@/hooks/use-clock';
 import { useFormat } from '@/hooks/use-format';
 
-export function ItemOrder({ item }: { item: Item }) {
+import { OrderDetailsSheet } from './order-details-sheet';
+
+export function ItemOrder({ item, isEditable }: { item: Item; isEditable: boolean }) {
   const { t } = useTranslation();
   const { formatDate, joinParts } = useFormat();
   const today = useToday();
@@ -51,6 +55,23 @@ export function ItemOrder({ item }: { item: Item }) {
       {trackingNumber ? (
         <DetailRow label={t('items.fields.trackingNumber')} value={trackingNumber} />
       ) : null}
+      {isEditable && <EditOrderButton item={item} />}
     </RowGroup>
+  );
+}
+
+function EditOrderButton({ item }: { item: Item }) {
+  const { t } = useTranslation();
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <>
+      <Button
+        variant="ghost"
+        icon="create-outline"
+        label={t('items.editOrder')}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && <OrderDetailsSheet item={item} onClose={() => setIsEditing(false)} />}
+    </>
   );
 }

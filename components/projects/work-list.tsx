@@ -44,7 +44,8 @@ export function WorkList({ filter, projectId }: WorkListProps) {
         <TaskRow task={record} today={today} showsProject={!projectId} onEdit={setEditedTask} />
       );
     }
-    if (isOrderStage(record.status)) return <OrderRow item={record} today={today} />;
+    if (record.status === 'approved' || isOrderStage(record.status))
+      return <OrderRow item={record} today={today} />;
     return <ItemRow item={record} today={today} showsProject={!projectId} />;
   }
 

@@ -15,23 +15,24 @@ import { useToday } from '@/hooks/use-clock';
 import { useRecords } from '@/hooks/use-records';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { matchesSearch } from '@/lib/format/search';
-import { selectOrdersByStage } from '@/store/tracker/selectors';
+import { selectItemsToOrder, selectOrdersByStage } from '@/store/tracker/selectors';
 
 import { OrderRow } from './order-row';
 
-type OrderFilter = OrderStage | 'late' | 'all';
+type OrderFilter = OrderStage | 'approved' | 'late' | 'all';
 
 export function OrderList() {
   const { t } = useTranslation();
   const today = useToday();
   const stageGroups = useStoreSelector(selectOrdersByStage, shallowEqual);
+  const itemsToOrder = useStoreSelector(selectItemsToOrder);
   const projects = useRecords('projects');
   const [filter, setFilter] = useState<OrderFilter>('all');
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
 
   const projectNamesById = new Map(projects.map((project) => [project.id, project.name]));
-  const hasOrders = stageGroups.some((group) => group.items.length > 0);
+  const showsFilters = filter !== 'all' || stageGroups.some((group) => group.items.length > 0);
 
   function isListed(item: Item) {
     const isInFilter =
@@ -53,7 +54,8 @@ export function OrderList() {
     setFilter('all');
   }
 
-  const groups = stageGroups
+  const sourceGroups = filter === 'approved' ? [{ key: filter, items: itemsToOrder }] : stageGroups;
+  const groups = sourceGroups
     .map((group) => ({ ...group, items: group.items.filter(isListed) }))
     .filter((group) => group.items.length > 0);
 
@@ -61,7 +63,8 @@ export function OrderList() {
     group.items.filter((item) => isItemLate(item, today)),
   );
   const filterOptions: Option<OrderFilter>[] = [
-    { value: 'all', label: t('common.all') },
+    { value: 'all', label: t('tracker.allOrders') },
+    { value: 'approved', label: t('tracker.toOrder'), count: itemsToOrder.length },
     { value: 'late', label: t('tracker.late'), count: lateOrders.length },
     ...stageGroups.map(({ key, items }) => ({
       value: key,
@@ -82,7 +85,15 @@ export function OrderList() {
     </>
   );
 
-  const emptyState = hasOrders ? (
+  const firstOrderAction =
+    itemsToOrder.length > 0
+      ? {
+          label: t('tracker.showToOrder', { count: itemsToOrder.length }),
+          onPress: () => setFilter('approved'),
+        }
+      : { label: t('tracker.openProjects'), onPress: () => router.navigate('/') };
+
+  const emptyState = showsFilters ? (
     <EmptyState
       icon="search-outline"
       title={t('tracker.noMatches')}
@@ -93,7 +104,7 @@ export function OrderList() {
       icon="cube-outline"
       title={t('tracker.empty')}
       message={t('tracker.emptyHint')}
-      action={{ label: t('tracker.openProjects'), onPress: () => router.navigate('/') }}
+      action={firstOrderAction}
     />
   );
 
@@ -101,7 +112,7 @@ export function OrderList() {
     <GroupedList
       groups={groups}
       getKey={(item) => item.id}
-      header={hasOrders && header}
+      header={showsFilters && header}
       renderGroupHeader={(group) => (
         <SectionHeader title={t(`items.statuses.${group.key}`)} count={group.items.length} />
       )}

@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/flex';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
+import { usePriceLabels } from '@/hooks/items/use-price-labels';
 import { useFormat } from '@/hooks/use-format';
 import { useRecord } from '@/hooks/use-records';
 import { getRecordColor } from '@/lib/format/record-color';
@@ -20,10 +21,17 @@ import { UndoMoveButton } from './undo-move-button';
 export function OrderRow({ item, today }: { item: Item; today: string }) {
   const { t } = useTranslation();
   const { formatRelativeDay, joinParts } = useFormat();
+  const { breakdown } = usePriceLabels(item);
   const project = useRecord('projects', item.projectId);
   const { expectedDate, leadTimeDays } = item;
   const isDelivered = item.status === 'delivered';
   const daysLate = countDaysLate(item, today);
+  const deliveryText = joinParts(
+    expectedDate
+      ? t('tracker.expected', { date: formatRelativeDay(expectedDate, today) })
+      : t('tracker.noExpectedDate'),
+    daysLate > 0 && t('tracker.daysLate', { count: daysLate }),
+  );
   const shippingDetails = joinParts(
     leadTimeDays !== null && t('tracker.leadTime', { count: leadTimeDays }),
     item.trackingNumber,
@@ -40,12 +48,7 @@ export function OrderRow({ item, today }: { item: Item; today: string }) {
         onPress={() => router.push(`/items/${item.id}`)}
       >
         <Text variant="label" tone={daysLate > 0 ? 'danger' : 'text'}>
-          {joinParts(
-            expectedDate
-              ? t('tracker.expected', { date: formatRelativeDay(expectedDate, today) })
-              : t('tracker.noExpectedDate'),
-            daysLate > 0 && t('tracker.daysLate', { count: daysLate }),
-          )}
+          {item.status === 'approved' ? breakdown : deliveryText}
         </Text>
         {shippingDetails !== '' && (
           <Text variant="caption" tone="muted">

@@ -1,6 +1,10 @@
 export const itemsTexts = {
   item: 'Item',
   add: 'Add item',
+  saveAndAddAnother: 'Save and add another',
+  added: '{{name}} was added to {{room}}.',
+  editOrder: 'Update date or tracking number',
+  orderDetails: 'Order details',
   new: 'New item',
   edit: 'Edit item',
   delete: 'Delete item',

@@ -4,6 +4,10 @@ import type { Translation } from '../translation';
 export const itemsTexts: Translation<typeof english> = {
   item: 'פריט',
   add: 'הוספת פריט',
+  saveAndAddAnother: 'שמירה ופריט נוסף',
+  added: 'הפריט ״{{name}}״ נוסף לחדר ״{{room}}״.',
+  editOrder: 'עדכון צפי או מספר מעקב',
+  orderDetails: 'פרטי ההזמנה',
   new: 'פריט חדש',
   edit: 'עריכת פריט',
   delete: 'מחיקת הפריט',

@@ -1,4 +1,4 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { compareStrings } from '@traklin/domain/core/compare';
 import { ORDER_STAGES, sortOrders, type OrderStage } from '@traklin/domain/items/orders';
 import type { Item } from '@traklin/domain/items/records';
@@ -25,3 +25,14 @@ export function selectOrdersByStage(state: RootState): OrderGroup[] {
     buildOrderGroup(selectRecords(state, 'items', { status }), status),
   );
 }
+
+/** Approved items, sorted so that one vendor's items can be ordered together. */
+export const selectItemsToOrder = createSelector(
+  [(state: RootState) => selectRecords(state, 'items', { status: 'approved' })],
+  (items) =>
+    [...items].sort(
+      (first, second) =>
+        compareStrings(first.vendor, second.vendor) ||
+        compareStrings(first.createdAt, second.createdAt),
+    ),
+);

@@ -1,5 +1,5 @@
 import { isStaff } from '@traklin/domain/core/roles';
-import { isOrderStage } from '@traklin/domain/items/orders';
+import { isOpenOrder, isOrderStage } from '@traklin/domain/items/orders';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -47,7 +47,9 @@ export default function ItemScreen() {
       footer={footer}
     >
       <ItemSummary item={item} />
-      {isOrderStage(item.status) && <ItemOrder item={item} />}
+      {isOrderStage(item.status) && (
+        <ItemOrder item={item} isEditable={isStaffUser && isOpenOrder(item)} />
+      )}
       <ItemSpecification item={item} />
       <ItemHistory item={item} />
     </Page>
