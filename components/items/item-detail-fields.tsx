@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/ui/date-field';
 import { FieldRow } from '@/components/ui/field-row';
-import { NumberField } from '@/components/ui/number-field';
 import { Section } from '@/components/ui/section';
 import { TextField } from '@/components/ui/text-field';
 import type { ItemFormValues } from '@/lib/items/item-form';
@@ -39,21 +38,13 @@ export function ItemDetailFields({ control, orderedAt }: ItemDetailFieldsProps) 
         />
       </Section>
       <Section title={t('items.sections.order')}>
-        <FieldRow>
-          <NumberField
-            control={control}
-            name="leadTimeDays"
-            label={t('items.fields.leadTime')}
-            suffix={t('items.days')}
-          />
-          <TextField
-            control={control}
-            name="trackingNumber"
-            kind="code"
-            isNullable
-            label={t('items.fields.trackingNumber')}
-          />
-        </FieldRow>
+        <TextField
+          control={control}
+          name="trackingNumber"
+          kind="code"
+          isNullable
+          label={t('items.fields.trackingNumber')}
+        />
         {orderedAt !== null && (
           <DateField
             control={control}

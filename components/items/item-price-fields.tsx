@@ -9,7 +9,6 @@ import { Row } from '@/components/ui/flex';
 import { MoneyField } from '@/components/ui/money-field';
 import { NumberField } from '@/components/ui/number-field';
 import { Text } from '@/components/ui/text';
-import { TextField } from '@/components/ui/text-field';
 import { useFormat } from '@/hooks/use-format';
 import type { ItemFormValues } from '@/lib/items/item-form';
 
@@ -19,10 +18,6 @@ export function ItemPriceFields({ control }: { control: Control<ItemFormValues> 
   return (
     <>
       <FieldRow>
-        <TextField control={control} name="vendor" kind="name" label={t('items.fields.vendor')} />
-        <NumberField control={control} name="quantity" label={t('items.fields.quantity')} />
-      </FieldRow>
-      <FieldRow>
         <MoneyField
           control={control}
           name="unitPriceMinor"
@@ -30,6 +25,15 @@ export function ItemPriceFields({ control }: { control: Control<ItemFormValues> 
           label={t('items.fields.unitPrice')}
         />
         <CurrencyField control={control} name="currency" label={t('items.fields.currency')} />
+      </FieldRow>
+      <FieldRow>
+        <NumberField control={control} name="quantity" label={t('items.fields.quantity')} />
+        <NumberField
+          control={control}
+          name="leadTimeDays"
+          label={t('items.fields.leadTime')}
+          suffix={t('items.days')}
+        />
       </FieldRow>
     </>
   );

@@ -1,4 +1,5 @@
 import type { Room } from '@traklin/domain/rooms/records';
+import { router } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -83,12 +84,22 @@ export function ItemSchedule({ projectId, isEditable }: ItemScheduleProps) {
           <Row gap="none">
             <RoomHeader room={group.room} items={group.items} totals={group.totals} />
             {isEditable && group.items.length > 0 && (
-              <IconButton
-                icon="share-outline"
-                variant="plain"
-                label={t('exports.exportRoom', { room: group.room.name })}
-                onPress={() => setExportedRoom(group.room)}
-              />
+              <>
+                <IconButton
+                  icon="add"
+                  variant="plain"
+                  label={t('rooms.addItem', { name: group.room.name })}
+                  onPress={() =>
+                    router.push(`/items/new?projectId=${projectId}&roomId=${group.room.id}`)
+                  }
+                />
+                <IconButton
+                  icon="share-outline"
+                  variant="plain"
+                  label={t('exports.exportRoom', { room: group.room.name })}
+                  onPress={() => setExportedRoom(group.room)}
+                />
+              </>
             )}
           </Row>
         )}

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { SPACING } from '@/constants/layout';
 import { useAction } from '@/hooks/use-action';
 import { useConfirm } from '@/hooks/use-confirm';
+import { useRecord } from '@/hooks/use-records';
 import { useWrite } from '@/hooks/use-write';
 
 /** The next step for a room of the schedule: its first item, or approval of its drafts. */
@@ -17,13 +18,15 @@ export function RoomFooter({ room, items }: { room: Room; items: readonly Item[]
   const submitWrite = useWrite();
   const confirm = useConfirm();
   const { runAction } = useAction();
+  const project = useRecord('projects', room.projectId);
+  const hasClient = Boolean(project?.clientUserIds.length);
   const itemIds = items.filter(isSubmittableDraft).map((item) => item.id);
   const submitLabel = t('rooms.submitDrafts', { count: itemIds.length });
 
   async function submitDrafts() {
     const isConfirmed = await confirm({
       title: submitLabel,
-      message: t('rooms.submitHint', { name: room.name }),
+      message: hasClient ? t('rooms.submitHint', { name: room.name }) : t('items.noClient'),
       confirmLabel: t('common.send'),
     });
     if (isConfirmed)

@@ -29,7 +29,8 @@ export function useSaveItem(initialItem: Item | undefined) {
   const submitStatus = useSubmitStatus();
   const saveEdit = useSaveEdit();
   const uploadFile = useUploadFile();
-  const createId = useCreateId();
+  // One id per form, so that pressing both save buttons cannot create two items.
+  const [newItemId] = useState(useCreateId());
   const confirm = useConfirm();
   // What this form has saved so far, so that a retry after a failed step repeats no earlier step.
   const [savedItem, setSavedItem] = useState(initialItem);
@@ -42,7 +43,7 @@ export function useSaveItem(initialItem: Item | undefined) {
   }
 
   async function createItem({ picture, ...values }: ItemFormValues) {
-    const id = createId();
+    const id = newItemId;
     await submitWrite('createItem', { ...values, id, imageFileId: getImageFileId(picture) });
     setSavedItem(selectRecord(store.getState(), 'items', id));
     await savePicture(picture, values.projectId, id);

@@ -12,6 +12,7 @@ export const roomsTexts = {
   moveDown: 'Move {{name}} down',
   moveItemsTo: 'Move its items to',
   moveAndDelete: 'Move items and delete',
+  addItem: 'Add an item to {{name}}',
   addFirstItem: 'Add the first item',
   submitDrafts_one: 'Send {{count}} draft for approval',
   submitDrafts_other: 'Send {{count}} drafts for approval',

@@ -15,6 +15,7 @@ export const roomsTexts: Translation<typeof english> = {
   moveDown: 'הזזת {{name}} למטה',
   moveItemsTo: 'העברת הפריטים אל',
   moveAndDelete: 'העברת הפריטים ומחיקה',
+  addItem: 'הוספת פריט לחדר ״{{name}}״',
   addFirstItem: 'הוספת פריט ראשון',
   submitDrafts_one: 'שליחת טיוטה אחת לאישור',
   submitDrafts_two: 'שליחת שתי טיוטות לאישור',

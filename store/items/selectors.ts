@@ -13,6 +13,11 @@ export const selectSchedule = createSelector(
   buildSchedule,
 );
 
+export const selectVendorNames = createSelector(
+  [(state: RootState) => selectRecords(state, 'items')],
+  (items) => [...new Set(items.map((item) => item.vendor))].sort(),
+);
+
 /** Returns the stage event that moved the item to its current status. */
 export function selectLatestStageEvent(state: RootState, itemId: string): StageEvent | undefined {
   const status = selectRecord(state, 'items', itemId)?.status;

@@ -4,6 +4,7 @@ import type { TimeEntry } from '@traklin/domain/time/records';
 import { listTimeEntries, type DateRange } from '@traklin/domain/time/timesheet';
 
 import { selectRejectedEntries } from '@/store/outbox/selectors';
+import { selectOnlyActiveProjectId } from '@/store/projects/only-active-project';
 import { selectRecordReader, selectRecords } from '@/store/records/selectors';
 import type { RootState } from '@/store/root-reducer';
 import { selectCurrentUser } from '@/store/session/selectors';
@@ -24,10 +25,7 @@ export function selectDefaultProjectId(state: RootState, date: string): string |
   const range = { startDate: addDays(date, -RECENT_DAY_COUNT), endDate: date };
   const recentEntries = selectTimeEntries(state, range, selectCurrentUser(state).id);
   const latestEntry = recentEntries.sort(compareByStart).at(-1);
-  if (latestEntry) return latestEntry.projectId;
-
-  const activeProjects = selectRecords(state, 'projects', { status: 'active' });
-  return activeProjects.length === 1 ? activeProjects[0]?.id : undefined;
+  return latestEntry?.projectId ?? selectOnlyActiveProjectId(state);
 }
 
 export function selectHasRejectedTimeEntry(state: RootState): boolean {

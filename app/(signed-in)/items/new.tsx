@@ -1,11 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { ItemEditor } from '@/components/items/item-editor';
+import { NewItemEditor } from '@/components/items/new-item-editor';
 
 export default function NewItemScreen() {
-  const { projectId = '', roomId = '' } = useLocalSearchParams<{
-    projectId?: string;
-    roomId?: string;
-  }>();
-  return <ItemEditor prefill={{ projectId, roomId }} />;
+  const { projectId, roomId } = useLocalSearchParams<{ projectId?: string; roomId?: string }>();
+  return <NewItemEditor projectId={projectId} roomId={roomId} />;
 }
