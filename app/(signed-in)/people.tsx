@@ -53,7 +53,12 @@ export default function PeopleScreen() {
           />
         }
       />
-      {isInviting && <InviteSheet isClientOnly={!isAdmin} onClose={() => setIsInviting(false)} />}
+      {isInviting && (
+        <InviteSheet
+          fixedRole={isAdmin ? undefined : 'client'}
+          onClose={() => setIsInviting(false)}
+        />
+      )}
       {selectedPerson && (
         <PersonSheet person={selectedPerson} onClose={() => setSelectedId(null)} />
       )}

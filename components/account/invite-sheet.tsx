@@ -1,4 +1,5 @@
 import { inviteUserSchema } from '@traklin/domain/account/inputs';
+import type { User } from '@traklin/domain/account/records';
 import { languageSchema } from '@traklin/domain/account/session';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -17,12 +18,14 @@ import { useWrite } from '@/hooks/use-write';
 import { useZodForm } from '@/hooks/use-zod-form';
 
 interface InviteSheetProps {
-  isClientOnly: boolean;
+  /** Without it, the sheet asks for the role. */
+  fixedRole?: User['role'];
+  initialName?: string;
   onInvited?: (userId: string) => unknown;
   onClose: () => void;
 }
 
-export function InviteSheet({ isClientOnly, onInvited, onClose }: InviteSheetProps) {
+export function InviteSheet({ fixedRole, initialName = '', onInvited, onClose }: InviteSheetProps) {
   const { t } = useTranslation();
   const { language } = useLanguage();
   const { timeZone } = useStudio();
@@ -32,9 +35,9 @@ export function InviteSheet({ isClientOnly, onInvited, onClose }: InviteSheetPro
   const [id] = useState(useCreateId());
   const form = useZodForm(inviteUserSchema, {
     id,
-    displayName: '',
+    displayName: initialName,
     email: '',
-    role: isClientOnly ? 'client' : 'member',
+    role: fixedRole ?? 'member',
     language,
     timeZone,
   });
@@ -42,7 +45,7 @@ export function InviteSheet({ isClientOnly, onInvited, onClose }: InviteSheetPro
 
   return (
     <FormSheet
-      title={t(isClientOnly ? 'account.invite.clientTitle' : 'account.invite.title')}
+      title={t(fixedRole === 'client' ? 'account.invite.clientTitle' : 'account.invite.title')}
       subtitle={t('account.invite.intro')}
       submitLabel={t('account.invite.submit')}
       form={form}
@@ -58,6 +61,10 @@ export function InviteSheet({ isClientOnly, onInvited, onClose }: InviteSheetPro
         name="displayName"
         kind="name"
         label={t('account.name')}
+        autoFocus={initialName === ''}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('email')}
         autoComplete="off"
       />
       <TextField
@@ -65,9 +72,10 @@ export function InviteSheet({ isClientOnly, onInvited, onClose }: InviteSheetPro
         name="email"
         kind="email"
         label={t('account.email')}
+        autoFocus={initialName !== ''}
         autoComplete="off"
       />
-      {!isClientOnly && (
+      {!fixedRole && (
         <ChipsField
           control={form.control}
           name="role"

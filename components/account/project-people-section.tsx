@@ -5,12 +5,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/ui/avatar';
-import { Button } from '@/components/ui/button';
+import { Button, type ButtonAction } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
+import { useCurrentUser } from '@/hooks/use-account';
 import { useAction } from '@/hooks/use-action';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useRecords } from '@/hooks/use-records';
@@ -32,6 +33,7 @@ export function ProjectPeopleSection({ project, field, isEditable }: ProjectPeop
   const { runAction, isPending } = useAction();
   const confirm = useConfirm();
   const submitWrite = useWrite();
+  const currentUser = useCurrentUser();
   const users = sortPeople(useRecords('users'));
   const [openSheet, setOpenSheet] = useState<'add' | 'invite' | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -42,6 +44,12 @@ export function ProjectPeopleSection({ project, field, isEditable }: ProjectPeop
   const candidates = users.filter(
     (user) => hasAccess(user) && isStaff(user) === isTeam && !userIds.includes(user.id),
   );
+  const canInvite = !isTeam || currentUser.role === 'admin';
+  const inviteAction: ButtonAction = {
+    label: t(isTeam ? 'account.invite.title' : 'account.invite.clientTitle'),
+    icon: 'mail-outline',
+    onPress: () => setOpenSheet('invite'),
+  };
 
   async function saveUserIds(nextUserIds: string[]) {
     const edit = { id: project.id, [field]: nextUserIds, was: { [field]: userIds } };
@@ -90,7 +98,7 @@ export function ProjectPeopleSection({ project, field, isEditable }: ProjectPeop
           icon="add"
           label={t(`account.team.${field}.add`)}
           isLoading={isPending}
-          onPress={() => setOpenSheet(isTeam || candidates.length > 0 ? 'add' : 'invite')}
+          onPress={() => setOpenSheet(canInvite && candidates.length === 0 ? 'invite' : 'add')}
         />
       )}
       {openSheet === 'add' && (
@@ -103,21 +111,18 @@ export function ProjectPeopleSection({ project, field, isEditable }: ProjectPeop
             leading: <Avatar name={user.displayName} />,
           }))}
           selectedValues={[]}
-          action={
-            isTeam
-              ? undefined
-              : {
-                  label: t('account.invite.clientTitle'),
-                  icon: 'mail-outline',
-                  onPress: () => setOpenSheet('invite'),
-                }
-          }
+          action={canInvite ? inviteAction : undefined}
           onSelect={addPerson}
           onClose={closeSheet}
         />
       )}
       {openSheet === 'invite' && (
-        <InviteSheet isClientOnly onInvited={addPerson} onClose={closeSheet} />
+        <InviteSheet
+          fixedRole={isTeam ? 'member' : 'client'}
+          initialName={!isTeam && people.length === 0 ? project.clientName : ''}
+          onInvited={addPerson}
+          onClose={closeSheet}
+        />
       )}
     </Section>
   );

@@ -2,6 +2,7 @@ import { PROJECT_STATUSES, type Project } from '@traklin/domain/projects/records
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SetupSection } from '@/components/account/setup-section';
 import { Button } from '@/components/ui/button';
 import { FilterChips } from '@/components/ui/chip-group';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -89,6 +90,7 @@ export function ProjectsScreen() {
         getKey={(project) => project.id}
         renderRow={(project) => <ProjectCard project={project} today={today} />}
         header={projects.length > 0 && header}
+        footer={<SetupSection />}
         empty={emptyState}
       />
       {isCreating && (

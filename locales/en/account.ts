@@ -114,6 +114,13 @@ export const accountTexts = {
       removeMessage: 'They lose access to the project and are taken out of its upcoming calls.',
     },
   },
+  setup: {
+    title: 'Finish setting up',
+    name: 'Add your name',
+    nameHint: 'Clients and colleagues now see “{{name}}”.',
+    studio: 'Add the studio’s details',
+    studioHint: 'Logo, address and bank details for your documents.',
+  },
   studio: {
     title: 'Studio details',
     name: 'Studio name',

@@ -119,6 +119,13 @@ export const accountTexts: Translation<typeof english> = {
       removeMessage: 'הגישה לפרויקט תיחסם, וההשתתפות בשיחות הקרובות שלו תבוטל.',
     },
   },
+  setup: {
+    title: 'השלמת ההגדרות',
+    name: 'הוספת השם שלך',
+    nameHint: 'כרגע הלקוחות והצוות רואים ״{{name}}״.',
+    studio: 'הוספת פרטי הסטודיו',
+    studioHint: 'לוגו, כתובת ופרטי בנק שיופיעו במסמכים.',
+  },
   studio: {
     title: 'פרטי הסטודיו',
     name: 'שם הסטודיו',
