@@ -1,10 +1,8 @@
 import type { BillableItem } from '@traklin/domain/invoices/billable-items';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { FileImage } from '@/components/files/file-image';
+import { ItemThumbnail } from '@/components/items/item-thumbnail';
 import { OptionRow } from '@/components/ui/option-row';
-import { RADIUS } from '@/constants/layout';
 import { useFormat } from '@/hooks/use-format';
 
 interface BillableItemRowProps {
@@ -26,7 +24,7 @@ export function BillableItemRow({ billableItem, isSelected, onToggle }: Billable
       isInvoiced && t('invoices.items.invoiced'),
       !item.priceVisible && t('invoices.items.hiddenPrice'),
     ),
-    leading: <FileImage fileId={item.imageFileId} variant="thumbnail" style={styles.picture} />,
+    leading: <ItemThumbnail item={item} isCompact />,
   };
   return (
     <OptionRow
@@ -37,7 +35,3 @@ export function BillableItemRow({ billableItem, isSelected, onToggle }: Billable
     />
   );
 }
-
-const styles = StyleSheet.create({
-  picture: { width: 48, height: 48, borderRadius: RADIUS.small },
-});

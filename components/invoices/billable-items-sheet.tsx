@@ -42,6 +42,12 @@ export function BillableItemsSheet({ draft, onAdd, onClose }: BillableItemsSheet
 
   const billableItems = listBillableItems(draft, items, invoices);
   const selectedItems = billableItems.filter(({ item }) => selectedIds.includes(item.id));
+  const listedItems = billableItems.filter(({ item }) =>
+    matchesSearch(query, item.name, item.vendor),
+  );
+  const remainingIds = listedItems
+    .filter(({ item, isInvoiced }) => !isInvoiced && !selectedIds.includes(item.id))
+    .map(({ item }) => item.id);
 
   function toggleItem(id: string) {
     setSelectedIds((ids) =>
@@ -96,13 +102,22 @@ export function BillableItemsSheet({ draft, onAdd, onClose }: BillableItemsSheet
     <Sheet
       title={t('invoices.items.title')}
       subtitle={t('invoices.items.pricedIn', { currency: draft.currency })}
+      actions={
+        <Button
+          isCompact
+          variant="ghost"
+          label={t('invoices.items.selectAll')}
+          disabled={remainingIds.length === 0}
+          onPress={() => setSelectedIds([...selectedIds, ...remainingIds])}
+        />
+      }
       body="fixed"
       toolbar={<SearchField value={query} onChange={setQuery} />}
       footer={<Button label={addLabel} disabled={selectedCount === 0} onPress={handleAdd} />}
       onClose={onClose}
     >
       <List
-        items={billableItems.filter(({ item }) => matchesSearch(query, item.name, item.vendor))}
+        items={listedItems}
         getKey={({ item }) => item.id}
         renderRow={(billableItem) => (
           <BillableItemRow

@@ -7,6 +7,7 @@ import { SyncMark } from '@/components/sync/sync-mark';
 import { Row } from '@/components/ui/flex';
 import { StatusChip } from '@/components/ui/status-chip';
 import { INVOICE_STATUS_TONES } from '@/constants/status-tones';
+import { useCurrentUser } from '@/hooks/use-account';
 import { useToday } from '@/hooks/use-clock';
 import { useRecords } from '@/hooks/use-records';
 
@@ -15,10 +16,13 @@ export function InvoiceChips({ invoice }: { invoice: Invoice }) {
   const today = useToday();
   const pendingPayments = useRecords('payments', { invoiceId: invoice.id, status: 'pending' });
   const status = getInvoiceStatus(invoice, today);
+  const isClient = useCurrentUser().role === 'client';
+  const label =
+    isClient && status === 'sent' ? t('invoices.unpaid') : t(`invoices.status.${status}`);
 
   return (
     <Row wrap gap="xs" style={styles.chips}>
-      <StatusChip label={t(`invoices.status.${status}`)} tone={INVOICE_STATUS_TONES[status]} />
+      <StatusChip label={label} tone={INVOICE_STATUS_TONES[status]} />
       {status === 'partially_paid' && isInvoicePastDue(invoice, today) && (
         <StatusChip label={t('invoices.pastDue')} tone="danger" />
       )}

@@ -1,4 +1,5 @@
 import { isStaff } from '@traklin/domain/core/roles';
+import { getInvoiceBalance } from '@traklin/domain/invoices/figures';
 import type { Invoice } from '@traklin/domain/invoices/records';
 import type { Project } from '@traklin/domain/projects/records';
 import { router } from 'expo-router';
@@ -9,7 +10,7 @@ import { Notice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import { Section } from '@/components/ui/section';
 import { useInvoiceTitle } from '@/hooks/invoices/use-invoice-title';
-import { useCurrentUser } from '@/hooks/use-account';
+import { useCurrentUser, useStudio } from '@/hooks/use-account';
 
 import { InvoiceFooter } from './invoice-footer';
 import { InvoiceLines } from './invoice-lines';
@@ -21,6 +22,8 @@ import { PaymentsSection } from './payments-section';
 export function InvoiceDetail({ invoice, project }: { invoice: Invoice; project: Project }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const studio = useStudio();
+  const awaitsPayment = invoice.status === 'draft' || getInvoiceBalance(invoice) > 0;
   const title = useInvoiceTitle(invoice);
 
   const actions = (
@@ -44,6 +47,16 @@ export function InvoiceDetail({ invoice, project }: { invoice: Invoice; project:
           action={{
             label: t('invoices.detail.edit'),
             onPress: () => router.push(`/invoices/${invoice.id}/edit`),
+          }}
+        />
+      )}
+      {user.role === 'admin' && studio.bankDetails === '' && awaitsPayment && (
+        <Notice
+          tone="warning"
+          message={t('invoices.detail.bankDetailsNeeded')}
+          action={{
+            label: t('invoices.detail.addBankDetails'),
+            onPress: () => router.push('/settings/studio'),
           }}
         />
       )}

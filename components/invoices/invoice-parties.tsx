@@ -1,8 +1,11 @@
 import { buildInvoiceParties } from '@traklin/domain/invoices/parties';
 import type { Invoice, InvoiceParties as Parties } from '@traklin/domain/invoices/records';
 import type { Project } from '@traklin/domain/projects/records';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EditProjectSheet } from '@/components/projects/edit-project-sheet';
+import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/flex';
 import { RowGroup } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
@@ -11,15 +14,29 @@ import { useStudio } from '@/hooks/use-account';
 export function InvoiceParties({ invoice, project }: { invoice: Invoice; project: Project }) {
   const { t } = useTranslation();
   const studio = useStudio();
+  const [isEditingProject, setIsEditingProject] = useState(false);
   const parties = invoice.parties ?? buildInvoiceParties(studio, project);
 
   return (
-    <RowGroup>
-      {parties.client.name !== '' && (
-        <PartyRow label={t('invoices.detail.billTo')} party={parties.client} />
+    <>
+      <RowGroup>
+        {parties.client.name !== '' && (
+          <PartyRow label={t('invoices.detail.billTo')} party={parties.client} />
+        )}
+        {invoice.status === 'draft' && project.clientAddress === '' && (
+          <Button
+            variant="ghost"
+            icon="add"
+            label={t('invoices.detail.addBillingAddress')}
+            onPress={() => setIsEditingProject(true)}
+          />
+        )}
+        <PartyRow label={t('invoices.detail.from')} party={parties.studio} />
+      </RowGroup>
+      {isEditingProject && (
+        <EditProjectSheet project={project} onClose={() => setIsEditingProject(false)} />
       )}
-      <PartyRow label={t('invoices.detail.from')} party={parties.studio} />
-    </RowGroup>
+    </>
   );
 }
 

@@ -15,6 +15,13 @@ const ENDPOINT_NAMES = {
   reverse: 'reversePayment',
 } as const;
 
+const BUTTON_VARIANTS = {
+  confirm: 'primary',
+  decline: 'neutral',
+  withdraw: 'neutral',
+  reverse: 'ghost',
+} as const;
+
 interface PaymentActionsProps {
   payment: Payment;
   /** The formatted amount. */
@@ -76,7 +83,7 @@ function PaymentButton({
     <Button
       fill
       isCompact
-      variant={action === 'confirm' ? 'primary' : 'neutral'}
+      variant={BUTTON_VARIANTS[action]}
       label={t(`invoices.payments.${action}`)}
       isLoading={isPending}
       onPress={handlePress}

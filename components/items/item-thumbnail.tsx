@@ -5,14 +5,15 @@ import { FileImage } from '@/components/files/file-image';
 import { RADIUS } from '@/constants/layout';
 
 const THUMBNAIL_SIZE = 72;
+const COMPACT_THUMBNAIL_SIZE = 48;
 
-export function ItemThumbnail({ item }: { item: Item }) {
+export function ItemThumbnail({ item, isCompact }: { item: Item; isCompact?: boolean }) {
   return (
     <FileImage
       fileId={item.imageFileId}
       variant="thumbnail"
       icon="cube-outline"
-      style={styles.thumbnail}
+      style={isCompact ? styles.compactThumbnail : styles.thumbnail}
     />
   );
 }
@@ -23,5 +24,10 @@ const styles = StyleSheet.create({
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,
     borderRadius: RADIUS.control,
+  },
+  compactThumbnail: {
+    width: COMPACT_THUMBNAIL_SIZE,
+    height: COMPACT_THUMBNAIL_SIZE,
+    borderRadius: RADIUS.small,
   },
 });

@@ -21,7 +21,7 @@ test('Acceptance check 10: an invoice paid in full turns paid once the payment i
   await expect(page.getByRole('dialog')).toContainText('Sample Bank, account 000-123456');
   await pressButton('I’ve made the transfer');
   const invoiceRow = page.getByRole('button', { name: /^Invoice 0001/ });
-  await expect(invoiceRow).toHaveAccessibleName(/ Sent Payment pending /);
+  await expect(invoiceRow).toHaveAccessibleName(/ Unpaid Payment pending /);
 
   const adminDevice = await openDevice(studio.admin);
   await adminDevice.openRoute(`/invoices/${invoiceId}`);

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ExportButton } from '@/components/exports/export-button';
@@ -6,17 +6,26 @@ import { InvoiceList } from '@/components/invoices/invoice-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Page } from '@/components/ui/page';
+import { useRecord } from '@/hooks/use-records';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { selectSortedInvoices } from '@/store/invoices/selectors';
 
 export default function InvoicesScreen() {
   const { t } = useTranslation();
-  const invoices = useStoreSelector(selectSortedInvoices);
-  const createAction = { label: t('invoices.new'), onPress: () => router.push('/invoices/new') };
+  const { projectId } = useLocalSearchParams<{ projectId?: string }>();
+  const project = useRecord('projects', projectId);
+  const allInvoices = useStoreSelector(selectSortedInvoices);
+  const invoices = project
+    ? allInvoices.filter((invoice) => invoice.projectId === project.id)
+    : allInvoices;
+  const createAction = {
+    label: t('invoices.new'),
+    onPress: () => router.push({ pathname: '/invoices/new', params: { projectId } }),
+  };
 
   const actions = (
     <>
-      {invoices.length > 0 && <ExportButton targets={[{ kind: 'invoiceList' }]} />}
+      {!project && invoices.length > 0 && <ExportButton targets={[{ kind: 'invoiceList' }]} />}
       <IconButton icon="add" {...createAction} />
     </>
   );
@@ -24,6 +33,7 @@ export default function InvoicesScreen() {
   return (
     <Page
       title={t('invoices.title')}
+      subtitle={project?.name}
       body={invoices.length > 0 ? 'fixed' : 'scroll'}
       actions={actions}
     >

@@ -1,5 +1,5 @@
 import { addDays } from '@traklin/domain/core/dates';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +18,10 @@ export default function NewInvoiceScreen() {
   const studio = useStudio();
   const today = useToday();
   const submitWrite = useWrite();
-  const [firstProject, ...otherProjects] = useStoreSelector(selectBillableProjects);
+  const { projectId } = useLocalSearchParams<{ projectId?: string }>();
+  const projects = useStoreSelector(selectBillableProjects);
+  const initialProject =
+    projects.length === 1 ? projects[0] : projects.find((project) => project.id === projectId);
   const [id] = useState(useCreateId());
 
   async function handleSubmit(values: InvoiceFormValues) {
@@ -26,7 +29,7 @@ export default function NewInvoiceScreen() {
     router.replace(`/invoices/${id}`);
   }
 
-  if (!firstProject) {
+  if (projects.length === 0) {
     return (
       <Page title={t('invoices.new')}>
         <EmptyState
@@ -44,7 +47,7 @@ export default function NewInvoiceScreen() {
 
   const defaultValues = {
     id,
-    projectId: otherProjects.length === 0 ? firstProject.id : '',
+    projectId: initialProject?.id ?? '',
     issueDate: today,
     dueDate: addDays(today, studio.paymentTermsDays),
     currency: studio.defaultCurrency,
