@@ -1,54 +1,33 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ItemPickerSheet } from '@/components/items/item-picker-sheet';
 import { THREAD_APPEARANCE } from '@/components/messages/thread-appearance';
-import { EmptyState } from '@/components/ui/empty-state';
+import { ProjectSelect } from '@/components/projects/project-select';
 import { ListRow } from '@/components/ui/list-row';
-import { OptionSheet } from '@/components/ui/option-sheet';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
-import { Select } from '@/components/ui/select';
 import { useRecords } from '@/hooks/use-records';
+import { useStoreSelector } from '@/hooks/use-store-selector';
 import type { PhotoTarget } from '@/lib/files/photo-target';
-import { compareNames } from '@/lib/format/compare-names';
+import { selectOnlyActiveProjectId } from '@/store/projects/only-active-project';
 
 interface PhotoTargetFormProps {
   initialProjectId?: string;
   onSelect: (target: PhotoTarget) => void;
 }
 
-function buildNameOptions(records: readonly { id: string; name: string }[]) {
-  return records
-    .map(({ id, name }) => ({ value: id, label: name }))
-    .sort((first, second) => compareNames(first.label, second.label));
-}
-
 export function PhotoTargetForm({ initialProjectId, onSelect }: PhotoTargetFormProps) {
   const { t } = useTranslation();
-  const projects = useRecords('projects');
-  const onlyProject = projects.length === 1 ? projects[0] : undefined;
-  const [projectId, setProjectId] = useState(initialProjectId ?? onlyProject?.id ?? '');
+  const onlyProjectId = useStoreSelector(selectOnlyActiveProjectId);
+  const [projectId, setProjectId] = useState(initialProjectId ?? onlyProjectId ?? '');
   const [isChoosingItem, setIsChoosingItem] = useState(false);
   const items = useRecords('items', { projectId });
   const threads = useRecords('threads', { projectId });
 
-  if (projects.length === 0) {
-    return (
-      <EmptyState
-        icon="albums-outline"
-        title={t('files.target.noProjectsTitle')}
-        message={t('files.target.noProjectsMessage')}
-      />
-    );
-  }
   return (
     <>
-      <Select
-        label={t('files.target.project')}
-        options={buildNameOptions(projects)}
-        value={projectId}
-        onChange={setProjectId}
-      />
+      <ProjectSelect value={projectId} onChange={setProjectId} />
       {projectId !== '' && (
         <Section title={t('files.target.saveTo')}>
           <RowGroup>
@@ -81,10 +60,9 @@ export function PhotoTargetForm({ initialProjectId, onSelect }: PhotoTargetFormP
         </Section>
       )}
       {isChoosingItem && (
-        <OptionSheet
+        <ItemPickerSheet
           title={t('files.target.item')}
-          options={buildNameOptions(items)}
-          selectedValues={[]}
+          projectId={projectId}
           onSelect={(itemId) => onSelect({ projectId, itemId })}
           onClose={() => setIsChoosingItem(false)}
         />

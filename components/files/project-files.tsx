@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { compareStrings } from '@traklin/domain/core/compare';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { SCREEN_PADDING, SPACING } from '@/constants/layout';
@@ -9,7 +8,6 @@ import { usePageBottomPadding } from '@/hooks/use-page-layout';
 import { useRecords } from '@/hooks/use-records';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 
-import { AddFileButtons } from './add-file-buttons';
 import { FILE_TILE_PADDING, FileTile } from './file-tile';
 
 const COLUMN_COUNT = 3;
@@ -29,11 +27,6 @@ export function ProjectFiles({ projectId }: { projectId: string }) {
       numColumns={COLUMN_COUNT}
       keyExtractor={(file) => file.id}
       renderItem={({ item }) => <FileTile file={item} />}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <AddFileButtons projectId={projectId} />
-        </View>
-      }
       ListEmptyComponent={
         <EmptyState
           icon="images-outline"
@@ -43,6 +36,7 @@ export function ProjectFiles({ projectId }: { projectId: string }) {
       }
       contentContainerStyle={{
         paddingHorizontal: SCREEN_PADDING - FILE_TILE_PADDING,
+        paddingTop: SPACING.sm,
         paddingBottom,
       }}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -50,11 +44,3 @@ export function ProjectFiles({ projectId }: { projectId: string }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    paddingHorizontal: FILE_TILE_PADDING,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.lg,
-  },
-});

@@ -11,7 +11,7 @@ import { useZodForm } from '@/hooks/use-zod-form';
 const formSchema = projectFieldsSchema.pick({ name: true, clientName: true });
 
 interface CreateProjectSheetProps {
-  onCreated: () => void;
+  onCreated: (projectId: string) => void;
   onClose: () => void;
 }
 
@@ -22,8 +22,9 @@ export function CreateProjectSheet({ onCreated, onClose }: CreateProjectSheetPro
   const form = useZodForm(formSchema, { name: '', clientName: '' });
 
   async function saveProject(values: z.output<typeof formSchema>) {
-    await submitWrite('createProject', { ...values, id: createId() });
-    onCreated();
+    const id = createId();
+    await submitWrite('createProject', { ...values, id });
+    onCreated(id);
   }
 
   return (
@@ -40,6 +41,9 @@ export function CreateProjectSheet({ onCreated, onClose }: CreateProjectSheetPro
         kind="name"
         label={t('projects.fields.name')}
         autoFocus
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('clientName')}
       />
       <TextField
         control={form.control}

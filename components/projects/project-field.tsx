@@ -1,10 +1,8 @@
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
-import { Select } from '@/components/ui/select';
 import { useField, type FieldProps } from '@/hooks/use-field';
-import { useStoreSelector } from '@/hooks/use-store-selector';
-import { selectSortedProjects } from '@/store/projects/selectors';
+
+import { ProjectSelect } from './project-select';
 
 interface ProjectFieldProps<Values extends FieldValues> extends Omit<FieldProps<Values>, 'label'> {
   /** Called after the user selects a different project. */
@@ -17,8 +15,6 @@ export function ProjectField<Values extends FieldValues>({
   onChange,
   ...pickerProps
 }: ProjectFieldProps<Values>) {
-  const { t } = useTranslation();
-  const projects = useStoreSelector(selectSortedProjects);
   const field = useField(control, name);
 
   function selectProject(projectId: string) {
@@ -28,14 +24,8 @@ export function ProjectField<Values extends FieldValues>({
   }
 
   return (
-    <Select<string>
+    <ProjectSelect
       {...pickerProps}
-      label={t('projects.project')}
-      options={projects.map((project) => ({
-        value: project.id,
-        label: project.name,
-        description: project.clientName,
-      }))}
       value={field.value}
       error={field.error}
       onChange={selectProject}

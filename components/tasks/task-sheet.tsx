@@ -14,9 +14,11 @@ import { TextField } from '@/components/ui/text-field';
 import { useSaveEdit } from '@/hooks/sync/use-save-edit';
 import { useCreateId } from '@/hooks/use-create-id';
 import { useRecords } from '@/hooks/use-records';
+import { useStoreSelector } from '@/hooks/use-store-selector';
 import { useWrite } from '@/hooks/use-write';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { compareNames } from '@/lib/format/compare-names';
+import { selectOnlyActiveProjectId } from '@/store/projects/only-active-project';
 
 const formSchema = taskSchema.pick({
   projectId: true,
@@ -33,15 +35,21 @@ interface TaskSheetProps {
   onClose: () => void;
 }
 
-export function TaskSheet({ task, projectId = '', onClose }: TaskSheetProps) {
+export function TaskSheet({ task, projectId, onClose }: TaskSheetProps) {
   const { t } = useTranslation();
   const submitWrite = useWrite();
   const saveEdit = useSaveEdit();
   const createId = useCreateId();
   const users = useRecords('users');
+  const onlyProjectId = useStoreSelector(selectOnlyActiveProjectId);
   const form = useZodForm(
     formSchema,
-    task ?? { projectId, title: '', dueDate: null, assigneeId: null },
+    task ?? {
+      projectId: projectId ?? onlyProjectId ?? '',
+      title: '',
+      dueDate: null,
+      assigneeId: null,
+    },
   );
   const { control } = form;
 

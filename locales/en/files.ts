@@ -31,14 +31,11 @@ export const filesTexts = {
     saved: 'Photo saved',
   },
   target: {
-    project: 'Project',
     saveTo: 'Where should the photo go?',
     projectFiles: 'Project files',
     item: 'An item',
     itemHint: 'Becomes the item’s picture',
     change: 'Change',
-    noProjectsTitle: 'Photos belong to a project',
-    noProjectsMessage: 'Create your first project, then come back.',
   },
   logo: {
     label: 'Logo',

@@ -34,14 +34,11 @@ export const filesTexts: Translation<typeof english> = {
     saved: 'התמונה נשמרה',
   },
   target: {
-    project: 'פרויקט',
     saveTo: 'לאן לשמור את התמונה?',
     projectFiles: 'קובצי הפרויקט',
     item: 'פריט',
     itemHint: 'תשמש כתמונת הפריט',
     change: 'שינוי',
-    noProjectsTitle: 'תמונות נשמרות בפרויקט',
-    noProjectsMessage: 'יוצרים פרויקט ראשון, ואז חוזרים לצלם.',
   },
   logo: {
     label: 'לוגו',

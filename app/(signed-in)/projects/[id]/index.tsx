@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ExportButton } from '@/components/exports/export-button';
+import { AddFileButtons } from '@/components/files/add-file-buttons';
 import { ProjectFiles } from '@/components/files/project-files';
 import { ItemSchedule } from '@/components/items/item-schedule';
 import { ScheduleActions } from '@/components/items/schedule-actions';
@@ -43,7 +44,10 @@ export default function ProjectScreen() {
       content: <ItemSchedule projectId={projectId} isEditable />,
       footer: <ScheduleActions projectId={projectId} />,
     },
-    files: { content: <ProjectFiles projectId={projectId} />, footer: null },
+    files: {
+      content: <ProjectFiles projectId={projectId} />,
+      footer: <AddFileButtons projectId={projectId} />,
+    },
     timeline: {
       content: <Timeline projectId={projectId} />,
       footer: <AddMilestoneButton projectId={projectId} />,
