@@ -64,7 +64,10 @@ function ProjectSections({ project }: { project: Project }) {
           </Column>
           {project.status !== 'active' && <ProjectStatusChip status={project.status} />}
         </Row>
-        <ProgressSummary progress={getProjectProgress(project, [])} />
+        <ProgressSummary
+          progress={getProjectProgress(project, [])}
+          emptyCaption={t('portal.noProgress')}
+        />
       </HeroCard>
       <ApprovalsSection projectId={project.id} />
       <UpcomingCallsSection projectId={project.id} />

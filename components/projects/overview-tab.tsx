@@ -33,7 +33,10 @@ export function OverviewTab({ project }: { project: Project }) {
   return (
     <ScrollArea>
       <HeroCard>
-        <ProgressSummary progress={getProjectProgress(project, tasks)} />
+        <ProgressSummary
+          progress={getProjectProgress(project, tasks)}
+          emptyCaption={t('projects.noTasks')}
+        />
         {nextMilestone && (
           <Row>
             <Icon name="flag-outline" size={18} tone="accent" />

@@ -29,8 +29,14 @@ export function ProgressLine({ progress, color }: { progress: ProjectProgress; c
   );
 }
 
+interface ProgressSummaryProps {
+  progress: ProjectProgress;
+  /** Replaces the task counts while the project has no tasks. */
+  emptyCaption: string;
+}
+
 /** A large percentage above its bar, for a HeroCard. */
-export function ProgressSummary({ progress }: { progress: ProjectProgress }) {
+export function ProgressSummary({ progress, emptyCaption }: ProgressSummaryProps) {
   const { t } = useTranslation();
   const { ratio, label } = useProgressLabel(progress);
   const { doneTaskCount, taskCount } = progress;
@@ -42,7 +48,7 @@ export function ProgressSummary({ progress }: { progress: ProjectProgress }) {
         </Text>
         <Text variant="label" tone="muted">
           {taskCount === 0
-            ? t('projects.noTasks')
+            ? emptyCaption
             : t('projects.tasksDone', { doneCount: doneTaskCount, count: taskCount })}
         </Text>
       </Row>

@@ -1,6 +1,6 @@
 import { countTimeOffDays, requestTimeOffSchema } from '@traklin/domain/time-off/inputs';
 import { TIME_OFF_TYPES } from '@traklin/domain/time-off/records';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -34,6 +34,11 @@ export function TimeOffSheet({ onClose }: { onClose: () => void }) {
     label: t(`timeOff.types.${type}`),
     icon: TYPE_ICONS[type],
   }));
+
+  // A request for one day then needs only its start date.
+  useEffect(() => {
+    if (startDate && !endDate) form.setValue('endDate', startDate, { shouldValidate: true });
+  }, [form, startDate, endDate]);
 
   return (
     <FormSheet

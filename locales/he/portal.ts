@@ -5,6 +5,7 @@ export const portalTexts: Translation<typeof english> = {
   itemsTitle: 'פריטים',
   noProject: 'הפרויקט שלך עדיין לא כאן',
   noProjectHint: 'הוא יופיע ברגע שהצוות של {{studio}} יצרף אותך אליו.',
+  noProgress: 'ההתקדמות תופיע כאן',
   greeting: 'שלום, {{name}}',
   assistant: 'עוזר',
   awaiting: 'ממתינים לאישורך',
