@@ -23,7 +23,8 @@ export function useField<Values extends FieldValues>(
   const { field, fieldState } = useController({ control, name });
   const { value, onChange, onBlur, ref: registerInput } = field;
   const { type, message } = fieldState.error ?? {};
-  const errorCode = type === TRANSLATED_ERROR_TYPE ? undefined : message;
+  const schemaErrorCode = type === TRANSLATED_ERROR_TYPE ? undefined : message;
+  const errorCode = schemaErrorCode === 'invalid_date' && !value ? 'required' : schemaErrorCode;
   const error = errorCode ? getFieldErrorMessage(t, errorCode) : message;
 
   return { value, onChange, onBlur, registerInput, error, errorCode };

@@ -20,6 +20,7 @@ interface ToastControls {
   showToast: (options: ToastOptions) => void;
   /** Announces an incoming event, at the top of the screen. */
   showBanner: (options: BannerOptions) => void;
+  dismissToast: () => void;
   dismissAll: () => void;
 }
 

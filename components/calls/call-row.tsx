@@ -45,7 +45,7 @@ export function CallRow({ call, now, showsDate }: CallRowProps) {
       subtitle={subtitle}
       icon={showsDate && !canJoin ? icon : undefined}
       leading={!showsDate && <TimeColumn start={call.startsAt} end={getCallEnd(call)} />}
-      trailing={!showsDate && !canJoin && <Icon name={icon} size={18} tone="muted" />}
+      accessory={!showsDate && !canJoin && <Icon name={icon} size={18} tone="muted" />}
       trailingAction={
         canJoin && <JoinButton call={call} now={now} size={showsDate ? 'compact' : 'icon'} />
       }

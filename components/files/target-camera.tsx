@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
+import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-action';
 import { useAppClient } from '@/hooks/use-app-client';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
@@ -64,7 +65,7 @@ export function TargetCamera({
         <ListRow
           title={targetName}
           subtitle={project?.name}
-          value={t('files.target.change')}
+          accessory={<Text tone="muted">{t('files.target.change')}</Text>}
           hasChevron
           onPress={() => setIsChangingTarget(true)}
         />

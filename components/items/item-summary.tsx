@@ -19,6 +19,9 @@ import { ItemStatusChip } from './item-status-chip';
 import { NoClientNotice } from './no-client-notice';
 import { RejectionNotice } from './rejection-notice';
 
+/** A longer name is set smaller, so that the price stays on the first screen. */
+const MAX_TITLE_LENGTH = 40;
+
 /** The top of an item's screen: its picture, status and price. */
 export function ItemSummary({ item }: { item: Item }) {
   const { t } = useTranslation();
@@ -43,7 +46,11 @@ export function ItemSummary({ item }: { item: Item }) {
           <ItemStatusChip item={item} today={today} />
           <SyncMark recordId={item.id} />
         </Row>
-        <Text role="heading" variant="title" selectable>
+        <Text
+          role="heading"
+          variant={item.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          selectable
+        >
           {item.name}
         </Text>
         <Row wrap align="baseline" justify="space-between">

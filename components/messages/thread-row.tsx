@@ -47,7 +47,7 @@ export function ThreadRow({ thread }: { thread: Thread }) {
           <IconTile icon="chatbubbles-outline" />
         )
       }
-      trailing={
+      accessory={
         lastMessage && (
           <>
             <Text variant="small" tone="muted">

@@ -45,7 +45,7 @@ export function RoomsSheet({ projectId, onClose }: { projectId: string; onClose:
             key={room.id}
             title={room.name}
             subtitle={t('items.itemCount', { count: items.length })}
-            trailing={<Icon name="create-outline" size={20} tone="muted" />}
+            accessory={<Icon name="create-outline" size={20} tone="muted" />}
             onPress={() => setEditedRoom(room)}
             trailingAction={
               <>

@@ -30,7 +30,7 @@ export function PendingEntryRow({ entry }: { entry: OutboxEntry }) {
     <ListRow
       title={subject || action}
       subtitle={joinParts(subject && action, ...details)}
-      trailing={
+      accessory={
         <Text variant="caption" tone="muted" isTabular>
           {getInstantLabel(entry.queuedAt)}
         </Text>

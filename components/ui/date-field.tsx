@@ -1,12 +1,16 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 
 import { useField, type FieldProps } from '@/hooks/use-field';
 import { useFormat } from '@/hooks/use-format';
 
 import { DateTimeSheet } from './date-time-sheet';
 import { PickerButton } from './picker-button';
+
+/** In a narrower window, two dates in a FieldRow fit on one line only without their icons. */
+const MIN_WIDTH_WITH_ICON = 360;
 
 interface DateFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   minimumDate?: string;
@@ -33,6 +37,7 @@ export function DateField<Values extends FieldValues>({
   ...pickerProps
 }: DateFieldProps<Values>) {
   const { formatDate } = useFormat();
+  const { width } = useWindowDimensions();
   const { value, onChange, error } = useField(control, name);
   const [pickerDate, setPickerDate] = useState<string | null>(null);
 
@@ -41,7 +46,7 @@ export function DateField<Values extends FieldValues>({
       <PickerButton
         {...pickerProps}
         error={error}
-        icon="calendar-outline"
+        icon={width < MIN_WIDTH_WITH_ICON ? undefined : 'calendar-outline'}
         valueText={value && formatDate(value)}
         onPress={() => setPickerDate(value || getDefaultDate(minimumDate, maximumDate))}
         onClear={isClearable ? () => onChange(null) : undefined}

@@ -23,6 +23,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Static content at the end, such as a chip or an amount. */
   trailing?: ReactNode;
+  /** Narrow content that stays at the end on every screen, such as a badge, an icon or a time. */
+  accessory?: ReactNode;
   /** Controls. They sit outside the row's press target, so screen readers can reach them. */
   leadingAction?: ReactNode;
   trailingAction?: ReactNode;
@@ -109,6 +111,7 @@ function RowContent(props: ListRowProps) {
         {isStacked && details}
       </View>
       {!isStacked && details}
+      {props.accessory && <View style={styles.trailing}>{props.accessory}</View>}
       {props.hasChevron && <Icon name="chevron-forward" size={18} tone="muted" />}
     </>
   );

@@ -74,6 +74,7 @@ export function NumericField<Values extends FieldValues>({
   return (
     <Field label={label} hint={hint} error={getErrorText()}>
       <Input
+        selectTextOnFocus
         {...inputProps}
         ref={registerInput}
         aria-label={label}

@@ -1,6 +1,8 @@
 import { NavigationContext, NavigationRouteContext, useIsFocused } from '@react-navigation/native';
-import { use, useId, useLayoutEffect, type ReactNode } from 'react';
+import { use, useEffectEvent, useId, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+
+import { useToast } from '@/hooks/use-toast';
 
 import { OverlayHostContext } from './overlay-host';
 
@@ -14,6 +16,7 @@ export function Overlay({ children }: { children: ReactNode }) {
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
   const isScreenFocused = useIsFocused();
+  const dismissToast = useEffectEvent(useToast().dismissToast);
   if (!updateLayers) throw new Error('Overlay requires an OverlayHost ancestor');
 
   useLayoutEffect(() => {
@@ -31,6 +34,8 @@ export function Overlay({ children }: { children: ReactNode }) {
   }, [id, children, navigation, route, isScreenFocused, updateLayers]);
 
   useLayoutEffect(() => {
+    // An earlier action's toast would cover this overlay's content.
+    dismissToast();
     Keyboard.dismiss();
     return () => {
       Keyboard.dismiss();

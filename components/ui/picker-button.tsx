@@ -18,7 +18,7 @@ export interface PickerProps extends FieldFrameProps {
 
 interface PickerButtonProps extends PickerProps {
   valueText?: string | null;
-  icon: IconName;
+  icon?: IconName;
   onPress: () => void;
   onClear?: () => void;
 }
@@ -56,7 +56,7 @@ export function PickerButton({
           <Text fill tone={valueText ? 'text' : 'muted'} numberOfLines={2}>
             {text}
           </Text>
-          {!isClearable && <Icon name={icon} size={18} tone="muted" />}
+          {icon && !isClearable && <Icon name={icon} size={18} tone="muted" />}
         </Touchable>
         {isClearable && (
           <View style={controlStyles.trailingButton}>

@@ -33,13 +33,17 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     return () => clearTimeout(timeout);
   }, [banner]);
 
+  function dismissToast() {
+    setToast(null);
+  }
+
   function dismissAll() {
     setToast(null);
     setBanner(null);
   }
 
   return (
-    <ToastContext value={{ showToast: setToast, showBanner: setBanner, dismissAll }}>
+    <ToastContext value={{ showToast: setToast, showBanner: setBanner, dismissToast, dismissAll }}>
       {children}
       {banner && (
         <View style={[styles.anchor, { top: insets.top + SPACING.sm }]}>
@@ -57,7 +61,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
           ]}
         >
           <Animated.View entering={FadeInDown} style={READABLE_WIDTH}>
-            <Toast {...toast} onDismiss={() => setToast(null)} />
+            <Toast {...toast} onDismiss={dismissToast} />
           </Animated.View>
         </KeyboardStickyView>
       )}

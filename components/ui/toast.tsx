@@ -28,7 +28,7 @@ export function Toast({
           size={20}
           tone={isError ? 'danger' : 'accent'}
         />
-        <Text variant="label" fill style={styles.message}>
+        <Text variant="label" fill numberOfLines={isError ? undefined : 3} style={styles.message}>
           {message}
         </Text>
         {action && (

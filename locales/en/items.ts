@@ -44,7 +44,7 @@ export const itemsTexts = {
     at_warehouse: 'Mark at warehouse',
     delivered: 'Mark delivered',
   },
-  moved: '{{name}}: {{status}}',
+  moved: '{{status}}: {{name}}',
   fields: {
     picture: 'Picture',
     name: 'Name',

@@ -98,7 +98,7 @@ export const callsTexts: Translation<typeof english> = {
   detail: {
     organizer: 'מארגן/ת',
     you: 'אני',
-    localTime: '{{time}} בשעון המקומי',
+    localTime: 'השעה שם: {{time}}',
     joinEarly: 'כניסה מוקדמת',
     rejoin: 'חזרה לשיחה',
     phoneParticipant: 'חיוג אל {{name}}',

@@ -48,7 +48,7 @@ export const itemsTexts: Translation<typeof english> = {
     at_warehouse: 'סימון שהגיע למחסן',
     delivered: 'סימון שסופק',
   },
-  moved: '{{name}}: {{status}}',
+  moved: '{{status}}: {{name}}',
   fields: {
     picture: 'תמונה',
     name: 'שם',

@@ -40,7 +40,7 @@ export default function MoreScreen() {
               icon={icon}
               title={t(`navigation.more.${name}.title`)}
               subtitle={t(`navigation.more.${name}.description`)}
-              trailing={Badge && <Badge />}
+              accessory={Badge && <Badge />}
               hasChevron
               onPress={() => router.push(href)}
             />

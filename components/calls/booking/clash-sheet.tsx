@@ -38,7 +38,7 @@ export function ClashSheet({ startsAt, report, onChoose }: ClashPrompt) {
                 key={slot}
                 title={formatTime(slot)}
                 subtitle={formatInstantDate(slot, 'full')}
-                trailing={
+                accessory={
                   <Text variant="label" tone="accent">
                     {t('calls.form.submit')}
                   </Text>

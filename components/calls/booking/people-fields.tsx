@@ -29,8 +29,11 @@ export function PeopleFields({ control }: { control: Control<CallFormValues> }) 
 
   function selectProject(newProjectId: string | null) {
     const invitableIds = listInvitableIds(newProjectId);
+    const clientIds = projects.find(({ id }) => id === newProjectId)?.clientUserIds ?? [];
+    const nextIds =
+      participantIds.length === 0 && isStaff(currentUser) ? clientIds : participantIds;
     projectField.onChange(newProjectId);
-    participantsField.onChange(participantIds.filter((userId) => invitableIds.includes(userId)));
+    participantsField.onChange(nextIds.filter((userId) => invitableIds.includes(userId)));
   }
 
   const projectOptions = projects
