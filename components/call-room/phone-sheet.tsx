@@ -47,7 +47,7 @@ export function PhoneSheet({ call, onDial, onClose }: PhoneSheetProps) {
               title={displayName}
               subtitle={phoneUrl ? phone : t('callRoom.phone.noNumber')}
               leading={<Avatar name={displayName} />}
-              trailing={phoneUrl ? <Icon name="call" tone="accent" /> : null}
+              accessory={phoneUrl ? <Icon name="call" tone="accent" /> : null}
               hasChevron={false}
               onPress={phoneUrl ? () => dialNumber(phoneUrl) : undefined}
             />

@@ -16,7 +16,12 @@ async function joinOffline({ t, pressButton, setOffline }: BrowserDevice) {
 }
 
 export const callRoomScreens: Screen[] = [
-  { name: 'call-room-lobby', role: 'admin', route: ROOM_ROUTE },
+  {
+    name: 'call-room-lobby',
+    role: 'admin',
+    route: ROOM_ROUTE,
+    steps: ({ page }) => page.locator('video').waitFor(),
+  },
   { name: 'call-room-cancelled', role: 'admin', route: `/calls/${SAMPLE_CALL_IDS.cancelled}/room` },
   { name: 'call-room-waiting', role: 'admin', route: ROOM_ROUTE, steps: joinCall },
   {

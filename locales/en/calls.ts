@@ -71,6 +71,7 @@ export const callsTexts = {
     loading: 'Finding times that suit everyone',
     needsParticipants: 'Choose who to talk to, and their free times will appear here.',
     suggested: 'Suggested times',
+    night: 'At night, your time',
     chooseDate: 'Choose a date',
     otherTime: 'Another time',
     none: 'No time suits everyone on this day.',

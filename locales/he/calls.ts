@@ -75,6 +75,7 @@ export const callsTexts: Translation<typeof english> = {
     loading: 'מחפשים מועדים שמתאימים לכולם',
     needsParticipants: 'אחרי בחירת המשתתפים יופיעו כאן המועדים הפנויים.',
     suggested: 'מועדים מוצעים',
+    night: 'בלילה, לפי השעון שלך',
     chooseDate: 'בחירת תאריך',
     otherTime: 'שעה אחרת',
     none: 'אין ביום הזה שעה שמתאימה לכולם.',

@@ -9,7 +9,7 @@ import type { useSlotCalendar } from '@/hooks/calls/use-slot-calendar';
 import { useFormat } from '@/hooks/use-format';
 import { useTheme } from '@/hooks/use-theme';
 import { getLocalDate } from '@/lib/calls/local-time';
-import { listSuggestedSlots } from '@/lib/calls/suggestions';
+import { isNightSlot, listSuggestedSlots } from '@/lib/calls/suggestions';
 import { getErrorMessage } from '@/lib/i18n/error-messages';
 
 import { SlotGrid } from './slot-grid';
@@ -39,7 +39,33 @@ export function DaySlots({ calendar, value, canChooseAnyTime, onChange }: DaySlo
   const isValueBookable = canChooseAnyTime || freeSlots.includes(value);
   if (value && isValueBookable && getLocalDate(value) === selectedDate) slots.add(value);
   if (slots.size > 0 && !isLoading) {
-    return <SlotGrid slots={[...slots].sort()} value={value} onChange={onChange} />;
+    const nightSlots = [...slots].filter(isNightSlot).sort();
+    const daytimeSlots = [...slots].filter((slot) => !isNightSlot(slot)).sort();
+    return (
+      <Column gap="sm">
+        {daytimeSlots.length > 0 && (
+          <SlotGrid
+            label={t('calls.slots.suggested')}
+            slots={daytimeSlots}
+            value={value}
+            onChange={onChange}
+          />
+        )}
+        {nightSlots.length > 0 && (
+          <>
+            <Text variant="caption" tone="muted" align="center">
+              {t('calls.slots.night')}
+            </Text>
+            <SlotGrid
+              label={t('calls.slots.night')}
+              slots={nightSlots}
+              value={value}
+              onChange={onChange}
+            />
+          </>
+        )}
+      </Column>
+    );
   }
 
   return (

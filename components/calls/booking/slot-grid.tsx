@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
@@ -10,18 +9,18 @@ import { createThemedStyles } from '@/hooks/use-theme';
 const CELL_PADDING = 3;
 
 interface SlotGridProps {
+  label: string;
   slots: readonly string[];
   value: string;
   onChange: (startsAt: string) => void;
 }
 
-export function SlotGrid({ slots, value, onChange }: SlotGridProps) {
-  const { t } = useTranslation();
+export function SlotGrid({ label, slots, value, onChange }: SlotGridProps) {
   const { formatTime } = useFormat();
   const styles = useStyles();
 
   return (
-    <View role="radiogroup" aria-label={t('calls.slots.suggested')} style={styles.grid}>
+    <View role="radiogroup" aria-label={label} style={styles.grid}>
       {slots.map((slot) => (
         <Touchable
           key={slot}

@@ -13,9 +13,9 @@ const STYLES = {
   card: 'padding:28px 24px;border:1px solid #DFDCD3;border-radius:16px;background:#FFFEFB',
   heading: `margin:0;${SERIF};font-size:26px;line-height:1.25`,
   paragraph: 'margin:12px 0 0',
-  details: 'width:100%;margin-top:20px;border-collapse:collapse;font-size:16px',
-  label: 'width:28%;padding:10px 0;border-top:1px solid #DFDCD3;color:#5F6668;vertical-align:top',
-  value: 'padding:10px 8px;border-top:1px solid #DFDCD3;vertical-align:top',
+  details: 'margin-top:20px',
+  detail: 'padding:10px 0;border-top:1px solid #DFDCD3;font-size:16px',
+  label: 'color:#5F6668;font-size:15px',
   button:
     'display:inline-block;margin-top:24px;padding:13px 24px;border-radius:14px;background:#2F5D62;color:#FFFFFF;font-weight:600;text-decoration:none',
   footnote: 'margin:24px 0 0;color:#5F6668;font-size:14px',
@@ -31,14 +31,12 @@ function renderDetails(details: MailContent['details'] = []): Html | undefined {
   if (details.length === 0) return undefined;
   const rows = details.map(
     ({ label, value }) =>
-      html`<tr>
-        <td style="${STYLES.label}"><span dir="auto">${label}</span></td>
-        <td style="${STYLES.value}"><span dir="auto">${renderLines(value)}</span></td>
-      </tr>`,
+      html`<div style="${STYLES.detail}">
+        <span dir="auto" style="${STYLES.label}">${label}</span><br />
+        <span dir="auto">${renderLines(value)}</span>
+      </div>`,
   );
-  return html`<table style="${STYLES.details}">
-    ${rows}
-  </table>`;
+  return html`<div style="${STYLES.details}">${rows}</div>`;
 }
 
 export function renderMailHtml(
