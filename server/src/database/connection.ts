@@ -9,6 +9,7 @@ export type Database = NodePgDatabase;
 export type PooledDatabase = Database & { $client: pg.Pool };
 
 const CONNECT_TIMEOUT_MS = 10_000;
+const IDLE_TIMEOUT_MS = 60 * 60_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 export const LOCK_TIMEOUT_MS = 5_000;
 const STATEMENT_TIMEOUT_MS = 30_000;
@@ -31,6 +32,8 @@ export function createPool(
     keepAlive: true,
     // The system's default takes two hours to notice that a LISTEN connection has gone silent.
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    // A new connection must prepare and plan every statement again.
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     lock_timeout: LOCK_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
