@@ -2,10 +2,7 @@ import type { ServerToClientEvents } from '@traklin/domain/socket-events';
 import { useEffect } from 'react';
 import type { Socket } from 'socket.io-client';
 
-import type { EmitEvent } from '@/lib/api/socket';
-
 import { useAppClient } from './use-app-client';
-import { useStoreSelector } from './use-store-selector';
 
 export function useSocketEvent<Event extends keyof ServerToClientEvents>(
   event: Event,
@@ -18,12 +15,4 @@ export function useSocketEvent<Event extends keyof ServerToClientEvents>(
     socket.on<string>(event, handler);
     return () => void socket.off<string>(event, handler);
   }, [socket, event, handler]);
-}
-
-export function useIsSocketConnected(): boolean {
-  return useStoreSelector((state) => state.sync.isSocketConnected);
-}
-
-export function useEmit(): EmitEvent {
-  return useAppClient().emitEvent;
 }

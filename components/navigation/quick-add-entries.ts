@@ -3,24 +3,19 @@ import type { ComponentType } from 'react';
 import { StartTimerSheet } from '@/components/time/start-timer-sheet';
 
 import { TaskSheet } from '@/components/tasks/task-sheet';
-
-export const QUICK_ADD_ICONS = {
-  photo: 'camera-outline',
-  item: 'bed-outline',
-  task: 'checkbox-outline',
-  timer: 'stopwatch-outline',
-  call: 'videocam-outline',
-} as const;
-
-export type QuickAddKind = keyof typeof QUICK_ADD_ICONS;
+import type { IconName } from '@/constants/icons';
+import type { englishTexts } from '@/locales/en';
 
 /** An entry opens either a route or a sheet. */
-export type QuickAddEntry = { href: Href } | { Sheet: ComponentType<{ onClose: () => void }> };
+export type QuickAddEntry = {
+  name: keyof typeof englishTexts.navigation.quickAdd;
+  icon: IconName;
+} & ({ href: Href } | { Sheet: ComponentType<{ onClose: () => void }> });
 
-export const QUICK_ADD_ENTRIES: Partial<Record<QuickAddKind, QuickAddEntry>> = {
-  photo: { href: '/camera' },
-  item: { href: '/items/new' },
-  task: { Sheet: TaskSheet },
-  timer: { Sheet: StartTimerSheet },
-  call: { href: '/calls/new' },
-};
+export const QUICK_ADD_ENTRIES: QuickAddEntry[] = [
+  { name: 'photo', icon: 'camera-outline', href: '/camera' },
+  { name: 'item', icon: 'bed-outline', href: '/items/new' },
+  { name: 'task', icon: 'checkbox-outline', Sheet: TaskSheet },
+  { name: 'timer', icon: 'stopwatch-outline', Sheet: StartTimerSheet },
+  { name: 'call', icon: 'videocam-outline', href: '/calls/new' },
+];

@@ -13,14 +13,7 @@ import { QUICK_ADD_SIZE, RADIUS, SCREEN_PADDING, SPACING } from '@/constants/lay
 import { useOverlayTransition } from '@/hooks/use-overlay-transition';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-import {
-  QUICK_ADD_ENTRIES,
-  QUICK_ADD_ICONS,
-  type QuickAddEntry,
-  type QuickAddKind,
-} from './quick-add-entries';
-
-const QUICK_ADD_KINDS = Object.keys(QUICK_ADD_ICONS) as QuickAddKind[];
+import { QUICK_ADD_ENTRIES, type QuickAddEntry } from './quick-add-entries';
 
 export function QuickAdd({ tabBarHeight }: { tabBarHeight: number }) {
   const { t } = useTranslation();
@@ -89,19 +82,14 @@ function QuickAddMenu({ bottom, onSelect, onClose }: QuickAddMenuProps) {
       >
         <Animated.View style={[styles.menu, menuStyle]}>
           <RowGroup>
-            {QUICK_ADD_KINDS.map((kind) => {
-              const entry = QUICK_ADD_ENTRIES[kind];
-              return (
-                entry && (
-                  <ListRow
-                    key={kind}
-                    icon={QUICK_ADD_ICONS[kind]}
-                    title={t(`navigation.quickAdd.${kind}`)}
-                    onPress={() => onSelect(entry)}
-                  />
-                )
-              );
-            })}
+            {QUICK_ADD_ENTRIES.map((entry) => (
+              <ListRow
+                key={entry.name}
+                icon={entry.icon}
+                title={t(`navigation.quickAdd.${entry.name}`)}
+                onPress={() => onSelect(entry)}
+              />
+            ))}
           </RowGroup>
         </Animated.View>
         <IconButton

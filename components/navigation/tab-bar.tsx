@@ -7,6 +7,7 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
+import { TimerBar } from '@/components/time/timer-bar';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -14,7 +15,6 @@ import { RADIUS, READABLE_WIDTH, SPACING } from '@/constants/layout';
 import { useCurrentUser } from '@/hooks/use-account';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-import { TabAccessories } from './tab-accessories';
 import { listTabs, type Tab } from './tabs';
 
 interface TabBarProps extends BottomTabBarProps {
@@ -33,7 +33,7 @@ export function TabBar({ state, navigation, insets, onHeightChange }: TabBarProp
 
   return (
     <View onLayout={handleLayout}>
-      {isStaff(user) && <TabAccessories />}
+      {isStaff(user) && <TimerBar />}
       <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <View role="tablist" style={styles.tabs}>
           {listTabs(user.role).map((tab) => (

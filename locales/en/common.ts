@@ -1,6 +1,5 @@
 export const commonTexts = {
   appName: 'Traklin',
-  add: 'Add',
   all: 'All',
   back: 'Back',
   cancel: 'Cancel',
@@ -24,7 +23,6 @@ export const commonTexts = {
   remove: 'Remove',
   retry: 'Try again',
   save: 'Save',
-  saved: 'Saved',
   search: 'Search',
   seeAll: 'See all',
   send: 'Send',

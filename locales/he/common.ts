@@ -3,7 +3,6 @@ import type { Translation } from '../translation';
 
 export const commonTexts: Translation<typeof english> = {
   appName: 'Traklin',
-  add: 'הוספה',
   all: 'הכול',
   back: 'חזרה',
   cancel: 'ביטול',
@@ -27,7 +26,6 @@ export const commonTexts: Translation<typeof english> = {
   remove: 'הסרה',
   retry: 'ניסיון נוסף',
   save: 'שמירה',
-  saved: 'נשמר',
   search: 'חיפוש',
   seeAll: 'הצגת הכול',
   send: 'שליחה',

@@ -7,8 +7,8 @@ import { getFieldErrorCode } from './field-errors';
 z.config({ customError: getFieldErrorCode });
 
 export const MAX_NAME_LENGTH = 120;
-export const MAX_NOTE_LENGTH = 2_000;
-export const MAX_URL_LENGTH = 2_000;
+const MAX_NOTE_LENGTH = 2_000;
+const MAX_URL_LENGTH = 2_000;
 /** Multiplied by the largest item quantity, this stays below Number.MAX_SAFE_INTEGER. */
 export const MAX_AMOUNT_MINOR = 100_000_000_000;
 
