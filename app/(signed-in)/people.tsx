@@ -5,8 +5,8 @@ import { InviteSheet } from '@/components/account/invite-sheet';
 import { PersonRow } from '@/components/account/person-row';
 import { PersonSheet } from '@/components/account/person-sheet';
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
 import { GroupedList } from '@/components/ui/list';
+import { NoResultsState } from '@/components/ui/no-results-state';
 import { Page } from '@/components/ui/page';
 import { SearchField } from '@/components/ui/search-field';
 import { SectionHeader } from '@/components/ui/section';
@@ -45,13 +45,7 @@ export default function PeopleScreen() {
         renderRow={(person) => (
           <PersonRow person={person} onPress={() => setSelectedId(person.id)} />
         )}
-        empty={
-          <EmptyState
-            icon="search-outline"
-            title={t('common.noResults')}
-            message={t('common.noResultsHint')}
-          />
-        }
+        empty={<NoResultsState />}
       />
       {isInviting && (
         <InviteSheet

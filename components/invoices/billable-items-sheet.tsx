@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
+import { NoResultsState } from '@/components/ui/no-results-state';
 import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet';
 import { useConfirm } from '@/hooks/use-confirm';
@@ -86,11 +87,7 @@ export function BillableItemsSheet({ draft, onAdd, onClose }: BillableItemsSheet
         message={t('invoices.items.emptyHint')}
       />
     ) : (
-      <EmptyState
-        icon="search-outline"
-        title={t('common.noResults')}
-        message={t('common.noResultsHint')}
-      />
+      <NoResultsState />
     );
   const selectedCount = selectedItems.length;
   const addLabel =

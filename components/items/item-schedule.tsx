@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Row } from '@/components/ui/flex';
 import { IconButton } from '@/components/ui/icon-button';
 import { GroupedList } from '@/components/ui/list';
+import { NoResultsState } from '@/components/ui/no-results-state';
 import { SearchField } from '@/components/ui/search-field';
 import { useToday } from '@/hooks/use-clock';
 import { useRecords } from '@/hooks/use-records';
@@ -61,11 +62,7 @@ export function ItemSchedule({ projectId, isEditable }: ItemScheduleProps) {
   );
 
   const emptyState = isSearching ? (
-    <EmptyState
-      icon="search-outline"
-      title={t('common.noResults')}
-      message={t('common.noResultsHint')}
-    />
+    <NoResultsState />
   ) : (
     <EmptyState
       icon="bed-outline"

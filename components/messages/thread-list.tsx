@@ -4,6 +4,7 @@ import { shallowEqual } from 'react-redux';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
+import { NoResultsState } from '@/components/ui/no-results-state';
 import { SearchField } from '@/components/ui/search-field';
 import { useRecords } from '@/hooks/use-records';
 import { useStoreSelector } from '@/hooks/use-store-selector';
@@ -38,11 +39,7 @@ export function ThreadList() {
       }
       empty={
         projectIds.length > 0 ? (
-          <EmptyState
-            icon="search-outline"
-            title={t('common.noResults')}
-            message={t('common.noResultsHint')}
-          />
+          <NoResultsState />
         ) : (
           <EmptyState
             icon="chatbubbles-outline"

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { matchesSearch } from '@/lib/format/search';
 
 import { Button, type ButtonAction } from './button';
-import { EmptyState } from './empty-state';
 import { List } from './list';
+import { NoResultsState } from './no-results-state';
 import type { Option, OptionValue } from './option';
 import { OptionRow } from './option-row';
 import { RowGroup } from './row-group';
@@ -88,13 +88,7 @@ export function OptionSheet<Value extends OptionValue>({
         )}
         getKey={(option) => String(option.value)}
         renderRow={renderOption}
-        empty={
-          <EmptyState
-            icon="search-outline"
-            title={t('common.noResults')}
-            message={t('common.noResultsHint')}
-          />
-        }
+        empty={<NoResultsState />}
       />
     </Sheet>
   );
