@@ -1,5 +1,5 @@
 import { useAction } from './use-action';
-import { useConfirm } from './use-confirm';
+import { useConfirm, type ConfirmOptions } from './use-confirm';
 
 /** Combines a confirmation dialog with `useAction`. */
 export function useConfirmedAction() {
@@ -7,7 +7,7 @@ export function useConfirmedAction() {
   const { runAction, isPending } = useAction();
 
   /** Resolves to whether the user confirmed and `action` succeeded. */
-  async function runConfirmedAction(options: Parameters<typeof confirm>[0], action: () => unknown) {
+  async function runConfirmedAction(options: ConfirmOptions, action: () => unknown) {
     return (await confirm(options)) && runAction(action);
   }
 

@@ -8,9 +8,8 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Skeleton } from '@/components/ui/skeleton';
 import { StatusChip } from '@/components/ui/status-chip';
 import { Text } from '@/components/ui/text';
-import { useAction } from '@/hooks/use-action';
 import { useApi, useEndpointQuery } from '@/hooks/use-api';
-import { useConfirm } from '@/hooks/use-confirm';
+import { useConfirmedAction } from '@/hooks/use-confirmed-action';
 import { useFormat } from '@/hooks/use-format';
 
 export function DeviceList() {
@@ -36,20 +35,21 @@ export function DeviceList() {
 function DeviceRow({ session, onRevoked }: { session: DeviceSession; onRevoked: () => void }) {
   const { t } = useTranslation();
   const { formatInstantDate } = useFormat();
-  const { runAction, isPending } = useAction();
-  const confirm = useConfirm();
+  const { runConfirmedAction, isPending } = useConfirmedAction();
   const callEndpoint = useApi();
   const name = session.deviceName || t('account.devices.unnamed');
 
   async function revokeSession() {
-    const isConfirmed = await confirm({
-      title: t('account.devices.revokeTitle', { name }),
-      message: t('account.devices.revokeMessage'),
-      confirmLabel: t('account.devices.revoke'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    if (await runAction(() => callEndpoint('revokeSession', { id: session.id }))) onRevoked();
+    const isRevoked = await runConfirmedAction(
+      {
+        title: t('account.devices.revokeTitle', { name }),
+        message: t('account.devices.revokeMessage'),
+        confirmLabel: t('account.devices.revoke'),
+        isDestructive: true,
+      },
+      () => callEndpoint('revokeSession', { id: session.id }),
+    );
+    if (isRevoked) onRevoked();
   }
 
   if (session.isCurrent) {

@@ -7,8 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { SPACING } from '@/constants/layout';
-import { useAction } from '@/hooks/use-action';
-import { useConfirm } from '@/hooks/use-confirm';
+import { useConfirmedAction } from '@/hooks/use-confirmed-action';
 import { useRecord } from '@/hooks/use-records';
 import { useWrite } from '@/hooks/use-write';
 
@@ -16,21 +15,21 @@ import { useWrite } from '@/hooks/use-write';
 export function RoomFooter({ room, items }: { room: Room; items: readonly Item[] }) {
   const { t } = useTranslation();
   const submitWrite = useWrite();
-  const confirm = useConfirm();
-  const { runAction } = useAction();
+  const { runConfirmedAction } = useConfirmedAction();
   const project = useRecord('projects', room.projectId);
   const hasClient = Boolean(project?.clientUserIds.length);
   const itemIds = items.filter(isSubmittableDraft).map((item) => item.id);
   const submitLabel = t('rooms.submitDrafts', { count: itemIds.length });
 
   async function submitDrafts() {
-    const isConfirmed = await confirm({
-      title: submitLabel,
-      message: hasClient ? t('rooms.submitHint', { name: room.name }) : t('items.noClient'),
-      confirmLabel: t('common.send'),
-    });
-    if (isConfirmed)
-      await runAction(() => submitWrite('submitRoomDrafts', { id: room.id, itemIds }));
+    await runConfirmedAction(
+      {
+        title: submitLabel,
+        message: hasClient ? t('rooms.submitHint', { name: room.name }) : t('items.noClient'),
+        confirmLabel: t('common.send'),
+      },
+      () => submitWrite('submitRoomDrafts', { id: room.id, itemIds }),
+    );
   }
 
   if (items.length === 0) {

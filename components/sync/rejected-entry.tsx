@@ -6,9 +6,8 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { listEditableFields, listEnteredFields } from '@/hooks/sync/entry-fields';
 import { useFieldFormatter } from '@/hooks/sync/use-field-formatter';
-import { useAction } from '@/hooks/use-action';
 import { useAppClient } from '@/hooks/use-app-client';
-import { useConfirm } from '@/hooks/use-confirm';
+import { useConfirmedAction } from '@/hooks/use-confirmed-action';
 import { useFormat } from '@/hooks/use-format';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { getErrorMessage } from '@/lib/i18n/error-messages';
@@ -75,17 +74,18 @@ function EnteredValues({ entry, values }: { entry: OutboxEntry; values: OutboxEn
 function RejectionActions({ entry, onEdit }: RejectedEntryProps) {
   const { t } = useTranslation();
   const { retryEntry, discardEntry } = useAppClient();
-  const { runAction } = useAction();
-  const confirm = useConfirm();
+  const { runConfirmedAction } = useConfirmedAction();
 
   async function handleDiscard() {
-    const isConfirmed = await confirm({
-      title: t('sync.discardTitle'),
-      message: t('sync.discardMessage'),
-      confirmLabel: t('sync.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await runAction(() => discardEntry(entry.key));
+    await runConfirmedAction(
+      {
+        title: t('sync.discardTitle'),
+        message: t('sync.discardMessage'),
+        confirmLabel: t('sync.discard'),
+        isDestructive: true,
+      },
+      () => discardEntry(entry.key),
+    );
   }
 
   return (

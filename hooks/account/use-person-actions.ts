@@ -2,27 +2,26 @@ import type { User } from '@traklin/domain/account/records';
 import type { Role } from '@traklin/domain/core/roles';
 import { useTranslation } from 'react-i18next';
 
-import { useAction } from '@/hooks/use-action';
-import { useConfirm } from '@/hooks/use-confirm';
+import { useConfirmedAction } from '@/hooks/use-confirmed-action';
 import { useToast } from '@/hooks/use-toast';
 import { useWrite } from '@/hooks/use-write';
 
 export function usePersonActions({ id, displayName: name, role: currentRole }: User) {
   const { t } = useTranslation();
-  const { runAction, isPending } = useAction();
+  const { runAction, runConfirmedAction, isPending } = useConfirmedAction();
   const { showToast } = useToast();
-  const confirm = useConfirm();
   const submitWrite = useWrite();
 
   async function changeRole(role: Role) {
     if (role === currentRole) return;
-    const isConfirmed = await confirm({
-      title: t('account.people.changeRoleTitle', { name, role: t(`common.roles.${role}`) }),
-      message: t(`account.people.roleDescriptions.${role}`),
-      confirmLabel: t('account.people.changeRole'),
-    });
-    if (!isConfirmed) return;
-    await runAction(() => submitWrite('updateUser', { id, role, was: { role: currentRole } }));
+    await runConfirmedAction(
+      {
+        title: t('account.people.changeRoleTitle', { name, role: t(`common.roles.${role}`) }),
+        message: t(`account.people.roleDescriptions.${role}`),
+        confirmLabel: t('account.people.changeRole'),
+      },
+      () => submitWrite('updateUser', { id, role, was: { role: currentRole } }),
+    );
   }
 
   async function resendInvitation() {
@@ -31,13 +30,15 @@ export function usePersonActions({ id, displayName: name, role: currentRole }: U
   }
 
   async function deactivatePerson() {
-    const isConfirmed = await confirm({
-      title: t('account.people.deactivateTitle', { name }),
-      message: t('account.people.deactivateMessage'),
-      confirmLabel: t('account.people.deactivate'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await runAction(() => submitWrite('deactivateUser', { id }));
+    await runConfirmedAction(
+      {
+        title: t('account.people.deactivateTitle', { name }),
+        message: t('account.people.deactivateMessage'),
+        confirmLabel: t('account.people.deactivate'),
+        isDestructive: true,
+      },
+      () => submitWrite('deactivateUser', { id }),
+    );
   }
 
   function reactivatePerson() {
