@@ -4,6 +4,7 @@ import {
   sumOwedByCurrency,
 } from '@traklin/domain/invoices/figures';
 import type { Invoice } from '@traklin/domain/invoices/records';
+import { sortTotals } from '@traklin/domain/money/totals';
 import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/ui/flex';
@@ -22,10 +23,7 @@ export function BalanceCard({ label, invoices }: { label: string; invoices: read
 
   const unpaidInvoices = invoices.filter((invoice) => getInvoiceBalance(invoice) > 0);
   const pastDueCount = unpaidInvoices.filter((invoice) => isInvoicePastDue(invoice, today)).length;
-  const totals = sumOwedByCurrency(unpaidInvoices).sort(
-    (first, second) =>
-      Number(second.currency === defaultCurrency) - Number(first.currency === defaultCurrency),
-  );
+  const totals = sortTotals(sumOwedByCurrency(unpaidInvoices), defaultCurrency);
 
   return (
     <HeroCard>

@@ -10,8 +10,6 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useFormat } from '@/hooks/use-format';
 
-const BASIS_POINTS_PER_PERCENT = 100;
-
 interface InvoiceLinesProps {
   invoice: Pick<Invoice, 'lines' | 'taxRateBps' | 'currency'>;
   onEditLine?: (index: number) => void;
@@ -20,10 +18,10 @@ interface InvoiceLinesProps {
 /** The lines of an invoice, followed by its totals. */
 export function InvoiceLines({ invoice, onEditLine }: InvoiceLinesProps) {
   const { t } = useTranslation();
-  const { formatMoney, formatNumber } = useFormat();
+  const { formatMoney, formatBasisPoints } = useFormat();
   const { lines, currency } = invoice;
   const { subtotalMinor, taxMinor, totalMinor } = getInvoiceTotals(invoice);
-  const taxPercent = (invoice.taxRateBps ?? 0) / BASIS_POINTS_PER_PERCENT;
+  const taxRateBps = invoice.taxRateBps ?? 0;
 
   return (
     <RowGroup>
@@ -35,15 +33,15 @@ export function InvoiceLines({ invoice, onEditLine }: InvoiceLinesProps) {
           onPress={onEditLine && (() => onEditLine(index))}
         />
       ))}
-      {taxPercent > 0 && (
+      {taxRateBps > 0 && (
         <DetailRow
           label={t('invoices.detail.subtotal')}
           value={formatMoney(subtotalMinor, currency)}
         />
       )}
-      {taxPercent > 0 && (
+      {taxRateBps > 0 && (
         <DetailRow
-          label={t('invoices.detail.tax', { rate: `${formatNumber(taxPercent)}%` })}
+          label={t('invoices.detail.tax', { rate: formatBasisPoints(taxRateBps) })}
           value={formatMoney(taxMinor, currency)}
         />
       )}

@@ -1,5 +1,5 @@
 import type { Item } from '@traklin/domain/items/records';
-import type { Money } from '@traklin/domain/money/totals';
+import { sortTotals, type Money } from '@traklin/domain/money/totals';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,10 +13,7 @@ export function ScheduleTotals({ totals, items }: { totals: Money[]; items: read
   const { t } = useTranslation();
   const { formatMoney, joinParts } = useFormat();
   const { defaultCurrency } = useStudio();
-  const sortedTotals = [
-    ...totals.filter((total) => total.currency === defaultCurrency),
-    ...totals.filter((total) => total.currency !== defaultCurrency),
-  ];
+  const sortedTotals = sortTotals(totals, defaultCurrency);
 
   return (
     <Card gap="xs">

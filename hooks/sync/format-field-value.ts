@@ -55,7 +55,7 @@ function formatPresentValue(field: FieldName, value: unknown, context: ValueCont
     case 'amount':
       return formats.formatMoney(Number(value), currency);
     case 'basisPoints':
-      return `${formats.formatNumber(Number(value) / 100)}%`;
+      return formats.formatBasisPoints(Number(value));
     case 'date':
       return formats.formatDate(String(value));
     case 'instant':

@@ -1,6 +1,7 @@
 import { getMinorDigits, toMajorUnits } from '@traklin/domain/money/currencies';
 
 const BYTES_PER_KILOBYTE = 1024;
+const BASIS_POINTS_PER_PERCENT = 100;
 
 export function createNumberFormats(locale: string) {
   const decimalFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
@@ -34,5 +35,8 @@ export function createNumberFormats(locale: string) {
     formatNumber: (value: number) => decimalFormat.format(value),
     /** `ratio` is 0 to 1. */
     formatPercent: (ratio: number) => percentFormat.format(ratio),
+    /** Formats 1750 as `17.5%`. */
+    formatBasisPoints: (basisPoints: number) =>
+      `${decimalFormat.format(basisPoints / BASIS_POINTS_PER_PERCENT)}%`,
   };
 }

@@ -1,3 +1,5 @@
+import { compareStrings } from '../core/compare';
+
 export interface Money {
   amountMinor: number;
   currency: string;
@@ -11,5 +13,13 @@ export function sumByCurrency(amounts: Iterable<Money>): Money[] {
   }
   return [...totals]
     .map(([currency, amountMinor]) => ({ amountMinor, currency }))
-    .sort((first, second) => (first.currency < second.currency ? -1 : 1));
+    .sort((first, second) => compareStrings(first.currency, second.currency));
+}
+
+/** Moves the total in `firstCurrency` to the front. The others keep their order. */
+export function sortTotals(totals: readonly Money[], firstCurrency: string): Money[] {
+  return [
+    ...totals.filter(({ currency }) => currency === firstCurrency),
+    ...totals.filter(({ currency }) => currency !== firstCurrency),
+  ];
 }
