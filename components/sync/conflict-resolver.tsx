@@ -4,10 +4,10 @@ import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/flex';
 import { Text } from '@/components/ui/text';
 import { VersionComparison } from '@/components/ui/version-comparison';
-import { listEnteredFields } from '@/hooks/sync/entry-fields';
 import { useFieldFormatter } from '@/hooks/sync/use-field-formatter';
 import { useAction } from '@/hooks/use-action';
 import { useAppClient } from '@/hooks/use-app-client';
+import { listEnteredFields } from '@/lib/sync/entry-fields';
 import { buildOverwritingInput } from '@/store/outbox/conflict';
 import type { OutboxEntry } from '@/store/outbox/entry';
 

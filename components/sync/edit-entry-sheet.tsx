@@ -5,13 +5,13 @@ import type { z } from 'zod';
 
 import { FormSheet } from '@/components/ui/form-sheet';
 import { Notice } from '@/components/ui/notice';
-import { listEditableFields } from '@/hooks/sync/entry-fields';
 import { useStudio } from '@/hooks/use-account';
 import { useAppClient } from '@/hooks/use-app-client';
 import { useDevice } from '@/hooks/use-device';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { getErrorMessage } from '@/lib/i18n/error-messages';
+import { listEditableFields } from '@/lib/sync/entry-fields';
 import { selectServerRecord } from '@/store/outbox/conflict';
 import { completeEditedInput } from '@/store/outbox/edited-input';
 import type { OutboxEntry } from '@/store/outbox/entry';

@@ -9,8 +9,8 @@ import { NumberField } from '@/components/ui/number-field';
 import { SwitchField } from '@/components/ui/switch-field';
 import { TextField } from '@/components/ui/text-field';
 import { TimeZoneField } from '@/components/ui/time-zone-field';
-import { FIELD_TYPES, type FieldName } from '@/hooks/sync/entry-fields';
 import type { FieldProps } from '@/hooks/use-field';
+import { FIELD_TYPES, type FieldName } from '@/lib/sync/entry-fields';
 
 import { InstantField } from './instant-field';
 import { ReferenceField } from './reference-field';

@@ -3,20 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/list-row';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { listEnteredFields } from '@/hooks/sync/entry-fields';
 import { useFieldFormatter } from '@/hooks/sync/use-field-formatter';
+import { useInstantFormatter } from '@/hooks/sync/use-instant-formatter';
 import { useFormat } from '@/hooks/use-format';
 import { useStoreSelector } from '@/hooks/use-store-selector';
+import { listEnteredFields } from '@/lib/sync/entry-fields';
 import type { OutboxEntry } from '@/store/outbox/entry';
 import { selectSendableEntries } from '@/store/outbox/selectors';
-
-import { useInstantLabel } from './use-instant-label';
 
 export function PendingEntryRow({ entry }: { entry: OutboxEntry }) {
   const { t } = useTranslation();
   const { joinParts } = useFormat();
   const formatField = useFieldFormatter();
-  const getInstantLabel = useInstantLabel();
+  const formatInstant = useInstantFormatter();
   const isBlocked = useStoreSelector((state) => !selectSendableEntries(state).includes(entry));
   const activeUpload = useStoreSelector((state) => state.outbox.activeUpload);
 
@@ -32,7 +31,7 @@ export function PendingEntryRow({ entry }: { entry: OutboxEntry }) {
       subtitle={joinParts(subject && action, ...details)}
       accessory={
         <Text variant="caption" tone="muted" isTabular>
-          {getInstantLabel(entry.queuedAt)}
+          {formatInstant(entry.queuedAt)}
         </Text>
       }
     >

@@ -4,18 +4,18 @@ import { Button } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/flex';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { listEditableFields, listEnteredFields } from '@/hooks/sync/entry-fields';
 import { useFieldFormatter } from '@/hooks/sync/use-field-formatter';
+import { useInstantFormatter } from '@/hooks/sync/use-instant-formatter';
 import { useAppClient } from '@/hooks/use-app-client';
 import { useConfirmedAction } from '@/hooks/use-confirmed-action';
 import { useFormat } from '@/hooks/use-format';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { getErrorMessage } from '@/lib/i18n/error-messages';
+import { listEditableFields, listEnteredFields } from '@/lib/sync/entry-fields';
 import { listConflictingFields, selectServerRecord } from '@/store/outbox/conflict';
 import type { OutboxEntry } from '@/store/outbox/entry';
 
 import { ConflictResolver } from './conflict-resolver';
-import { useInstantLabel } from './use-instant-label';
 
 interface RejectedEntryProps {
   entry: OutboxEntry;
@@ -26,7 +26,7 @@ interface RejectedEntryProps {
 export function RejectedEntry({ entry, onEdit }: RejectedEntryProps) {
   const { t } = useTranslation();
   const { joinParts } = useFormat();
-  const getInstantLabel = useInstantLabel();
+  const formatInstant = useInstantFormatter();
   const serverRecord = useStoreSelector((state) => selectServerRecord(state, entry));
   const action = t(`sync.writes.${entry.endpointName}`);
 
@@ -37,7 +37,7 @@ export function RejectedEntry({ entry, onEdit }: RejectedEntryProps) {
           {entry.subject || action}
         </Text>
         <Text variant="caption" tone="muted">
-          {joinParts(entry.subject && action, getInstantLabel(entry.queuedAt))}
+          {joinParts(entry.subject && action, formatInstant(entry.queuedAt))}
         </Text>
       </Column>
       {serverRecord && listConflictingFields(entry, serverRecord).length > 0 ? (

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/flex';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
+import { useInstantFormatter } from '@/hooks/sync/use-instant-formatter';
 import { useAction } from '@/hooks/use-action';
 import { useAppClient } from '@/hooks/use-app-client';
 import { useStoreSelector } from '@/hooks/use-store-selector';
@@ -12,13 +13,12 @@ import { selectLastSyncedAt } from '@/store/records/selectors';
 import { selectSyncSummary } from '@/store/sync/selectors';
 
 import { SYNC_APPEARANCES } from './sync-appearance';
-import { useInstantLabel } from './use-instant-label';
 
 export function SyncStatusCard() {
   const { t } = useTranslation();
   const summary = useStoreSelector(selectSyncSummary);
   const syncedAt = useStoreSelector(selectLastSyncedAt);
-  const getInstantLabel = useInstantLabel();
+  const formatInstant = useInstantFormatter();
   const { syncNow } = useAppClient();
   const { runAction, isPending } = useAction();
   const hasFailed = summary === 'failed' || summary === 'offline' || summary === 'storageFull';
@@ -31,7 +31,7 @@ export function SyncStatusCard() {
           <Text variant="subheading">{t(`sync.status.${summary}`)}</Text>
           {syncedAt && (
             <Text variant="caption" tone="muted">
-              {t('sync.lastSynced', { time: getInstantLabel(syncedAt) })}
+              {t('sync.lastSynced', { time: formatInstant(syncedAt) })}
             </Text>
           )}
         </Column>

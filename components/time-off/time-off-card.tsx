@@ -9,8 +9,8 @@ import { Column, Row } from '@/components/ui/flex';
 import { IconTile } from '@/components/ui/icon-tile';
 import { StatusChip } from '@/components/ui/status-chip';
 import { Text } from '@/components/ui/text';
-import { useDateRangeLabel } from '@/hooks/time/use-date-range-label';
 import { useCurrentUser } from '@/hooks/use-account';
+import { useDateRangeLabel } from '@/hooks/use-date-range-label';
 import { useFormat } from '@/hooks/use-format';
 import { useRecord } from '@/hooks/use-records';
 

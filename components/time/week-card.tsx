@@ -7,7 +7,7 @@ import { Column, Row } from '@/components/ui/flex';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { WeekStrip } from '@/components/ui/week-strip';
-import { useDateRangeLabel } from '@/hooks/time/use-date-range-label';
+import { useDateRangeLabel } from '@/hooks/use-date-range-label';
 import { useFormat } from '@/hooks/use-format';
 import { formatHoursAndMinutes } from '@/lib/time/clock-format';
 

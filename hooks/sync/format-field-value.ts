@@ -11,9 +11,8 @@ import { getCountryName } from '@/lib/format/countries';
 import type { Formats } from '@/lib/format/formats';
 import { getZoneCity } from '@/lib/format/time-zones';
 import type { Language } from '@/lib/i18n/languages';
+import { FIELD_TYPES, type FieldName } from '@/lib/sync/entry-fields';
 import { getRecordLabel } from '@/store/outbox/build-entry';
-
-import { FIELD_TYPES, type FieldName } from './entry-fields';
 
 const REFERENCE_SUNDAY = '2023-01-01';
 

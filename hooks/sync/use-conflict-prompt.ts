@@ -5,9 +5,9 @@ import { useConfirm } from '@/hooks/use-confirm';
 import { useFormat } from '@/hooks/use-format';
 import { useLanguage } from '@/hooks/use-language';
 import { useAppStore } from '@/hooks/use-store-selector';
+import type { FieldName } from '@/lib/sync/entry-fields';
 import { selectRecordReader } from '@/store/records/selectors';
 
-import type { FieldName } from './entry-fields';
 import { formatFieldValue } from './format-field-value';
 
 type Fields = Record<string, unknown>;

@@ -4,9 +4,9 @@ import { useStudio } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
 import { useLanguage } from '@/hooks/use-language';
 import { useStoreSelector } from '@/hooks/use-store-selector';
+import type { FieldName } from '@/lib/sync/entry-fields';
 import { selectRecordReader } from '@/store/records/selectors';
 
-import type { FieldName } from './entry-fields';
 import { formatFieldValue } from './format-field-value';
 
 /** Returns a function that formats one field of `values`, an amount in `values.currency`. */

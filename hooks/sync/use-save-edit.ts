@@ -4,9 +4,9 @@ import type { EndpointInput } from '@traklin/domain/endpoints';
 import { useAppStore } from '@/hooks/use-store-selector';
 import { useWrite } from '@/hooks/use-write';
 import { hasErrorCode } from '@/lib/api/errors';
+import { listEnteredFields } from '@/lib/sync/entry-fields';
 import { selectRecord } from '@/store/records/selectors';
 
-import { listEnteredFields } from './entry-fields';
 import { useConflictPrompt } from './use-conflict-prompt';
 
 const EDITED_KINDS = {

@@ -1,9 +1,9 @@
 import { isStaff } from '@traklin/domain/core/roles';
 
 import { ClientHome } from '@/components/portal/client-home';
-import { ProjectsScreen } from '@/components/projects/projects-screen';
+import { ProjectsPage } from '@/components/projects/projects-page';
 import { useCurrentUser } from '@/hooks/use-account';
 
 export default function HomeScreen() {
-  return isStaff(useCurrentUser()) ? <ProjectsScreen /> : <ClientHome />;
+  return isStaff(useCurrentUser()) ? <ProjectsPage /> : <ClientHome />;
 }

@@ -1,7 +1,7 @@
 import type { DateRange } from '@traklin/domain/time/timesheet';
 
-import { useToday } from '@/hooks/use-clock';
-import { useFormat } from '@/hooks/use-format';
+import { useToday } from './use-clock';
+import { useFormat } from './use-format';
 
 /** Includes the year only when the range ends in another one. */
 export function useDateRangeLabel({ startDate, endDate }: DateRange): string {

@@ -4,7 +4,7 @@ import { useNow } from '@/hooks/use-clock';
 import { useFormat } from '@/hooks/use-format';
 
 /** Returns a function that formats an instant as a time, with its date unless that is today. */
-export function useInstantLabel(): (instant: string) => string {
+export function useInstantFormatter(): (instant: string) => string {
   const now = useNow();
   const { formatTime, formatDateTime } = useFormat();
   return (instant) =>

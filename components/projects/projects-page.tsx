@@ -18,7 +18,7 @@ import { CreateProjectSheet } from './create-project-sheet';
 import { ProjectCard } from './project-card';
 import { StudioSummary } from './studio-summary';
 
-export function ProjectsScreen() {
+export function ProjectsPage() {
   const { t } = useTranslation();
   const today = useToday();
   const projects = useStoreSelector(selectSortedProjects);
