@@ -7,7 +7,7 @@ import { Text } from './text';
 
 const MAX_COUNT = 99;
 
-/** A count of things that await the user. Renders nothing for zero. */
+/** A count of records that await the user. Renders nothing for zero. */
 export function Badge({ count }: { count: number }) {
   const styles = useStyles();
   if (count === 0) return null;

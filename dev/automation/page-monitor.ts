@@ -2,11 +2,11 @@ import type { Page, Request } from '@playwright/test';
 
 /** Chromium logs every refused or failed request, which the app handles. */
 const NETWORK_MESSAGE = /^(Failed to load resource|WebSocket connection to)/;
-const QUIET_PERIOD_MS = 200;
+const IDLE_PERIOD_MS = 200;
 const IDLE_TIMEOUT_MS = 5000;
 
 /** Runs in the page. Resolves with whether nothing changed or was loading during `periodMs`. */
-async function observeQuietPeriod(periodMs: number): Promise<boolean> {
+async function observeIdlePeriod(periodMs: number): Promise<boolean> {
   let mutationCount = 0;
   const observer = new MutationObserver(() => mutationCount++);
   observer.observe(document.body, { subtree: true, childList: true, attributes: true });
@@ -45,8 +45,8 @@ export function monitorPage(page: Page) {
     async waitUntilIdle(): Promise<void> {
       const deadline = Date.now() + IDLE_TIMEOUT_MS;
       while (Date.now() < deadline) {
-        const isQuiet = await page.evaluate(observeQuietPeriod, QUIET_PERIOD_MS);
-        if (isQuiet && pendingRequests.size === 0) return;
+        const isDocumentIdle = await page.evaluate(observeIdlePeriod, IDLE_PERIOD_MS);
+        if (isDocumentIdle && pendingRequests.size === 0) return;
       }
     },
   };

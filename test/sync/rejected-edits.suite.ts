@@ -10,7 +10,7 @@ import { failRequest, launchMemberApp } from './test-app';
 const toInstant = (day, time) => `2026-03-${day}T${time}:00.000Z`;
 
 /** Logs 09:00 to 10:00 on the 10th from another device, which the app has not pulled. */
-function logMorningElsewhere({ member, projectId }) {
+function createRemoteTimeEntry({ member, projectId }) {
   const interval = { start: toInstant(10, '09:00'), end: toInstant(10, '10:00') };
   return member.call('createTimeEntry', { id: randomUUID(), projectId, ...interval });
 }
@@ -22,7 +22,7 @@ async function findTimeEntry(user, id) {
 test('a rejected time entry that is moved to another date counts on that date', async (testContext) => {
   const fixture = await launchMemberApp(testContext, server);
   const { app, member, projectId } = fixture;
-  await logMorningElsewhere(fixture);
+  await createRemoteTimeEntry(fixture);
   const id = randomUUID();
   const interval = { start: toInstant(10, '09:30'), end: toInstant(10, '11:00') };
   await app.submitWrite('createTimeEntry', { id, projectId, day: '2026-03-10', ...interval });
@@ -35,7 +35,7 @@ test('a rejected time entry that is moved to another date counts on that date', 
 test("a timer's stop follows its rejected start once that is edited", async (testContext) => {
   const fixture = await launchMemberApp(testContext, server);
   const { app, member, projectId } = fixture;
-  await logMorningElsewhere(fixture);
+  await createRemoteTimeEntry(fixture);
   const id = randomUUID();
   app.faults.handleRequest = failRequest;
   await app.submitWrite('createTimeEntry', { id, projectId, start: toInstant(10, '09:30') });

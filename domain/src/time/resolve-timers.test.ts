@@ -61,9 +61,9 @@ function replayTimers(timers, arrivalOrder) {
 }
 
 test('two offline timers keep all their time, counted once, in every arrival order', () => {
-  const halfHours = (max) => fc.integer({ min: 1, max }).map((count) => count * 30);
+  const generateHalfHours = (max) => fc.integer({ min: 1, max }).map((count) => count * 30);
   const property = fc.property(
-    fc.tuple(halfHours(32), halfHours(32), halfHours(60)),
+    fc.tuple(generateHalfHours(32), generateHalfHours(32), generateHalfHours(60)),
     fc.constantFrom(...ARRIVAL_ORDERS),
     ([firstMinutes, secondMinutes, delayMinutes], arrivalOrder) => {
       const start = toInstant('09:00', '2027-03-08');

@@ -21,9 +21,9 @@ export async function downloadFile(request: DownloadRequest) {
         { headers: request.headers, sessionType },
         resetTimeout,
       );
-      const cancel = () => task.cancelAsync();
+      const cancelTask = () => task.cancelAsync();
       // A finished download keeps its progress listener until it is cancelled.
-      return { result: task.downloadAsync().finally(cancel), cancel };
+      return { result: task.downloadAsync().finally(cancelTask), cancel: cancelTask };
     });
     if (!response) throw new Error(`No response from ${request.url}`);
 
@@ -54,9 +54,9 @@ export async function uploadFile(request: UploadRequest) {
         resetTimeout();
         request.onProgress?.(progress.totalBytesSent / progress.totalBytesExpectedToSend);
       });
-      const cancel = () => task.cancelAsync();
+      const cancelTask = () => task.cancelAsync();
       // A failed upload keeps its progress listener until it is cancelled.
-      return { result: task.uploadAsync().finally(cancel), cancel };
+      return { result: task.uploadAsync().finally(cancelTask), cancel: cancelTask };
     });
     if (!response) throw new Error(`No response from ${request.url}`);
     return { status: response.status, body: response.body };

@@ -3,7 +3,7 @@ import type { RateLimit } from '../rate-limits/rate-limit';
 const QUARTER_HOUR_SECONDS = 15 * 60;
 const HOUR_SECONDS = 60 * 60;
 
-// No limit on logins is keyed by the address alone: a stranger could use it to lock its owner out.
+// No limit on logins is keyed by the address alone: an attacker could use it to lock its owner out.
 
 /** Per network and address. */
 export const LOGIN_FAILURES: RateLimit = {

@@ -12,7 +12,7 @@ import {
   generatePassword,
   logIn,
   requestResetToken,
-} from './helpers';
+} from './fixture';
 
 const requestLogin = (email, password, options?) =>
   server.signedOut.request('login', { email, password }, options);

@@ -6,14 +6,14 @@ import { LINK_REQUESTS } from '@traklin/server/account/limits';
 import { server } from '../../support/shared-server';
 import { generateEmail } from '../../support/studio';
 import {
-  ageLinks,
+  backdateLinks,
   buildInvitation,
   generateNetworkOptions,
   generatePassword,
   logIn,
   requestResetToken,
   takeMailToken,
-} from './helpers';
+} from './fixture';
 
 const { mailbox, signedOut } = server;
 const setPassword = (token: string, password = generatePassword()) =>
@@ -70,7 +70,7 @@ for (const [age, expectedCode] of [
   test(`a reset link that is ${age} old ${expectedCode ? 'has expired' : 'works'}`, async () => {
     const { member } = await server.createStudio();
     const token = await requestResetToken(member);
-    await ageLinks(member, age);
+    await backdateLinks(member, age);
     const { body } = await signedOut.request('setPassword', {
       token,
       password: generatePassword(),
@@ -87,7 +87,7 @@ for (const [age, expectedCode] of [
     const invitation = buildInvitation();
     await (await server.createStudio()).admin.call('inviteUser', invitation);
     const token = await takeMailToken(invitation.email);
-    await ageLinks(invitation, age);
+    await backdateLinks(invitation, age);
     const { body } = await signedOut.request('setPassword', {
       token,
       password: generatePassword(),
@@ -114,13 +114,13 @@ test('a reset for an unknown or deactivated address succeeds and sends nothing',
   }
 });
 
-test("a stranger's reset requests are limited without blocking the owner's", async () => {
+test("another network's reset requests are limited without blocking the owner's", async () => {
   const { email } = (await server.createStudio()).member;
-  const strangerOptions = generateNetworkOptions();
+  const otherNetworkOptions = generateNetworkOptions();
   for (let count = 0; count < LINK_REQUESTS.maxCount; count++)
-    await signedOut.call('requestPasswordReset', { email }, strangerOptions);
+    await signedOut.call('requestPasswordReset', { email }, otherNetworkOptions);
 
-  await assert.rejects(signedOut.call('requestPasswordReset', { email }, strangerOptions), {
+  await assert.rejects(signedOut.call('requestPasswordReset', { email }, otherNetworkOptions), {
     status: 429,
   });
   await assert.doesNotReject(

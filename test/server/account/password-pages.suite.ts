@@ -5,7 +5,13 @@ import { load } from 'cheerio';
 
 import { getMailLink } from '../../support/mailbox';
 import { server } from '../../support/shared-server';
-import { ageLinks, buildInvitation, generatePassword, logIn, requestResetToken } from './helpers';
+import {
+  backdateLinks,
+  buildInvitation,
+  generatePassword,
+  logIn,
+  requestResetToken,
+} from './fixture';
 
 async function openPage(path: string | URL, options = {}) {
   return load(await (await fetch(new URL(path, server.url), options)).text());
@@ -49,7 +55,7 @@ test('an expired invitation offers another', async () => {
   const invitation = buildInvitation();
   await (await server.createStudio()).admin.call('inviteUser', invitation);
   const expiredLink = getMailLink(await server.mailbox.takeMail(invitation.email));
-  await ageLinks(invitation, '15 days');
+  await backdateLinks(invitation, '15 days');
 
   await submitForm(await openPage(expiredLink));
 

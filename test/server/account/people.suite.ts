@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { buildRecord, insertProjectRecords } from '../../support/project-records';
 import { server } from '../../support/shared-server';
-import { buildInvitation, generatePassword, logIn } from './helpers';
+import { buildInvitation, generatePassword, logIn } from './fixture';
 
 test('a member may invite a client and nobody else', async () => {
   const { member } = await server.createStudio();

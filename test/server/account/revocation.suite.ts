@@ -8,7 +8,7 @@ import { createTestClient } from '../../support/api-client';
 import { insertProjectRecords } from '../../support/project-records';
 import { server } from '../../support/shared-server';
 import { waitUntil } from '../../support/wait-until';
-import { generatePassword, logIn, requestResetToken } from './helpers';
+import { generatePassword, logIn, requestResetToken } from './fixture';
 
 const REVOCATIONS = {
   logout: ({ member }) => server.signedOut.call('logout', { refreshToken: member.refreshToken }),

@@ -8,7 +8,7 @@ import {
   logIn,
   requestResetToken,
   takeMailToken,
-} from './helpers';
+} from './fixture';
 
 /** Sets a password from a device in `timeZone` and returns the account's zone. */
 async function setPasswordInZone({ email }, token, timeZone) {

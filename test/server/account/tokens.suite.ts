@@ -5,7 +5,7 @@ import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 
 import { createTestClient } from '../../support/api-client';
 import { server } from '../../support/shared-server';
-import { logIn } from './helpers';
+import { logIn } from './fixture';
 
 const { member } = await server.createStudio();
 
@@ -16,9 +16,9 @@ async function getPullStatus(accessToken: string) {
   return (await createTestClient(server.url, accessToken).request('pullChanges')).status;
 }
 
-function ageSession({ accessToken }, interval: string) {
+function backdateSession({ accessToken }, interval: string) {
   return server.query(
-    `with aged_tokens as (
+    `with backdated_tokens as (
       update refresh_tokens set created_at = created_at - $2::interval where session_id = $1)
     update sessions set last_used_at = last_used_at - $2::interval where id = $1`,
     [decodeJwt(accessToken).sid, interval],
@@ -58,18 +58,21 @@ test('reusing a refresh token after its successor was used ends the session', as
 
 test('using both successors of one refresh token ends the session', async () => {
   const first = await logIn(member);
-  const [ownGrant, stolenGrant] = await Promise.all([refreshSession(first), refreshSession(first)]);
-  await refreshSession(stolenGrant);
+  const [ownGrant, attackerGrant] = await Promise.all([
+    refreshSession(first),
+    refreshSession(first),
+  ]);
+  await refreshSession(attackerGrant);
 
   await assert.rejects(refreshSession(ownGrant), { status: 401 });
-  assert.equal(await getPullStatus(stolenGrant.accessToken), 401);
+  assert.equal(await getPullStatus(attackerGrant.accessToken), 401);
 });
 
 test('a session survives 180 idle days and the nightly pruning', async () => {
   const session = await logIn(member);
-  await ageSession(session, '180 days');
+  await backdateSession(session, '180 days');
   await refreshSession(session);
-  await ageSession(session, '180 days');
+  await backdateSession(session, '180 days');
   await server.query(`select graphile_worker.add_job('prune_credentials')`);
   await server.waitForJobs();
 
@@ -84,7 +87,7 @@ test('a session survives 180 idle days and the nightly pruning', async () => {
 
 test('a session expires after 181 idle days', async () => {
   const session = await logIn(member);
-  await ageSession(session, '181 days 1 minute');
+  await backdateSession(session, '181 days 1 minute');
   await assert.rejects(refreshSession(session), { status: 401 });
 });
 

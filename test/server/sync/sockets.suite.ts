@@ -15,8 +15,8 @@ test('a socket without a valid access token is refused', async () => {
 test("a write's sync event reaches the staff and the project's clients, and nobody else", async () => {
   const studio = await server.createStudio();
   const { task } = await insertProjectRecords(studio);
-  const bystanders = [await studio.addUser('client'), (await server.createStudio()).admin];
-  const bystanderSockets = await Promise.all(bystanders.map((user) => user.connectSocket()));
+  const unaffectedUsers = [await studio.addUser('client'), (await server.createStudio()).admin];
+  const unaffectedSockets = await Promise.all(unaffectedUsers.map((user) => user.connectSocket()));
   const sockets = await Promise.all(
     [studio.member, studio.client].map((user) => user.connectSocket()),
   );
@@ -24,7 +24,7 @@ test("a write's sync event reaches the staff and the project's clients, and nobo
   await studio.admin.call('updateTask', { id: task.id, done: true });
 
   await waitUntil(() => sockets.every((socket) => socket.listPayloads('sync').length === 1));
-  for (const socket of bystanderSockets) {
+  for (const socket of unaffectedSockets) {
     // The acknowledgement follows any event that was sent to this socket before it.
     await socket.emitWithAck('unknown');
     assert.deepEqual(socket.events, []);

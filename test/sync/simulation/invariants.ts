@@ -37,7 +37,7 @@ function assertWritesAppliedOnce({ ledger }) {
   assert.deepEqual(ledger.listRepeatedKeys(), [], 'A write was applied more than once');
 
   for (const [key, write] of ledger.queuedWrites) {
-    if (ledger.isExcused(key)) continue;
+    if (ledger.isRolledBack(key)) continue;
     const label = `${write.endpointName} ${key} of ${write.phone.name}`;
     const entry = selectUnsentEntries(write.phone.getState()).find((unsent) => unsent.key === key);
     if (ledger.countApplications(key) === 0) {

@@ -3,7 +3,7 @@ export function createLedger(eventCounts) {
   let applicationCounts = new Map();
   let backedUpCounts = new Map();
   let acknowledgedSinceBackup = new Set();
-  const excusedKeys = new Set();
+  const rolledBackKeys = new Set();
   const queuedWrites = new Map();
   const savedKinds = new Set();
   const countedWrites = new WeakSet();
@@ -16,7 +16,7 @@ export function createLedger(eventCounts) {
     countApplications,
     listRepeatedKeys: () =>
       [...applicationCounts.keys()].filter((key) => countApplications(key) > 1),
-    isExcused: (writeKey) => excusedKeys.has(writeKey),
+    isRolledBack: (writeKey) => rolledBackKeys.has(writeKey),
     recordAcknowledgement: (writeKey) => acknowledgedSinceBackup.add(writeKey),
 
     countEvent(name) {
@@ -30,7 +30,7 @@ export function createLedger(eventCounts) {
 
     recordRestore() {
       applicationCounts = new Map(backedUpCounts);
-      for (const writeKey of acknowledgedSinceBackup) excusedKeys.add(writeKey);
+      for (const writeKey of acknowledgedSinceBackup) rolledBackKeys.add(writeKey);
     },
 
     /** A server feature that counts the commits of each write key. */

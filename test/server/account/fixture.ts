@@ -40,7 +40,7 @@ export function buildInvitation(fields = {}) {
 }
 
 /** Moves the expiry of the user's links back, as if `interval` had passed. */
-export function ageLinks({ id }, interval: string) {
+export function backdateLinks({ id }, interval: string) {
   return server.query(
     'update password_links set expires_at = expires_at - $2::interval where user_id = $1',
     [id, interval],
