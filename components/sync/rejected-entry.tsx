@@ -74,7 +74,7 @@ function EnteredValues({ entry, values }: { entry: OutboxEntry; values: OutboxEn
 function RejectionActions({ entry, onEdit }: RejectedEntryProps) {
   const { t } = useTranslation();
   const { retryEntry, discardEntry } = useAppClient();
-  const { runConfirmedAction } = useConfirmedAction();
+  const { runAction, runConfirmedAction } = useConfirmedAction();
 
   async function handleDiscard() {
     await runConfirmedAction(
