@@ -4,7 +4,6 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, SPACING, type Spacing } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-import { ColorRail } from './color-rail';
 import { Touchable } from './touchable';
 
 interface CardProps {
@@ -12,7 +11,6 @@ interface CardProps {
   /** With `none`, children are clipped to the corners, so that a photo can reach the edge. */
   padding?: Spacing;
   gap?: Spacing;
-  railColor?: string;
   onPress?: () => void;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -22,7 +20,6 @@ export function Card({
   children,
   padding = 'lg',
   gap = 'md',
-  railColor,
   onPress,
   accessibilityLabel,
   style,
@@ -34,17 +31,11 @@ export function Card({
     padding === 'none' && styles.clipped,
     style,
   ];
-  const content = (
-    <>
-      {railColor && <ColorRail color={railColor} />}
-      {children}
-    </>
-  );
 
-  if (!onPress) return <View style={cardStyle}>{content}</View>;
+  if (!onPress) return <View style={cardStyle}>{children}</View>;
   return (
     <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={cardStyle}>
-      {content}
+      {children}
     </Touchable>
   );
 }

@@ -12,10 +12,9 @@ interface CheckboxProps {
   label: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
-  disabled?: boolean;
 }
 
-export function Checkbox({ label, isChecked, onChange, disabled }: CheckboxProps) {
+export function Checkbox({ label, isChecked, onChange }: CheckboxProps) {
   const styles = useStyles();
 
   function handlePress() {
@@ -28,7 +27,6 @@ export function Checkbox({ label, isChecked, onChange, disabled }: CheckboxProps
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
-      disabled={disabled}
       onPress={handlePress}
       style={styles.target}
     >

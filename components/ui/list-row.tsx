@@ -35,12 +35,11 @@ interface ListRowProps {
   isDestructive?: boolean;
   isDone?: boolean;
   onPress?: () => void;
-  onLongPress?: () => void;
   accessibilityLabel?: string;
 }
 
 export function ListRow(props: ListRowProps) {
-  const { leadingAction, trailingAction, railColor, onPress, onLongPress } = props;
+  const { leadingAction, trailingAction, railColor, onPress } = props;
   const bodyStyle = [
     styles.body,
     Boolean(leadingAction) && styles.afterAction,
@@ -55,7 +54,6 @@ export function ListRow(props: ListRowProps) {
         <Touchable
           aria-label={props.accessibilityLabel}
           onPress={() => onPress()}
-          onLongPress={onLongPress}
           style={bodyStyle}
         >
           <RowContent {...props} />

@@ -11,7 +11,6 @@ export interface SubmitOptions {
   /** The default is "Save". */
   submitLabel?: string;
   isDestructive?: boolean;
-  isSubmitDisabled?: boolean;
   /** Shown above the submit button, such as a running total. */
   footer?: ReactNode;
 }
@@ -20,7 +19,6 @@ export function SubmitFooter({
   submission,
   submitLabel,
   isDestructive,
-  isSubmitDisabled,
   footer,
 }: SubmitOptions & { submission: ReturnType<typeof useSubmit> }) {
   const { t } = useTranslation();
@@ -38,7 +36,6 @@ export function SubmitFooter({
         label={submitLabel ?? t('common.save')}
         variant={isDestructive ? 'dangerSolid' : 'primary'}
         isLoading={submission.isSubmitting}
-        disabled={isSubmitDisabled}
         onPress={submission.submitForm}
       />
     </>
