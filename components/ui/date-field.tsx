@@ -14,17 +14,15 @@ const MIN_WIDTH_WITH_ICON = 360;
 
 interface DateFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   minimumDate?: string;
-  maximumDate?: string;
   placeholder?: string;
   /** Adds a button that stores null. */
   isClearable?: boolean;
 }
 
-/** Returns the phone's date, moved into the allowed range. */
-function getDefaultDate(minimumDate?: string, maximumDate?: string): string {
+/** Returns the phone's date, or `minimumDate` if that is later. */
+function getDefaultDate(minimumDate?: string): string {
   const today = dayjs().format('YYYY-MM-DD');
-  if (minimumDate && today < minimumDate) return minimumDate;
-  return maximumDate && today > maximumDate ? maximumDate : today;
+  return minimumDate && today < minimumDate ? minimumDate : today;
 }
 
 /** Stores `YYYY-MM-DD`. */
@@ -32,7 +30,6 @@ export function DateField<Values extends FieldValues>({
   control,
   name,
   minimumDate,
-  maximumDate,
   isClearable,
   ...pickerProps
 }: DateFieldProps<Values>) {
@@ -48,7 +45,7 @@ export function DateField<Values extends FieldValues>({
         error={error}
         icon={width < MIN_WIDTH_WITH_ICON ? undefined : 'calendar-outline'}
         valueText={value && formatDate(value)}
-        onPress={() => setPickerDate(value || getDefaultDate(minimumDate, maximumDate))}
+        onPress={() => setPickerDate(value || getDefaultDate(minimumDate))}
         onClear={isClearable ? () => onChange(null) : undefined}
       />
       {pickerDate && (
@@ -57,7 +54,6 @@ export function DateField<Values extends FieldValues>({
           title={pickerProps.label}
           initialValue={pickerDate}
           minimumDate={minimumDate}
-          maximumDate={maximumDate}
           onSelect={onChange}
           onClose={() => setPickerDate(null)}
         />

@@ -9,10 +9,7 @@ import type { DateTimePickerProps } from '@/lib/device/date-time-picker';
 import { Button } from './button';
 import { Sheet } from './sheet';
 
-interface DateTimeSheetProps extends Pick<
-  DateTimePickerProps,
-  'mode' | 'minimumDate' | 'maximumDate'
-> {
+interface DateTimeSheetProps extends Pick<DateTimePickerProps, 'mode' | 'minimumDate'> {
   title: string;
   initialValue: string;
   onSelect: (value: string) => void;

@@ -7,7 +7,6 @@ function Picker(props: DateTimePickerProps) {
       type={props.mode}
       defaultValue={props.value}
       min={props.minimumDate}
-      max={props.maximumDate}
       lang={props.locale}
       required
       aria-label={props.accessibilityLabel}

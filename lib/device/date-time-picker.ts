@@ -5,7 +5,6 @@ export interface DateTimePickerProps {
   /** `YYYY-MM-DD` in date mode and `HH:mm` in time mode, so that no time zone can shift it. */
   value: string;
   minimumDate?: string;
-  maximumDate?: string;
   /** A BCP 47 tag. Android's dialog follows the system language instead. */
   locale: string;
   colorScheme: 'light' | 'dark';

@@ -12,13 +12,12 @@ import type { DateTimePicker, DateTimePickerProps } from '../date-time-picker';
 const REFERENCE_DATE = '2024-01-15';
 
 function buildNativeProps(props: DateTimePickerProps) {
-  const { mode, value, minimumDate, maximumDate } = props;
+  const { mode, value, minimumDate } = props;
 
   return {
     mode,
     value: dayjs(mode === 'date' ? `${value}T12:00` : `${REFERENCE_DATE}T${value}`).toDate(),
     minimumDate: minimumDate ? dayjs(minimumDate).startOf('day').toDate() : undefined,
-    maximumDate: maximumDate ? dayjs(maximumDate).endOf('day').toDate() : undefined,
     onChange(event: DateTimePickerEvent, date?: Date) {
       if (event.type !== 'set') return props.onDismiss();
       props.onChange(dayjs(date).format(mode === 'date' ? 'YYYY-MM-DD' : 'HH:mm'));
