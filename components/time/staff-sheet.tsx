@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/avatar';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { useRecords } from '@/hooks/use-records';
-import { compareNames } from '@/lib/format/compare-names';
+import { sortPeople } from '@/lib/account/people';
 
 interface StaffSheetProps {
   selectedUserId: string;
@@ -15,9 +15,8 @@ interface StaffSheetProps {
 /** Lets an admin choose whose timesheet to view. Deactivated staff keep their hours. */
 export function StaffSheet({ selectedUserId, onSelect, onClose }: StaffSheetProps) {
   const { t } = useTranslation();
-  const options = useRecords('users')
+  const options = sortPeople(useRecords('users'))
     .filter((user) => isStaff(user) && user.status !== 'invited')
-    .sort((first, second) => compareNames(first.displayName, second.displayName))
     .map(({ id, displayName }) => ({
       value: id,
       label: displayName,

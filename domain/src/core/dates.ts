@@ -52,3 +52,8 @@ export function getWeekStartDate(date: string, weekStart: WeekStart): string {
 export function addMinutes(instant: string, minuteCount: number): string {
   return dayjs.utc(instant).add(minuteCount, 'minute').toISOString();
 }
+
+/** An offline write keeps its own time, but a phone's clock cannot date it in the future. */
+export function clampToNow(instant: string | undefined, now: string): string {
+  return instant !== undefined && instant < now ? instant : now;
+}

@@ -1,4 +1,4 @@
-import { addMinutes, getDateInZone } from '../core/dates';
+import { addMinutes, clampToNow, getDateInZone } from '../core/dates';
 import { deriveId } from '../core/derived-id';
 import { DomainError } from '../core/domain-error';
 import { requireRecord } from '../core/record-reader';
@@ -10,11 +10,6 @@ import type { Item } from './records';
 import { assertStatusChange } from './statuses';
 
 const UNDO_WINDOW_MINUTES = 10;
-
-/** An offline write keeps its own time, but a phone's clock cannot date it in the future. */
-function clampToNow(at: string | undefined, now: string): string {
-  return at !== undefined && at < now ? at : now;
-}
 
 export function isWithinUndoWindow(movedAt: string, instant: string): boolean {
   return instant <= addMinutes(movedAt, UNDO_WINDOW_MINUTES);

@@ -1,4 +1,4 @@
-import { addMinutes } from '../core/dates';
+import { addMinutes, clampToNow } from '../core/dates';
 import { DomainError } from '../core/domain-error';
 import type { idInputSchema } from '../core/fields';
 import { requireRecord } from '../core/record-reader';
@@ -45,7 +45,7 @@ export const markThreadRead: Rule<typeof markThreadReadSchema> = (
 ) => {
   const thread = requireRecord(records, 'threads', input.id);
   // A marker in the future would report later messages as read.
-  const readUpTo = input.readUpTo && input.readUpTo < now ? input.readUpTo : now;
+  const readUpTo = clampToNow(input.readUpTo, now);
   const marker = {
     id: getReadMarkerId(thread.id, actor.id),
     threadId: thread.id,

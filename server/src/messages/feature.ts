@@ -10,7 +10,7 @@ import { isolateText } from '../mail/content';
 import { emitBanners } from '../notifications/notify-users';
 import { emitToViewers } from '../sockets/emit-to-viewers';
 import type { Write } from '../writes/write';
-import { MESSAGE_TEXTS } from './mail-texts';
+import { messageMailTexts } from './mail-texts';
 import { mailUnreadMessageJob, scheduleUnreadMail } from './unread-mail';
 
 const socketPayloadSchema = z.looseObject({});
@@ -26,7 +26,7 @@ async function emitMessageBanners(write: Write<User | null>, message: Message): 
     kind: 'messages',
     buildContent: ({ language }) => ({
       title: `${isolateText(sender.displayName)} · ${isolateText(project.name)}`,
-      body: message.body || MESSAGE_TEXTS[language].photo,
+      body: message.body || messageMailTexts[language].photo,
       path: `/threads/${thread.id}`,
     }),
   });

@@ -2,14 +2,14 @@ import type { Language } from '@traklin/domain/account/session';
 
 import { isolateText } from '../mail/content';
 
-interface MessageTexts {
+interface MessageMailTexts {
   photo: string;
   openThread: string;
   formatUnreadCount(messageCount: number): string;
   formatSubject(projectName: string): string;
 }
 
-export const MESSAGE_TEXTS: Record<Language, MessageTexts> = {
+export const messageMailTexts: Record<Language, MessageMailTexts> = {
   en: {
     photo: 'Photo',
     openThread: 'Read and reply',

@@ -13,7 +13,7 @@ import { enqueueMail } from '../mail/send-mail';
 import { loadRecords } from '../records/load-records';
 import { runSystemWrite } from '../writes/run-write';
 import type { Write } from '../writes/write';
-import { MESSAGE_TEXTS } from './mail-texts';
+import { messageMailTexts } from './mail-texts';
 import { messages, unreadMails } from './tables';
 
 const UNREAD_DELAY_MINUTES = 10;
@@ -63,7 +63,7 @@ async function buildUnreadMail(
   if (!unreadMessages.some(({ id }) => id === message.id)) return null;
   if (!(await recordUnreadMail(write, recipient.id, message))) return null;
 
-  const texts = MESSAGE_TEXTS[recipient.language];
+  const texts = messageMailTexts[recipient.language];
   return write.readAll((records) => {
     const { projectId } = requireRecord(records, 'threads', message.threadId);
     const project = requireRecord(records, 'projects', projectId);

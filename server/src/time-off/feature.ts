@@ -11,7 +11,11 @@ import { listViewers } from '../records/viewers';
 import type { Write } from '../writes/write';
 import { timeOffMailTexts } from './mail-texts';
 
-function buildMail(request: TimeOffRequest, subject: string, language: Language): MailContent {
+function buildRequestContent(
+  request: TimeOffRequest,
+  subject: string,
+  language: Language,
+): MailContent {
   const texts = timeOffMailTexts[language];
   const dates = [...new Set([request.startDate, request.endDate])].map((date) =>
     formatMailDate(date, language),
@@ -34,8 +38,8 @@ async function notifyAdmins(write: Write<User | null>, request: TimeOffRequest):
     userIds: viewers.map(({ id }) => id).filter((id) => id !== requester.id),
     kind: 'timeOff',
     buildContent({ language }) {
-      const subject = timeOffMailTexts[language].getRequestSubject(requester.displayName);
-      return buildMail(request, subject, language);
+      const subject = timeOffMailTexts[language].formatRequestSubject(requester.displayName);
+      return buildRequestContent(request, subject, language);
     },
   });
 }
@@ -48,7 +52,7 @@ async function notifyRequester(write: Write<User | null>, request: TimeOffReques
     userIds: [userId],
     kind: 'timeOff',
     buildContent: ({ language }) =>
-      buildMail(request, timeOffMailTexts[language].decisionSubjects[status], language),
+      buildRequestContent(request, timeOffMailTexts[language].decisionSubjects[status], language),
   });
 }
 

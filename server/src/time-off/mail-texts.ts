@@ -2,7 +2,7 @@ import type { Language } from '@traklin/domain/account/session';
 import type { TimeOffRequest } from '@traklin/domain/time-off/records';
 
 interface TimeOffMailTexts {
-  getRequestSubject(requesterName: string): string;
+  formatRequestSubject(requesterName: string): string;
   decisionSubjects: Record<'approved' | 'rejected', string>;
   types: Record<TimeOffRequest['type'], string>;
   noteLabel: string;
@@ -11,7 +11,7 @@ interface TimeOffMailTexts {
 
 export const timeOffMailTexts: Record<Language, TimeOffMailTexts> = {
   en: {
-    getRequestSubject: (requesterName) => `Time off requested by ${requesterName}`,
+    formatRequestSubject: (requesterName) => `Time off requested by ${requesterName}`,
     decisionSubjects: {
       approved: 'Your time off was approved',
       rejected: 'Your time off was not approved',
@@ -21,7 +21,7 @@ export const timeOffMailTexts: Record<Language, TimeOffMailTexts> = {
     actionLabel: 'Open Time off',
   },
   he: {
-    getRequestSubject: (requesterName) => `בקשת חופשה מאת ${requesterName}`,
+    formatRequestSubject: (requesterName) => `בקשת חופשה מאת ${requesterName}`,
     decisionSubjects: { approved: 'בקשת החופשה שלך אושרה', rejected: 'בקשת החופשה שלך נדחתה' },
     types: { vacation: 'חופשה', sick: 'מחלה', other: 'היעדרות' },
     noteLabel: 'הערה',
