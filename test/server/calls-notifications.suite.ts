@@ -123,9 +123,14 @@ describe('call notifications', () => {
   test('call:updated reaches every participant, without the notes for a client', async () => {
     const { admin, member, client } = await createCallStudio(server);
     const [{ id }] = await bookCalls(member, [admin, client]);
-    const sockets = await Promise.all([admin.connectSocket(), client.connectSocket()]);
     await member.call('updateCallNotes', { id, notes: 'Budget is tight' });
-    const calls = await Promise.all(sockets.map((socket) => socket.waitForEvent('call:updated')));
+    const sockets = await Promise.all([admin.connectSocket(), client.connectSocket()]);
+    await member.call('updateCall', { id, title: 'Lighting' });
+    const calls = await Promise.all(
+      sockets.map((socket) =>
+        socket.waitForEvent('call:updated', ({ title }) => title === 'Lighting'),
+      ),
+    );
     assert.deepEqual(
       calls.map((call) => call.notes),
       ['Budget is tight', ''],
@@ -164,8 +169,8 @@ describe('call notifications', () => {
     const [{ id }] = await bookCalls(member, [client]);
     const socket = await client.connectSocket();
     await processDueCalls(server.services, getInstant('09:45'));
-    const { title, path } = await socket.waitForEvent('notification');
-    assert.deepEqual([title, path], ['Reminder', `/calls/${id}`]);
+    const { path } = await socket.waitForEvent('notification', ({ title }) => title === 'Reminder');
+    assert.equal(path, `/calls/${id}`);
   });
 
   test('a reminder moves with a reschedule', async () => {

@@ -6,7 +6,7 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 
 import { prepareQuery } from '../database/prepared-query';
 import type { CallerContext } from '../feature';
-import type { UserSocket } from '../sockets/rooms';
+import { getSocketEmitter, type UserSocket } from '../sockets/rooms';
 import { isLiveMember } from './leases';
 import { callMembers } from './tables';
 
@@ -43,7 +43,8 @@ export async function forwardSignal(
   if (recipient?.callId !== sender.callId || !recipient.socketId) {
     throw new DomainError('not_found', `Peer ${toPeerId} is not connected to the sender's room`);
   }
-  services.io
-    .to(recipient.socketId)
-    .emit('call-room:signal', { fromPeerId: sender.peerId, signal });
+  getSocketEmitter(services.io, recipient.socketId).emit('call-room:signal', {
+    fromPeerId: sender.peerId,
+    signal,
+  });
 }

@@ -9,7 +9,7 @@ import type { CallerContext } from '../feature';
 import { listIds } from '../records/by-kind';
 import { listViewers } from '../records/viewers';
 import type { Services } from '../services';
-import { getUserRoom } from '../sockets/rooms';
+import { getSocketEmitter, getUserRoom } from '../sockets/rooms';
 import { isLiveMember } from './leases';
 import { callMembers, type MemberRow } from './tables';
 
@@ -65,5 +65,5 @@ export function emitEjection(
   { socketId, peerId }: MemberRow,
   refusal: RoomRefusal,
 ): void {
-  if (socketId) io.to(socketId).emit('call-room:ejected', { peerId, refusal });
+  if (socketId) getSocketEmitter(io, socketId).emit('call-room:ejected', { peerId, refusal });
 }

@@ -29,3 +29,8 @@ export const getClientsRoom = (studioId: string) => `clients:${studioId}`;
 export function getRoleRoom(user: Omit<Actor, 'id'>): string {
   return isStaff(user) ? getStaffRoom(user.studioId) : getClientsRoom(user.studioId);
 }
+
+/** Addresses one socket. One in this process is reached without a PostgreSQL notification. */
+export function getSocketEmitter(io: SocketServer, socketId: string) {
+  return io.sockets.sockets.has(socketId) ? io.local.to(socketId) : io.to(socketId);
+}
