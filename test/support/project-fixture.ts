@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { parseInput } from '@traklin/domain/core/parse-input';
-import { createArrayReader } from '@traklin/domain/core/record-reader';
-import { endpoints } from '@traklin/domain/endpoints';
+import { createMemoryTables } from './memory-tables';
 
 /** Wednesday, 12:00 in the fixture studio's zone. */
 export const FIXTURE_NOW = '2027-03-10T10:00:00.000Z';
@@ -15,32 +13,14 @@ export function createProjectFixture() {
     role,
     studioId: studio.id,
   }));
-  const recordsByKind = { users: [admin, member, client] };
-  const records = createArrayReader(recordsByKind);
-
-  function removeRecord(kind, id) {
-    recordsByKind[kind] = records.list(kind).filter((record) => record.id !== id);
-  }
-
-  function saveRecord(kind, record) {
-    removeRecord(kind, record.id);
-    recordsByKind[kind].push(record);
-  }
+  const { records, saveRecords, applyRule } = createMemoryTables({
+    studios: [studio],
+    users: [admin, member, client],
+  });
+  const saveRecord = (kind, record) => saveRecords({ [kind]: [record] });
 
   function applyWrite(endpointName, input, { actor = admin, now = FIXTURE_NOW } = {}) {
-    const { rule, input: inputSchema } = endpoints[endpointName];
-    const context = { records, actor, studio, now, writeKey: randomUUID() };
-    const {
-      created = {},
-      updated = {},
-      removed = {},
-    } = rule(parseInput(inputSchema, input), context);
-    for (const [kind, changedRecords] of [...Object.entries(created), ...Object.entries(updated)]) {
-      for (const record of changedRecords) saveRecord(kind, record);
-    }
-    for (const [kind, ids] of Object.entries(removed)) {
-      for (const id of ids) removeRecord(kind, id);
-    }
+    applyRule(endpointName, input, { actor, now });
   }
 
   /** Runs a create endpoint and returns the new record's id. */
