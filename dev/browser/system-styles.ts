@@ -4,6 +4,15 @@ textarea {
   field-sizing: content;
 }
 
+/*
+ * On a phone, a covered screen keeps its layout. The navigators' web versions remove it, and a list
+ * that then measures its rows as 0 px high mounts all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .system-ui {
   color-scheme: light dark;
   box-sizing: border-box;
