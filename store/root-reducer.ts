@@ -5,6 +5,7 @@ import type { KeyValueStorage } from '@/lib/device/storage';
 
 import { outboxSlice } from './outbox/slice';
 import { preferencesSlice } from './preferences/slice';
+import { launchFiguresSlice } from './projects/launch-figures';
 import { createEmptyOverlay, updateOverlay, type Overlay } from './records/overlay';
 import { clearReplica, reduceReplica, type ReplicaState } from './replica/reducer';
 import type { ReplicaStorage } from './replica/replica-storage';
@@ -40,6 +41,7 @@ function combineSlices({ keyValueStorage, replicaStorage, onWriteFailure }: Pers
     version: PREFERENCES_FORMAT_VERSION,
     storage: keyValueStorage,
   };
+  const launchFiguresConfig = { ...sharedConfig, key: 'launch-figures', storage: keyValueStorage };
   const replicaConfig = {
     ...sharedConfig,
     key: 'replica',
@@ -51,6 +53,7 @@ function combineSlices({ keyValueStorage, replicaStorage, onWriteFailure }: Pers
     session: sessionSlice.reducer,
     preferences: persistReducer(preferencesConfig, preferencesSlice.reducer),
     replica: persistReducer(replicaConfig, reduceReplica),
+    launchFigures: persistReducer(launchFiguresConfig, launchFiguresSlice.reducer),
     outbox: outboxSlice.reducer,
     sync: syncSlice.reducer,
   });

@@ -11,10 +11,9 @@ import { ColorRail } from '@/components/ui/color-rail';
 import { Column, Row } from '@/components/ui/flex';
 import { StatusChip } from '@/components/ui/status-chip';
 import { Text } from '@/components/ui/text';
-import { useAreRecordsLoaded } from '@/hooks/use-records';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { getRecordColor } from '@/lib/format/record-color';
-import { selectPreviewItems, selectProjectSummary } from '@/store/projects/selectors';
+import { selectProjectSummary } from '@/store/projects/summaries';
 
 import { ProgressLine } from './progress-summary';
 import { ProjectStatusChip } from './project-status-chip';
@@ -25,22 +24,21 @@ const MIN_PICTURE_COUNT = 3;
 
 export function ProjectCard({ project, today }: { project: Project; today: string }) {
   const { t } = useTranslation();
-  const isLoaded = useAreRecordsLoaded();
-  const previewItems = useStoreSelector((state) => selectPreviewItems(state, project.id));
-  const { progress, overdueCount, awaitingCount } = useStoreSelector(
+  const summary = useStoreSelector(
     (state) => selectProjectSummary(state, project, today),
     shallowEqual,
   );
+  const { progress, overdueCount = 0, awaitingCount = 0, previewFileIds = [] } = summary ?? {};
   const color = getRecordColor(project.id);
 
   return (
     <Card padding="none" gap="none" onPress={() => router.push(`/projects/${project.id}`)}>
-      {previewItems.length >= MIN_PICTURE_COUNT && (
+      {previewFileIds.length >= MIN_PICTURE_COUNT && (
         <View style={styles.pictures}>
-          {previewItems.map((item) => (
+          {previewFileIds.map((fileId, pictureIndex) => (
             <FileImage
-              key={item.id}
-              fileId={item.imageFileId}
+              key={pictureIndex}
+              fileId={fileId}
               variant="thumbnail"
               style={styles.picture}
             />
@@ -63,7 +61,7 @@ export function ProjectCard({ project, today }: { project: Project; today: strin
           </Column>
           {project.status !== 'active' && <ProjectStatusChip status={project.status} />}
         </Row>
-        {isLoaded ? (
+        {progress ? (
           <ProgressLine progress={progress} color={color} />
         ) : (
           <Text variant="label" tone="muted">

@@ -7,11 +7,11 @@ import { Column, Row } from '@/components/ui/flex';
 import { HeroCard } from '@/components/ui/hero-card';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useSaveLaunchFigures } from '@/hooks/projects/use-save-launch-figures';
 import { useStudio } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
-import { useAreRecordsLoaded } from '@/hooks/use-records';
 import { useStoreSelector } from '@/hooks/use-store-selector';
-import { selectStudioSummary } from '@/store/projects/selectors';
+import { selectStudioCounts } from '@/store/projects/summaries';
 
 const FILTERS = ['overdue', 'late', 'awaiting'] as const;
 
@@ -19,8 +19,8 @@ export function StudioSummary({ today }: { today: string }) {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormat();
   const studio = useStudio();
-  const isLoaded = useAreRecordsLoaded();
-  const counts = useStoreSelector((state) => selectStudioSummary(state, today), shallowEqual);
+  const counts = useStoreSelector((state) => selectStudioCounts(state, today), shallowEqual);
+  useSaveLaunchFigures(today);
 
   return (
     <HeroCard>
@@ -38,7 +38,7 @@ export function StudioSummary({ today }: { today: string }) {
             onPress={() => router.push(`/work-list?filter=${filter}`)}
           >
             <Text variant="title" tone="accent" isTabular>
-              {isLoaded ? formatNumber(counts[filter]) : '…'}
+              {counts ? formatNumber(counts[filter]) : '…'}
             </Text>
             <Text variant="small" tone="muted">
               {t(`projects.workLists.${filter}`)}

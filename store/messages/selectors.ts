@@ -1,25 +1,31 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { compareStrings } from '@traklin/domain/core/compare';
-import { getReadMarkerId, isUnread } from '@traklin/domain/messages/read-state';
+import { isUnread } from '@traklin/domain/messages/read-state';
 import type { Message } from '@traklin/domain/messages/records';
 
 import { selectUnsentEntries } from '@/store/outbox/selectors';
+import { memoizeByTables } from '@/store/records/memoize-by-tables';
 import { selectRecord, selectRecords } from '@/store/records/selectors';
 import type { RootState } from '@/store/root-reducer';
 
-// Hashing an id costs more than the rest of an unread count, which runs on every store change.
-const getCachedReadMarkerId = weakMapMemoize(getReadMarkerId);
+function compareMessages(first: Message, second: Message): number {
+  return compareStrings(first.sentAt, second.sentAt) || compareStrings(first.id, second.id);
+}
 
 const sortMessages = weakMapMemoize((messages: readonly Message[]) =>
-  [...messages].sort(
-    (first, second) =>
-      compareStrings(first.sentAt, second.sentAt) || compareStrings(first.id, second.id),
-  ),
+  [...messages].sort(compareMessages),
 );
 
-const filterUnread = weakMapMemoize(
-  (messages: Message[], userId: string, readUpTo: string | undefined) =>
-    messages.filter((message) => isUnread(message, userId, readUpTo)),
+// These two run for every thread of the studio, so they avoid sorting the whole thread.
+const findLastMessage = weakMapMemoize((messages: readonly Message[]) =>
+  messages.length === 0
+    ? undefined
+    : messages.reduce((last, message) => (compareMessages(message, last) > 0 ? message : last)),
+);
+
+const listUnreadMessages = weakMapMemoize(
+  (messages: readonly Message[], userId: string, readUpTo: string | undefined) =>
+    messages.filter((message) => isUnread(message, userId, readUpTo)).sort(compareMessages),
 );
 
 function selectSortedMessages(state: RootState, threadId: string): Message[] {
@@ -39,7 +45,7 @@ export const selectThreadMessages = createSelector(
 );
 
 export function selectLastMessage(state: RootState, threadId: string): Message | undefined {
-  return selectSortedMessages(state, threadId).at(-1);
+  return findLastMessage(selectRecords(state, 'messages', { threadId }));
 }
 
 export function selectUnreadMessages(
@@ -47,8 +53,14 @@ export function selectUnreadMessages(
   threadId: string,
   userId: string,
 ): Message[] {
-  const marker = selectRecord(state, 'readMarkers', getCachedReadMarkerId(threadId, userId));
-  return filterUnread(selectSortedMessages(state, threadId), userId, marker?.readUpTo);
+  const marker = selectRecords(state, 'readMarkers', { threadId }).find(
+    (candidate) => candidate.userId === userId,
+  );
+  return listUnreadMessages(
+    selectRecords(state, 'messages', { threadId }),
+    userId,
+    marker?.readUpTo,
+  );
 }
 
 /** An admin can read every thread, but only those that they belong to count as unread. */
@@ -57,15 +69,17 @@ export function selectUnreadCount(state: RootState, threadId: string, userId: st
   return isMember ? selectUnreadMessages(state, threadId, userId).length : 0;
 }
 
-export function selectTotalUnreadCount(state: RootState, userId: string): number {
-  return selectRecords(state, 'threads').reduce(
-    (total, thread) => total + selectUnreadCount(state, thread.id, userId),
-    0,
-  );
-}
+export const selectTotalUnreadCount = memoizeByTables(
+  ['threads', 'messages', 'readMarkers'],
+  (state, userId: string) =>
+    selectRecords(state, 'threads').reduce(
+      (total, thread) => total + selectUnreadCount(state, thread.id, userId),
+      0,
+    ),
+);
 
 /** The ids of the projects that have a visible thread, most recently active first. */
-export function selectProjectIdsByActivity(state: RootState): string[] {
+export const selectProjectIdsByActivity = memoizeByTables(['threads', 'messages'], (state) => {
   const threads = selectRecords(state, 'threads')
     .map(({ id, projectId }) => ({ projectId, sentAt: selectLastMessage(state, id)?.sentAt ?? '' }))
     .sort(
@@ -74,4 +88,4 @@ export function selectProjectIdsByActivity(state: RootState): string[] {
         compareStrings(first.projectId, second.projectId),
     );
   return [...new Set(threads.map((thread) => thread.projectId))];
-}
+});

@@ -117,7 +117,7 @@ test("a pull that returns after a change of user does not reach the new user's r
   assert.deepEqual(app.listTitles(), []);
 });
 
-test('signing out leaves only the preferences on the phone', async (testContext) => {
+test('signing out leaves no records, tokens or files on the phone', async (testContext) => {
   const { app, projectId } = await launchMemberApp(testContext, server);
   app.faults.handleRequest = failRequest;
   app.disk.files.set('documents/files/thumbnail', new Uint8Array(1));
@@ -126,7 +126,10 @@ test('signing out leaves only the preferences on the phone', async (testContext)
   await app.signOut();
 
   const { tokens, values, files } = app.disk;
-  assert.deepEqual([...tokens.keys(), ...values.keys(), ...files.keys()], ['persist:preferences']);
+  assert.deepEqual([...tokens.keys(), ...values.keys(), ...files.keys()].sort(), [
+    'persist:launch-figures',
+    'persist:preferences',
+  ]);
 });
 
 test('signing out ends the session on the server', async (testContext) => {

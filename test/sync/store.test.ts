@@ -1,4 +1,5 @@
 import './file-cache.suite';
+import './launch-figures.suite';
 import './messages.suite';
 import './network.suite';
 import './outbox.suite';
