@@ -7,7 +7,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { Column, Row } from './flex';
 import { Text } from './text';
 
-const MAX_SIDE_BY_SIDE_LENGTH = 14;
+const MAX_SIDE_BY_SIDE_LENGTH = 12;
 
 /** The user's value of one field next to someone else's. Long values are stacked. */
 export function VersionComparison({ label, ...values }: Comparison) {

@@ -1,6 +1,7 @@
 import type { BrowserDevice } from '../automation/browser-device';
 import { SAMPLE_CALL_IDS } from '../sample/call-ids';
 import type { Screen } from './screen';
+import { waitForVideo } from './wait-for-video';
 
 const ROOM_ROUTE = `/calls/${SAMPLE_CALL_IDS.current}/room`;
 
@@ -20,7 +21,7 @@ export const callRoomScreens: Screen[] = [
     name: 'call-room-lobby',
     role: 'admin',
     route: ROOM_ROUTE,
-    steps: ({ page }) => page.locator('video').waitFor(),
+    steps: waitForVideo,
   },
   { name: 'call-room-cancelled', role: 'admin', route: `/calls/${SAMPLE_CALL_IDS.cancelled}/room` },
   { name: 'call-room-waiting', role: 'admin', route: ROOM_ROUTE, steps: joinCall },

@@ -24,7 +24,7 @@ export const itemsTexts: Translation<typeof english> = {
   beforeTax: 'לפני מע״מ',
   excludesRejected: 'פריטים שנדחו אינם כלולים.',
   excludesHiddenPrices: 'פריטים שמחירם אינו מוצג אינם כלולים.',
-  quantityAndPrice: '{{quantity}} יח׳ × {{price}}',
+  quantityAndPrice: '{{quantity}}\u00A0יח׳\u00A0×\u00A0{{price}}',
   quantityOnly: 'כמות: {{quantity}}',
   priceHidden: 'המחיר מוסתר מהלקוחות',
   viewPicture: 'הצגת התמונה',
