@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { Column, Row } from '@/components/ui/flex';
-import { ProgressBar } from '@/components/ui/progress-bar';
-import { Text } from '@/components/ui/text';
 import type { ExportFormat } from '@/lib/exports/options';
 import type { ExportProgress } from '@/lib/exports/write-export';
+
+import { ExportProgressRow } from './export-progress-row';
 
 interface ExportFooterProps {
   format: ExportFormat;
@@ -24,18 +23,7 @@ export function ExportFooter({
 }: ExportFooterProps) {
   const { t } = useTranslation();
 
-  if (progress) {
-    const stepLabel = t(`exports.progress.${progress.step}`);
-    return (
-      <Row gap="lg">
-        <Column fill gap="sm">
-          <Text variant="label">{stepLabel}</Text>
-          <ProgressBar value={progress.fraction} label={stepLabel} />
-        </Column>
-        <Button variant="neutral" label={t('common.cancel')} onPress={onCancel} />
-      </Row>
-    );
-  }
+  if (progress) return <ExportProgressRow progress={progress} onCancel={onCancel} />;
   const label = hasPictureOverflow
     ? t('exports.shareWithoutPictures')
     : t('exports.share', { format: t(`exports.formats.${format}`) });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/flex';
@@ -20,6 +20,9 @@ const THUMBNAIL_SIZES = {
   portrait: { width: 84, height: 117 },
   landscape: { width: 117, height: 84 },
 };
+
+/** A phone's web view zooms out only to 25%, so the page is drawn larger and then scaled down. */
+const THUMBNAIL_RENDER_SCALE = 3;
 
 /** Shows the file that the options will produce. Pressing a PDF's card previews its pages. */
 export function FileCard({
@@ -45,7 +48,7 @@ export function FileCard({
             {format === 'pdf' && !pagedDocument && <ActivityIndicator color={colors.accent} />}
             {format !== 'pdf' && <Icon name="grid-outline" size={32} tone="accent" />}
             {pagedDocument && (
-              <View style={StyleSheet.absoluteFill}>
+              <View style={styles.page}>
                 <PagePreview pagedDocument={pagedDocument} maxPageCount={1} />
               </View>
             )}
@@ -94,5 +97,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.small,
     backgroundColor: colors.neutralTint,
     pointerEvents: 'none',
+  },
+  page: {
+    width: `${THUMBNAIL_RENDER_SCALE * 100}%`,
+    height: `${THUMBNAIL_RENDER_SCALE * 100}%`,
+    transform: [{ scale: 1 / THUMBNAIL_RENDER_SCALE }],
   },
 }));

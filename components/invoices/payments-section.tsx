@@ -1,10 +1,5 @@
 import { compareStrings } from '@traklin/domain/core/compare';
-import {
-  BANK_TRANSFER_METHOD,
-  RECORDED_METHOD,
-  type Invoice,
-  type Payment,
-} from '@traklin/domain/invoices/records';
+import type { Invoice, Payment } from '@traklin/domain/invoices/records';
 import { useTranslation } from 'react-i18next';
 
 import { Column, Row } from '@/components/ui/flex';
@@ -14,15 +9,11 @@ import { StatusChip } from '@/components/ui/status-chip';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useRecords } from '@/hooks/use-records';
+import { getPaymentMethodKey } from '@/lib/format/payment-method';
 
 import { PaymentActions } from './payment-actions';
 
 const STATUS_TONES = { pending: 'warning', succeeded: 'success', failed: 'danger' } as const;
-
-function getMethodKey(method: string) {
-  if (method === BANK_TRANSFER_METHOD) return 'bankTransfer';
-  return method === RECORDED_METHOD ? 'recorded' : 'online';
-}
 
 export function PaymentsSection({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();
@@ -62,7 +53,7 @@ function PaymentRow({ payment, currency }: { payment: Payment; currency: string 
         <Text variant="caption" tone="muted">
           {joinParts(
             formatInstantDate(payment.at),
-            t(`invoices.payments.${getMethodKey(method)}`),
+            t(getPaymentMethodKey(method)),
             payment.providerRef,
           )}
         </Text>

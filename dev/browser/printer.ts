@@ -9,7 +9,8 @@ export function createPrinter(printServerUrl: string, files: LocalFiles): Printe
       const response = await fetch(url, {
         method: 'POST',
         headers: { 'Content-Type': 'text/html' },
-        body: html,
+        // A string body of several megabytes blocks the page while the request is created.
+        body: new Blob([new TextEncoder().encode(html)]),
       });
       if (!response.ok) throw new Error(`Printing failed: ${await response.text()}`);
       await files.writeBytes(outputPath, new Uint8Array(await response.arrayBuffer()));

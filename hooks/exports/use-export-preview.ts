@@ -7,6 +7,8 @@ import type { ExportServices } from '@/lib/exports/write-export';
 
 /** Lets the sheet or the pressed control render first, and skips previews that a later tap replaces. */
 const PREVIEW_DEBOUNCE_MS = 50;
+/** Lets the share sheet open before a preview that an export interrupted is prepared again. */
+const RESUME_DELAY_MS = 500;
 
 export interface PreviewState {
   /** Null until the first preview is ready, and after a failure. */
@@ -28,8 +30,11 @@ export function useExportPreview(
   // The choices are new objects on each render, so the effect depends on their JSON.
   const choicesJson = JSON.stringify(choices);
   const preparedJsonRef = useRef<string | null>(null);
+  const wasPausedRef = useRef(false);
 
   useEffect(() => {
+    const delayMs = wasPausedRef.current ? RESUME_DELAY_MS : PREVIEW_DEBOUNCE_MS;
+    wasPausedRef.current = isPaused;
     if (isPaused || preparedJsonRef.current === choicesJson) return;
     preparedJsonRef.current = null;
     const job: ExportJob = { ...JSON.parse(choicesJson), source };
@@ -52,7 +57,7 @@ export function useExportPreview(
       if (!signal.aborted) setState({ preview: null, hasFailed: true });
     }
 
-    const timer = setTimeout(() => updatePreview().catch(handleError), PREVIEW_DEBOUNCE_MS);
+    const timer = setTimeout(() => updatePreview().catch(handleError), delayMs);
     return () => {
       clearTimeout(timer);
       controller.abort();

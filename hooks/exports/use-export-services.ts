@@ -9,6 +9,7 @@ import type { LocalFiles } from '@/lib/device/local-files';
 import type { DocumentFonts } from '@/lib/exports/pdf/stylesheet';
 import { createCachedPictureReader } from '@/lib/exports/pictures';
 import type { ExportServices } from '@/lib/exports/write-export';
+import { reduceImage } from '@/lib/files/reduce-image';
 
 async function readFonts(files: LocalFiles): Promise<DocumentFonts> {
   const [regular, semibold, serif] = await Promise.all([
@@ -27,7 +28,9 @@ export function useExportServices(): ExportServices {
     files,
     printer,
     readFonts: () => readFonts(files),
-    readPicture: createCachedPictureReader(readImageDataUri),
+    readPicture: createCachedPictureReader((fileId, variant) =>
+      readImageDataUri(fileId, variant, reduceImage),
+    ),
   }));
   return services;
 }

@@ -5,6 +5,7 @@ import { useDevice } from '@/hooks/use-device';
 import { useFormat } from '@/hooks/use-format';
 import { useToast } from '@/hooks/use-toast';
 import { buildJobDocument, type ExportJob } from '@/lib/exports/export-job';
+import { yieldToEventLoop } from '@/lib/exports/run-in-slices';
 import { MAX_WORKBOOK_ROWS, WorkbookSizeError } from '@/lib/exports/spreadsheet/render-xlsx';
 import { writeExport, type ExportProgress, type ExportServices } from '@/lib/exports/write-export';
 
@@ -30,7 +31,8 @@ export function useShareExport(services: ExportServices) {
 
   async function runExport(job: ExportJob, signal: AbortSignal) {
     // Building a large document blocks the thread, so the progress state must render first.
-    await new Promise((resolve) => setTimeout(resolve));
+    await yieldToEventLoop();
+    if (signal.aborted) return;
     const { document } = buildJobDocument(job);
     const onProgress = (nextProgress: ExportProgress) => {
       if (!signal.aborted) setProgress(nextProgress);

@@ -15,7 +15,7 @@ import { buildItemSchedule } from './documents/item-schedule';
 import { buildOrderStatus } from './documents/order-status';
 import { buildProjectReport } from './documents/project-report';
 import { buildSpecSheets } from './documents/spec-sheets';
-import { buildStudioData } from './documents/studio-data';
+import { buildStudioData } from './documents/studio-data/build-studio-data';
 import { buildTimesheetDocument } from './documents/timesheet';
 import type { ExportDocument } from './model';
 import type { ExportOptions, ExportTarget } from './options';

@@ -1,11 +1,13 @@
+import type { ReducedVariant } from '@traklin/domain/files/images';
+
 import { buildDocument } from './build-document';
 import type { ExportSource } from './documents/context';
 import type { ExportDocument } from './model';
 import type { ExportOptions, ExportTarget } from './options';
-import { planPictures, type PictureVariant } from './pictures';
+import { planPictures } from './pictures';
 
 /** Pictures are inlined in one string, whose size a phone's web view limits. */
-const MAX_PICTURE_COUNTS: Record<PictureVariant, number> = { thumbnail: 600, print: 100 };
+const MAX_PICTURE_COUNTS: Record<ReducedVariant, number> = { thumbnail: 600, print: 100 };
 
 export interface ExportJob {
   target: ExportTarget;

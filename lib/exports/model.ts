@@ -11,7 +11,7 @@ export type Value = { text: string } & (
   | { type: 'duration'; minutes: number }
   | ({ type: 'money' } & Money)
   | { type: 'date'; date: string }
-  | { type: 'instant'; instant: string }
+  | { type: 'instant'; instant: string; timeZone: string }
   | { type: 'status'; tone: Tone }
   | { type: 'link'; url: string }
   | { type: 'picture'; fileId: string | null }
@@ -63,6 +63,8 @@ export interface Table {
   fields: Field[];
   /** Absent from a table that has no PDF form. */
   printColumns?: PrintColumn[];
+  /** Prints the next block on the page on which the table ends. */
+  keepWithNext?: boolean;
   /** A field that is printed below its row, across the page. */
   noteKey?: string;
   groups: RowGroup[];
@@ -93,6 +95,7 @@ export interface Progress {
 
 export interface SpecSheet {
   type: 'specSheet';
+  projectName: string;
   roomName: string;
   itemName: string;
   status: Value;
@@ -102,7 +105,16 @@ export interface SpecSheet {
   description: Fact | null;
 }
 
-export type Block = Table | FactList | Progress | SpecSheet;
+/** A worksheet with no printed form. Its rows are built on demand, because there can be many. */
+export interface DataSheet {
+  type: 'dataSheet';
+  name: string;
+  headings: string[];
+  rowCount: number;
+  iterateRows(): Iterable<(Value | null)[]>;
+}
+
+export type Block = Table | FactList | Progress | SpecSheet | DataSheet;
 
 /** Something that the document leaves out by default for its audience. */
 export interface Omission {
@@ -120,7 +132,7 @@ export interface ExportDocument {
   subject: string;
   /** Joined, with the extension, into the file name. */
   fileNameParts: string[];
-  letterhead: { name: string; details: string[]; logoFileId: string | null };
+  letterhead: { name: string; address: string; details: string[]; logoFileId: string | null };
   /** Shown on every page: studio copy, draft, void or paid. */
   mark: { text: string; tone: Tone } | null;
   facts: Fact[];

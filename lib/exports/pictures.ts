@@ -1,12 +1,11 @@
+import type { ReducedVariant } from '@traklin/domain/files/images';
 import pMap from 'p-map';
 
 import type { Block, ExportDocument, Pictures } from './model';
 import type { ExportFormat } from './options';
 
-export type PictureVariant = 'thumbnail' | 'print';
-
 /** Resolves to a data URI, or to null when the picture is neither stored nor downloadable. */
-export type PictureReader = (fileId: string, variant: PictureVariant) => Promise<string | null>;
+export type PictureReader = (fileId: string, variant: ReducedVariant) => Promise<string | null>;
 
 const READ_CONCURRENCY = 16;
 /** Each progress report renders the export sheet again. */
@@ -15,7 +14,7 @@ const PROGRESS_STEP_COUNT = 6;
 interface PicturePlan {
   /** The distinct pictures of items. */
   fileIds: string[];
-  variant: PictureVariant;
+  variant: ReducedVariant;
   logoFileId: string | null;
 }
 

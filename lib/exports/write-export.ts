@@ -45,15 +45,23 @@ const runInPrintQueue = pLimit(1);
 let exportCount = 0;
 
 async function writeFile(
-  { document, format, paper, signal }: ExportRequest,
-  pictures: Pictures,
+  { document, format, paper, signal, onProgress }: ExportRequest,
+  { pictures, fonts }: { pictures: Pictures; fonts: DocumentFonts },
   path: LocalPath,
-  { files, printer, readFonts }: ExportServices,
+  { files, printer }: ExportServices,
 ): Promise<void> {
-  if (format === 'csv') return files.writeBytes(path, renderCsv(document));
-  if (format === 'xlsx') return files.writeBytes(path, await renderXlsx(document, pictures));
+  const startFraction = format === 'pdf' || pictures.size > 0 ? PICTURE_PROGRESS_RATIO : 0;
+  const reportProgress = (fraction: number) =>
+    onProgress?.({ step: 'rendering', fraction: startFraction + fraction * (1 - startFraction) });
+  reportProgress(0);
 
-  const fonts = await readFonts();
+  if (format === 'csv') return files.writeBytes(path, renderCsv(document));
+  if (format === 'xlsx') {
+    const bytes = await renderXlsx(document, pictures, { signal, onProgress: reportProgress });
+    if (bytes) await files.writeBytes(path, bytes);
+    return;
+  }
+
   await runInPrintQueue(async () => {
     if (signal?.aborted) return;
     const request = {
@@ -73,17 +81,19 @@ export async function writeExport(
   exportCount += 1;
   const directory = `${EXPORTS_DIRECTORY}/${exportCount}` as const;
   const path = `${directory}/${buildFileName(document.fileNameParts, format)}` as const;
-  await services.files.remove(`${EXPORTS_DIRECTORY}/${exportCount - RETAINED_EXPORT_COUNT}`);
 
-  const pictures = await loadPictures(planPictures(document, format), services.readPicture, {
-    signal,
-    onProgress: (fraction) =>
-      onProgress?.({ step: 'pictures', fraction: fraction * PICTURE_PROGRESS_RATIO }),
-  });
+  const [pictures, fonts] = await Promise.all([
+    loadPictures(planPictures(document, format), services.readPicture, {
+      signal,
+      onProgress: (fraction) =>
+        onProgress?.({ step: 'pictures', fraction: fraction * PICTURE_PROGRESS_RATIO }),
+    }),
+    services.readFonts(),
+    services.files.remove(`${EXPORTS_DIRECTORY}/${exportCount - RETAINED_EXPORT_COUNT}`),
+  ]);
   if (signal?.aborted) return null;
 
-  onProgress?.({ step: 'rendering', fraction: PICTURE_PROGRESS_RATIO });
-  await writeFile(request, pictures, path, services);
+  await writeFile(request, { pictures, fonts }, path, services);
   if (signal?.aborted) {
     await services.files.remove(directory);
     return null;

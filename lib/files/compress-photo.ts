@@ -1,8 +1,9 @@
 import { MAX_PHOTO_EDGE_PX } from '@traklin/domain/files/images';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { SaveFormat } from 'expo-image-manipulator';
 
 import { splitFileName } from './file-name';
 import type { LocalFile } from './local-file';
+import { resizeImage } from './resize-image';
 
 const JPEG_QUALITY = 0.82;
 
@@ -22,17 +23,7 @@ export async function compressPhoto(
   photoFormat: PhotoFormat = 'jpeg',
 ): Promise<LocalFile> {
   const { format, extension, mime } = OUTPUTS[photoFormat];
-  const context = ImageManipulator.manipulate(source.uri);
-  // The upright size is known only after decoding.
-  const original = await context.renderAsync();
-  const { width, height } = original;
-  if (Math.max(width, height) > MAX_PHOTO_EDGE_PX) {
-    context.resize(width >= height ? { width: MAX_PHOTO_EDGE_PX } : { height: MAX_PHOTO_EDGE_PX });
-  }
-  const resized = await context.renderAsync();
-  const { uri } = await resized.saveAsync({ format, compress: JPEG_QUALITY });
-
-  // Native bitmaps take tens of megabytes each, so they must not wait for garbage collection.
-  for (const nativeObject of [original, resized, context]) nativeObject.release();
+  const saveOptions = { format, compress: JPEG_QUALITY };
+  const { uri } = await resizeImage(source.uri, MAX_PHOTO_EDGE_PX, saveOptions);
   return { uri, mime, name: splitFileName(source.name).stem + extension };
 }

@@ -25,3 +25,8 @@ export function isolateForeignText(text: string, direction: Direction): string {
   if (direction === 'rtl' && RTL_LETTER.test(text)) return text;
   return isolateText(text, direction);
 }
+
+/** For text that leaves the app: Excel draws Unicode isolates as boxes. */
+export function removeIsolates(text: string): string {
+  return text.replace(/[\u2066-\u2069]/g, '');
+}

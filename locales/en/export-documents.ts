@@ -1,5 +1,8 @@
+import { exportDataTexts } from './export-data';
+
 /** Texts that are printed in documents. Those of the export sheet are in exports.ts. */
 export const exportDocumentTexts = {
+  ...exportDataTexts,
   documents: {
     invoice: 'Invoice',
     itemSchedule: 'Item schedule',
@@ -19,6 +22,7 @@ export const exportDocumentTexts = {
   notSynced: 'Data not yet synced',
   taxNumber: 'Tax no. {{taxNumber}}',
   fields: {
+    ...exportDataTexts.fields,
     project: 'Project',
     client: 'Client',
     clientTaxNumber: 'Client tax no.',
@@ -80,7 +84,7 @@ export const exportDocumentTexts = {
     asDecided: 'Quantities and prices are those at the time of each decision.',
     runningTimer: 'A timer that is still running is not included.',
     invoiceList: 'Drafts are not listed. Void invoices are listed without amounts.',
-    utc: 'Times are in UTC.',
+    timeZone: 'Times are in the studio’s time zone, {{timeZone}}.',
   },
   invoice: {
     paymentRequest: 'Payment request',
@@ -125,29 +129,5 @@ export const exportDocumentTexts = {
     dayTotal: '{{date}} total',
     totalHours: 'Total hours',
     empty: 'No hours were logged on these dates.',
-  },
-  recordKinds: {
-    studios: 'Studio',
-    users: 'People',
-    projects: 'Projects',
-    tasks: 'Tasks',
-    milestones: 'Milestones',
-    rooms: 'Rooms',
-    items: 'Items',
-    stageEvents: 'Stage events',
-    decisions: 'Decisions',
-    timeEntries: 'Time entries',
-    timeOffRequests: 'Time off',
-    invoices: 'Invoices',
-    invoiceLines: 'Invoice lines',
-    payments: 'Payments',
-    threads: 'Threads',
-    messages: 'Messages',
-    readMarkers: 'Read markers',
-    files: 'Files',
-    calls: 'Calls',
-    timeBlocks: 'Blocked time',
-    closures: 'Closures',
-    assistantTurns: 'Assistant',
   },
 };

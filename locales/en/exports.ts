@@ -23,7 +23,8 @@ export const exportsTexts = {
   audiences: { client: 'Client', vendor: 'Vendor', studio: 'Studio' },
   audienceHints: {
     client: 'Hidden prices and their links stay out.',
-    vendor: 'No prices and no client name.',
+    vendor:
+      'No prices and no client name. Choose the vendor below to leave out other vendors’ items.',
     studio: 'Shows drafts and hidden prices. Every page is marked.',
   },
   rooms: 'Rooms',

@@ -1,7 +1,9 @@
 import type { exportDocumentTexts as english } from '../en/export-documents';
 import type { Translation } from '../translation';
+import { exportDataTexts } from './export-data';
 
 export const exportDocumentTexts: Translation<typeof english> = {
+  ...exportDataTexts,
   documents: {
     invoice: 'חשבונית',
     itemSchedule: 'רשימת פריטים',
@@ -21,6 +23,7 @@ export const exportDocumentTexts: Translation<typeof english> = {
   notSynced: 'הנתונים טרם סונכרנו',
   taxNumber: 'ע״מ / ח״פ {{taxNumber}}',
   fields: {
+    ...exportDataTexts.fields,
     project: 'פרויקט',
     client: 'לקוח/ה',
     clientTaxNumber: 'ח״פ או ת״ז',
@@ -83,7 +86,7 @@ export const exportDocumentTexts: Translation<typeof english> = {
     asDecided: 'הכמויות והמחירים נכונים למועד כל החלטה.',
     runningTimer: 'טיימר שעדיין פועל אינו נכלל בדוח.',
     invoiceList: 'טיוטות אינן מופיעות. חשבוניות שבוטלו מופיעות ללא סכומים.',
-    utc: 'השעות לפי UTC.',
+    timeZone: 'השעות לפי אזור הזמן של הסטודיו, {{timeZone}}.',
   },
   invoice: {
     paymentRequest: 'דרישת תשלום',
@@ -128,29 +131,5 @@ export const exportDocumentTexts: Translation<typeof english> = {
     dayTotal: 'סה״כ ל־{{date}}',
     totalHours: 'סה״כ שעות',
     empty: 'לא דווחו שעות בתאריכים האלה.',
-  },
-  recordKinds: {
-    studios: 'סטודיו',
-    users: 'אנשים',
-    projects: 'פרויקטים',
-    tasks: 'משימות',
-    milestones: 'אבני דרך',
-    rooms: 'חדרים',
-    items: 'פריטים',
-    stageEvents: 'שלבי הזמנה',
-    decisions: 'החלטות',
-    timeEntries: 'דיווחי שעות',
-    timeOffRequests: 'חופשות',
-    invoices: 'חשבוניות',
-    invoiceLines: 'שורות חשבונית',
-    payments: 'תשלומים',
-    threads: 'שרשורים',
-    messages: 'הודעות',
-    readMarkers: 'סימוני קריאה',
-    files: 'קבצים',
-    calls: 'שיחות',
-    timeBlocks: 'זמן חסום',
-    closures: 'ימי סגירה',
-    assistantTurns: 'עוזר',
   },
 };

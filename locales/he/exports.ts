@@ -22,7 +22,7 @@ export const exportsTexts: Translation<typeof english> = {
   audiences: { client: 'לקוחות', vendor: 'ספק', studio: 'סטודיו' },
   audienceHints: {
     client: 'ללא מחירים מוסתרים והקישורים שלהם.',
-    vendor: 'ללא מחירים וללא שמות הלקוחות.',
+    vendor: 'ללא מחירים וללא שמות הלקוחות. בחירת ספק למטה תשמיט פריטים של ספקים אחרים.',
     studio: 'כולל טיוטות ומחירים מוסתרים. כל עמוד מסומן.',
   },
   rooms: 'חדרים',

@@ -1,8 +1,10 @@
 import { DomainError } from '@traklin/domain/core/domain-error';
+import type { ReducedVariant } from '@traklin/domain/files/images';
 import type { FileVariant } from '@traklin/domain/files/inputs';
 
 import type { Device } from '@/lib/device/device';
 import type { LocalPath } from '@/lib/device/local-files';
+import type { reduceImage } from '@/lib/files/reduce-image';
 import type { AppClient } from '@/store/app-client';
 import { selectUploadPath } from '@/store/outbox/selectors';
 import { selectRecord } from '@/store/records/selectors';
@@ -85,13 +87,29 @@ export function createFileCache(
     return path && files.getUri(path);
   }
 
-  async function readImageDataUri(fileId: string, variant: FileVariant): Promise<string | null> {
+  async function readJpegDataUri(path: LocalPath): Promise<string> {
+    return `data:image/jpeg;base64,${await files.readBase64(path)}`;
+  }
+
+  /** A larger copy, such as a queued upload, goes through `reduce` and is never read whole. */
+  async function readImageDataUri(
+    fileId: string,
+    variant: ReducedVariant,
+    reduce: typeof reduceImage,
+  ): Promise<string | null> {
+    const variantPath = getCachePath(fileId, variant);
+    // The copy is usually cached, so reading it at once halves the calls to the file system.
+    const cachedDataUri = await readJpegDataUri(variantPath).catch(() => null);
+    if (cachedDataUri) return cachedDataUri;
+
     const path = await loadImage(fileId, variant);
     if (!path) return null;
-    const isReduced =
-      path === getCachePath(fileId, 'print') || path === getCachePath(fileId, 'thumbnail');
-    const originalMime = selectRecord(store.getState(), 'files', fileId)?.mime;
-    return `data:${isReduced ? 'image/jpeg' : originalMime};base64,${await files.readBase64(path)}`;
+    if (path === variantPath || path === getCachePath(fileId, 'thumbnail')) {
+      return readJpegDataUri(path);
+    }
+    const uri = await files.getUri(path);
+    const mime = selectRecord(store.getState(), 'files', fileId)?.mime;
+    return uri && mime ? reduce({ uri, mime }, variant) : null;
   }
 
   return { loadFile, loadImageUri, readImageDataUri, removeFile };

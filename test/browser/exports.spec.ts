@@ -133,7 +133,7 @@ test('the sheet counts the pictures that are not on the phone', async ({ studio,
   );
 });
 
-test("a client's invoice reaches the share sheet in one tap", async ({ studio, openDevice }) => {
+async function openClientInvoice(studio, openDevice) {
   const { projectId } = await createLoft(studio);
   const id = randomUUID();
   const lines = [{ description: 'Design fee', amountMinor: 13_866 }];
@@ -149,6 +149,22 @@ test("a client's invoice reaches the share sheet in one tap", async ({ studio, o
   await studio.admin.call('sendInvoice', { id });
   const device = await openDevice(studio.client);
   await device.openRoute(`/invoices/${id}`);
+  return device;
+}
+
+test('a slow invoice export can be cancelled', async ({ studio, openDevice }) => {
+  const { page, pressButton } = await openClientInvoice(studio, openDevice);
+  await page.route(PRINT_URL, () => {});
+
+  await pressButton('Export PDF');
+  await pressButton('Cancel');
+
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: 'Export PDF' })).toBeEnabled();
+});
+
+test("a client's invoice reaches the share sheet in one tap", async ({ studio, openDevice }) => {
+  const device = await openClientInvoice(studio, openDevice);
 
   await device.pressButton('Export PDF');
 

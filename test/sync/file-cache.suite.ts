@@ -45,6 +45,17 @@ describe('file cache', () => {
     assert.equal(await cache.loadImageUri(fileId, 'full'), thumbnailUri);
   });
 
+  test('offline, an export gets a reduced copy of a full-size photo', async (testContext) => {
+    const { app, cache, fileId } = await launchWithPhoto(testContext);
+    await cache.loadFile(fileId, 'full');
+    app.faults.handleRequest = failRequest;
+    const reduceImage = async ({ uri }, variant) => `${variant} of ${uri}`;
+    assert.match(
+      await cache.readImageDataUri(fileId, 'thumbnail', reduceImage),
+      /^thumbnail of .*full$/,
+    );
+  });
+
   test("a captive portal's page is not cached", async (testContext) => {
     const { app, cache, fileId } = await launchWithPhoto(testContext);
     app.faults.handleRequest = async () =>

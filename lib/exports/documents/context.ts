@@ -54,6 +54,7 @@ export function buildLetterhead(
   context: DocumentContext,
   { name, address, taxNumber }: Pick<Studio, 'name' | 'address' | 'taxNumber'>,
 ): ExportDocument['letterhead'] {
-  const details = [address, formatTaxNumber(context, taxNumber)].filter(Boolean);
-  return { name, details, logoFileId: context.studio.logoFileId };
+  const { phone, logoFileId } = context.studio;
+  const details = [phone, formatTaxNumber(context, taxNumber)].filter(Boolean);
+  return { name, address, details, logoFileId };
 }

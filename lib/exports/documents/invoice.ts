@@ -58,7 +58,11 @@ function buildLineTable(invoice: Invoice, context: DocumentContext): Table {
     type: 'table',
     name: t('exports.documents.invoice'),
     fields: [createField('description'), createField('amount')],
-    printColumns: [{ keys: ['description'], grow: 1 }, { keys: ['amount'] }],
+    printColumns: [
+      { keys: ['description'], grow: 1 },
+      { keys: ['amount'], isNumeric: true },
+    ],
+    keepWithNext: true,
     groups: [{ rows }],
     totals: listTotals(invoice, context),
     emptyText: t('exports.invoice.empty'),

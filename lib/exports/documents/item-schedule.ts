@@ -7,6 +7,7 @@ import type { Room } from '@traklin/domain/rooms/records';
 import type { Field, PrintColumn, Row, TotalRow } from '../model';
 import type { TargetOf } from '../options';
 import { type DocumentContent, type DocumentContext } from './context';
+import { createTotalLines } from './currency-totals';
 import { countHiddenPrices, getUnitPrice, selectItems, type ItemSelection } from './item-selection';
 import { listProjectFacts } from './project-facts';
 import { createFact, createLink, createText } from './values';
@@ -75,7 +76,7 @@ export function buildItemSchedule(
   { projectId }: TargetOf<'itemSchedule'>,
   context: DocumentContext,
 ): DocumentContent {
-  const { records, options, t, createMoney, createNumber } = context;
+  const { records, options, t, createNumber } = context;
   const project = requireRecord(records, 'projects', projectId);
   const selection = selectItems(records.list('items', { projectId }), context);
   const schedule = buildSchedule(records.list('rooms', { projectId }), selection.items);
@@ -84,7 +85,7 @@ export function buildItemSchedule(
 
   const listTotals = (label: string, totals: Money[], isPrimary = false): TotalRow[] =>
     selection.hasPrices
-      ? totals.map((total) => ({ label, values: { total: createMoney(total) }, isPrimary }))
+      ? createTotalLines(totals, context).map((total) => ({ label, values: { total }, isPrimary }))
       : [];
 
   return {
@@ -92,7 +93,10 @@ export function buildItemSchedule(
     facts: [
       ...listProjectFacts(project, context),
       ...createFact(t('exports.fields.items'), [createNumber(selection.items.length)], 0.6),
-      ...createFact(totalLabel, selection.hasPrices ? schedule.totals.map(createMoney) : []),
+      ...createFact(
+        totalLabel,
+        selection.hasPrices ? createTotalLines(schedule.totals, context) : [],
+      ),
     ],
     notes: listNotes(selection, context),
     omissions: selection.omissions,

@@ -17,7 +17,6 @@ import { groupByKey } from './group-by-key';
 import { createFact, createText } from './values';
 
 const FITTED_KEYS = [
-  'quantity',
   'status',
   'ordered',
   'shipped',
@@ -81,10 +80,12 @@ function buildOrderTable(orders: Item[], isOneProject: boolean, context: Documen
       createField('room', { isUnlabeled: true }),
       createField('item', { isEmphasized: true }),
       createField('vendor', { isUnlabeled: true }),
+      createField('quantity'),
       ...FITTED_KEYS.map((key) => createField(key)),
       createField('tracking'),
     ],
     printColumns: [
+      { keys: ['quantity'] },
       itemColumn,
       { keys: ['tracking'], grow: 1 },
       ...FITTED_KEYS.map((key) => ({ keys: [key], isNumeric: key === 'daysLate' })),

@@ -7,6 +7,7 @@ import type { Project } from '@traklin/domain/projects/records';
 import type { Block } from '../model';
 import type { TargetOf } from '../options';
 import { type DocumentContent, type DocumentContext } from './context';
+import { createTotalLines } from './currency-totals';
 import { sumInvoices } from './invoice-list';
 import { selectItems } from './item-selection';
 import { listProjectFacts } from './project-facts';
@@ -29,14 +30,12 @@ function listProgressBlocks(project: Project, { records, formats, t }: DocumentC
 }
 
 /** A member outside the project's team holds none of its invoices, and so gets no balance. */
-function listBalanceBlocks(
-  project: Project,
-  { records, t, createMoney }: DocumentContext,
-): Block[] {
+function listBalanceBlocks(project: Project, context: DocumentContext): Block[] {
+  const { records, t } = context;
   const invoices = records.list('invoices', { projectId: project.id });
   if (!invoices.some(isInvoiceIssued)) return [];
   const facts = (['issued', 'paid', 'owed'] as const).flatMap((key) =>
-    createFact(t(`exports.fields.${key}`), sumInvoices(invoices, key).map(createMoney)),
+    createFact(t(`exports.fields.${key}`), createTotalLines(sumInvoices(invoices, key), context)),
   );
   return [{ type: 'facts', variant: 'figures', heading: t('exports.report.balance'), facts }];
 }

@@ -38,6 +38,7 @@ export function buildSpecSheets(
   const sheets = schedule.rooms.flatMap(({ room, items }) =>
     items.map((item): SpecSheet => ({
       type: 'specSheet',
+      projectName: project.name,
       roomName: room.name,
       itemName: item.name,
       status: context.createItemStatus(item.status),

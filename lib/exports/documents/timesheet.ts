@@ -58,7 +58,7 @@ function buildEntryTable(timesheet: Timesheet, isTeam: boolean, context: Documen
       { keys: ['project', 'person'], grow: 1 },
       { keys: ['note'], grow: 1.6 },
       { keys: ['time'] },
-      { keys: ['hours'] },
+      { keys: ['hours'], isNumeric: true },
     ],
     groups,
     totals: [buildTotal(t('exports.timesheet.totalHours'), timesheet.totalMinutes, true)],

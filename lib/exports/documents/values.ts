@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { InvoiceStatus } from '@traklin/domain/invoices/records';
 import type { ItemStatus } from '@traklin/domain/items/records';
 import type { Money } from '@traklin/domain/money/totals';
@@ -8,6 +9,8 @@ import { INVOICE_STATUS_TONES, ITEM_STATUS_TONES } from '@/constants/status-tone
 import type { Formats } from '@/lib/format/formats';
 
 import type { Fact, Value } from '../model';
+
+const MINUS_SIGN = '\u2212';
 
 export function createText(text: string | null | undefined): Value | null {
   return text ? { type: 'text', text } : null;
@@ -35,36 +38,41 @@ export function createFact(label: string, optionalValues: (Value | null)[], grow
   return values.length > 0 ? [{ label, values, grow }] : [];
 }
 
-/** Returns the constructors of values whose text depends on the document's language. */
+/**
+ * Returns the constructors of values whose text depends on the document's language. Those whose
+ * arguments repeat from row to row are memoized, because translation and Intl are slow on a phone.
+ */
 export function createLocalizedValues(t: TFunction, formats: Formats) {
   return {
-    createNumber: (number: number, tone?: Tone): Value => ({
+    createNumber: weakMapMemoize((number: number, tone?: Tone): Value => ({
       type: 'number',
       text: formats.formatNumber(number),
       number,
       tone,
-    }),
-    createDayCount: (count: number | null): Value | null =>
+    })),
+    createDayCount: weakMapMemoize((count: number | null): Value | null =>
       count === null
         ? null
         : { type: 'number', text: t('common.dayCount', { count }), number: count },
+    ),
     createMoney: (money: Money | null): Value | null =>
       money && {
         type: 'money',
-        text: formats.formatMoney(money.amountMinor, money.currency),
+        text: formats.formatMoney(money.amountMinor, money.currency).replace('-', MINUS_SIGN),
         ...money,
       },
-    createDate: (date: string | null): Value | null =>
+    createDate: weakMapMemoize((date: string | null): Value | null =>
       date === null ? null : { type: 'date', text: formats.formatDate(date), date },
-    createItemStatus: (status: ItemStatus): Value => ({
+    ),
+    createItemStatus: weakMapMemoize((status: ItemStatus): Value => ({
       type: 'status',
       text: t(`items.statuses.${status}`),
       tone: ITEM_STATUS_TONES[status],
-    }),
-    createInvoiceStatus: (status: InvoiceStatus): Value => ({
+    })),
+    createInvoiceStatus: weakMapMemoize((status: InvoiceStatus): Value => ({
       type: 'status',
       text: t(`invoices.status.${status}`),
       tone: INVOICE_STATUS_TONES[status],
-    }),
+    })),
   };
 }

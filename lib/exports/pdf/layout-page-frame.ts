@@ -40,12 +40,17 @@ function layoutMark({ mark }: ExportDocument, variant: 'stamp' | 'badge'): Fragm
   };
 }
 
+/** Returns the parts of each line below the studio's name. */
+function listDetailLines({ letterhead: { address, details } }: ExportDocument): string[][] {
+  return [splitLines(address).filter(Boolean), details].filter((parts) => parts.length > 0);
+}
+
 export function layoutLetterhead(document: ExportDocument, pictures: Pictures, width: number) {
-  const { name, details } = document.letterhead;
+  const { name } = document.letterhead;
   const textWidth = width - LETTERHEAD_LOGO.width - LOGO_GAP;
   const lines = [
     layoutText(name, 'studioName', textWidth),
-    ...details.map((detail) => layoutParts(splitLines(detail), SEPARATOR, 'detail', textWidth)),
+    ...listDetailLines(document).map((parts) => layoutParts(parts, SEPARATOR, 'detail', textWidth)),
   ];
   return layoutBox('letterhead', [
     layoutBox('cell', lines, 'flex:1'),
@@ -54,11 +59,11 @@ export function layoutLetterhead(document: ExportDocument, pictures: Pictures, w
 }
 
 export function layoutRunningHeader(document: ExportDocument, pictures: Pictures, width: number) {
-  const { name, details } = document.letterhead;
+  const { name } = document.letterhead;
   const textWidth = width - RUNNING_LOGO.width - LOGO_GAP - (document.mark ? BADGE.width : 0);
   const lines = [
     layoutText(name, 'runningName', textWidth),
-    layoutParts(details.flatMap(splitLines), SEPARATOR, 'footnote', textWidth),
+    layoutParts(listDetailLines(document).flat(), SEPARATOR, 'footnote', textWidth),
   ];
   return layoutBox('runningHeader', [
     layoutBox('stack', lines, 'flex:1'),

@@ -28,6 +28,8 @@ function layoutBlock(
       return [layoutProgress(block, width)];
     case 'specSheet':
       return [layoutSpecSheet(block, pictures, width)];
+    case 'dataSheet':
+      return [];
   }
 }
 

@@ -2,7 +2,7 @@ import type { Fact, Pictures, SpecSheet } from '../model';
 import { layoutBox, type FlowFragment } from './fragment';
 import { layoutFacts } from './layout-facts';
 import { layoutPicture } from './layout-picture';
-import { layoutText, layoutValue } from './layout-text';
+import { layoutParts, layoutText, layoutValue } from './layout-text';
 
 const FACTS_PER_ROW = 3;
 /** The stylesheet grows the picture from this height until the page is full. */
@@ -24,9 +24,16 @@ export function layoutSpecSheet(sheet: SpecSheet, pictures: Pictures, width: num
   const factRows = [...splitIntoRows(sheet.facts), ...(description ? [[description]] : [])];
   const frame = { variant: 'large', height: MIN_PICTURE_HEIGHT } as const;
 
+  const location = layoutParts(
+    [sheet.projectName, sheet.roomName],
+    ' · ',
+    'groupTitle',
+    width * 0.7,
+  );
+
   const fragment = layoutBox('specSheet', [
     layoutBox('specHeading', [
-      layoutBox('stack', [layoutText(sheet.roomName, 'groupTitle', width * 0.7)], 'flex:1'),
+      layoutBox('stack', [location], 'flex:1'),
       layoutValue(sheet.status, 'strong', width * 0.25),
     ]),
     layoutText(sheet.itemName, 'itemTitle', width),

@@ -4,7 +4,7 @@ import { layoutBox, type Fragment } from './fragment';
 import { layoutPicture, THUMBNAIL_SIZE } from './layout-picture';
 import { estimateValueWidth, layoutParts, layoutText, layoutValue } from './layout-text';
 import { MAX_ENGINE_SCALE } from './page-geometry';
-import { getColumnCss, type TableColumn } from './table-columns';
+import { getColumnCss, getTotalStyleName, type TableColumn } from './table-columns';
 
 const EMPTY_CELL_TEXT = '–';
 const NOTE_INSET = 2 * BOX_STYLES.rowNote.paddingInline + 2;
@@ -58,7 +58,7 @@ export function layoutRow(row: Row, { columns, width, noteKey, pictures }: Table
 export function layoutTotal(total: TotalRow, layout: TableLayout, hasRule: boolean): Fragment {
   const firstIndex = layout.columns.findIndex((column) => column.mainField.key in total.values);
   const isSingleAmount = firstIndex === layout.columns.length - 1;
-  const styleName = total.isPrimary ? 'primaryTotal' : 'strong';
+  const styleName = getTotalStyleName(total);
 
   const cells = layout.columns.slice(firstIndex).map((column) => {
     const value = total.values[column.mainField.key];

@@ -1,4 +1,4 @@
-import type { RowGroup, Table, TotalRow } from '../model';
+import type { RowGroup, Table } from '../model';
 import { joinFragments, layoutBox, type FlowFragment, type Fragment } from './fragment';
 import {
   layoutColumnHeadings,
@@ -8,6 +8,9 @@ import {
 } from './layout-table-rows';
 import { layoutHeading, layoutText } from './layout-text';
 import { resolveColumns } from './table-columns';
+
+/** Rows of one line. Pairing taller rows would leave large gaps at the foot of pages. */
+const MAX_PAIRED_ROW_HEIGHT = 30;
 
 function layoutTableHeading(table: Table, width: number, suffix?: string): Fragment {
   return table.hasHeading
@@ -21,7 +24,11 @@ function layoutGroupHeadings({ title }: RowGroup, width: number, suffix?: string
 }
 
 /** Totals stay on the page of the row that precedes them. */
-function appendTotals(fragments: FlowFragment[], totals: TotalRow[], layout: TableLayout) {
+function appendTotals(
+  fragments: FlowFragment[],
+  { totals = [], keepWithNext }: Pick<Table, 'totals' | 'keepWithNext'>,
+  layout: TableLayout,
+) {
   const lastFragment = fragments.at(-1);
   if (!lastFragment || totals.length === 0) return fragments;
   const firstPrimaryTotal = totals.find((total) => total.isPrimary);
@@ -33,8 +40,18 @@ function appendTotals(fragments: FlowFragment[], totals: TotalRow[], layout: Tab
   return [
     ...fragments.slice(0, -1),
     { ...lastFragment, keepWithNext: true },
-    joinFragments(totalRows),
+    { ...joinFragments(totalRows), keepWithNext },
   ];
+}
+
+/** Keeps the first two and the last two rows together, so that no short row is alone on a page. */
+function pairEdgeRows(rows: FlowFragment[]): FlowFragment[] {
+  return rows.map((row, index) => {
+    const nextRow = rows[index + 1];
+    const isEdgePair = index === 0 || index === rows.length - 2;
+    if (!nextRow || !isEdgePair) return row;
+    return { ...row, keepWithNext: Math.max(row.height, nextRow.height) <= MAX_PAIRED_ROW_HEIGHT };
+  });
 }
 
 function layoutGroup(group: RowGroup, tableHeader: Fragment, layout: TableLayout): FlowFragment[] {
@@ -46,9 +63,9 @@ function layoutGroup(group: RowGroup, tableHeader: Fragment, layout: TableLayout
       keepWithNext: true,
       continuationHeader: tableHeader,
     })),
-    ...group.rows.map((row) => ({ ...layoutRow(row, layout), continuationHeader })),
+    ...pairEdgeRows(group.rows.map((row) => ({ ...layoutRow(row, layout), continuationHeader }))),
   ];
-  return appendTotals(fragments, group.totals ?? [], layout);
+  return appendTotals(fragments, group, layout);
 }
 
 export function layoutTable(
@@ -62,7 +79,7 @@ export function layoutTable(
   if (groups.length === 0) {
     const emptyRow = layoutBox('row', [layoutText(table.emptyText ?? '', 'mutedBody', width)]);
     const emptyTable = joinFragments([heading, layoutBox('columnHeadings', []), emptyRow]);
-    return appendTotals([emptyTable], table.totals ?? [], layout);
+    return appendTotals([emptyTable], table, layout);
   }
 
   const columnHeadings = layoutColumnHeadings(layout);
@@ -73,6 +90,6 @@ export function layoutTable(
   const body = groups.flatMap((group) => layoutGroup(group, continuedHeader, layout));
   return [
     { ...joinFragments([heading, columnHeadings]), keepWithNext: true },
-    ...appendTotals(body, table.totals ?? [], layout),
+    ...appendTotals(body, table, layout),
   ];
 }

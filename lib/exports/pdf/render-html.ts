@@ -1,5 +1,6 @@
 import { escape } from 'html-escaper';
 
+import { removeIsolates } from '@/lib/i18n/bidi';
 import { LANGUAGES } from '@/lib/i18n/languages';
 
 import { DOCUMENT_COLORS } from '../colors';
@@ -30,16 +31,16 @@ export interface PagedDocument {
 function renderHtml({ document, pages, fonts }: PagedDocument, pageCss: string): string {
   const { direction } = LANGUAGES[document.language];
   const title = [document.subject, document.title].filter(Boolean).join(' - ');
-  return `<!DOCTYPE html>
+  const head = `<!DOCTYPE html>
 <html lang="${document.language}" dir="${direction}">
 <head>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
-<title>${escape(title)}</title>
+<title>${escape(removeIsolates(title))}</title>
 <style>${renderStylesheet(fonts)}${pageCss}</style>
-</head>
-<body>${pages.join('\n')}</body>
-</html>`;
+</head>`;
+  // One join makes one copy of the pages, whose inlined pictures can take tens of megabytes.
+  return [head, '<body>', ...pages, '</body>', '</html>'].join('\n');
 }
 
 /** A section's height follows from its width, the one length on which print engines agree. */

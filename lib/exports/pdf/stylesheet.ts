@@ -39,6 +39,7 @@ function renderBoxRule([name, style]: [string, BoxStyle]): string {
 const CONTENT_RULES = `
 *{box-sizing:border-box;margin:0;min-width:0}
 html{-webkit-print-color-adjust:exact;print-color-adjust:exact;-webkit-text-size-adjust:100%}
+body{text-rendering:geometricPrecision}
 section,main{display:flex;flex-direction:column}
 main{flex:1 0 auto}
 ${Object.entries(TEXT_STYLES).map(renderTextRule).join('\n')}
@@ -54,9 +55,8 @@ a{color:${accent};text-decoration-color:${border};text-underline-offset:2pt}
 .mark-badge{font:600 8pt/1.3 Assistant,sans-serif;padding:2pt 7pt;border-width:${BORDER_WIDTH}pt}
 .picture-thumbnail,.picture-large{position:relative;overflow:hidden;border-radius:3pt}
 .picture-large{flex:1 0 auto;border:${BORDER_WIDTH}pt solid ${border}}
-.picture-thumbnail img,.picture-large img{position:absolute;width:100%;height:100%}
-.picture-thumbnail img{object-fit:cover}
-.picture-large img{object-fit:contain;padding:14pt}
+.picture-thumbnail img,.picture-large img{position:absolute;width:100%;height:100%;object-fit:contain}
+.picture-large img{padding:14pt}
 .picture-placeholder{display:flex;align-items:center;justify-content:center;background:${background}}
 .picture-placeholder svg{width:36%;max-width:56pt;fill:none;stroke:#BDB8AB;stroke-linecap:round}
 .progress{height:${PROGRESS_BAR.height}pt;margin-top:${PROGRESS_BAR.marginTop}pt;

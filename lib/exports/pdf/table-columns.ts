@@ -4,7 +4,7 @@ import { THUMBNAIL_SIZE } from './layout-picture';
 import { estimateValueWidth } from './layout-text';
 import { MAX_ENGINE_SCALE } from './page-geometry';
 import { estimateTextWidth } from './text-metrics';
-import { TEXT_STYLES } from './text-styles';
+import { TEXT_STYLES, type TextStyleName } from './text-styles';
 
 /** Content wider than this share of the table wraps, so that the text columns keep their room. */
 const MAX_FITTED_WIDTH_RATIO = 0.2;
@@ -37,27 +37,30 @@ function estimateCellWidth(row: Row, mainField: Field, detailFields: Field[]): n
   return Math.max(mainWidth, ...detailWidths);
 }
 
-function estimateFittedWidth(rows: Row[], mainField: Field, detailFields: Field[]): number {
-  const maxCellWidth = rows.reduce(
-    (maxWidth, row) => Math.max(maxWidth, estimateCellWidth(row, mainField, detailFields)),
-    estimateTextWidth(mainField.label, TEXT_STYLES.label),
-  );
-  return Math.max(Math.ceil(maxCellWidth * MAX_ENGINE_SCALE), MIN_FITTED_WIDTH);
+export function getTotalStyleName(total: TotalRow): TextStyleName {
+  return total.isPrimary ? 'primaryTotal' : 'strong';
 }
 
-/** A primary total is set in larger type and extends past its column instead of widening it. */
-function listMeasuredRows(table: Table): Row[] {
-  const listTotalValues = (totals: TotalRow[] = []) =>
-    totals.filter((total) => !total.isPrimary).map((total) => total.values);
-  return [
-    ...table.groups.flatMap((group) => [...group.rows, ...listTotalValues(group.totals)]),
-    ...listTotalValues(table.totals),
-  ];
+function estimateTotalWidth(total: TotalRow, { key }: Field): number {
+  const value = total.values[key];
+  return value ? estimateValueWidth(value, getTotalStyleName(total)) : 0;
+}
+
+/** Totals are measured too, so that their digits line up with those of the rows. */
+function estimateFittedWidth(table: Table, mainField: Field, detailFields: Field[]): number {
+  const rows = table.groups.flatMap((group) => group.rows);
+  const totals = [...table.groups, table].flatMap((section) => section.totals ?? []);
+  const maxCellWidth = [
+    estimateTextWidth(mainField.label, TEXT_STYLES.label),
+    ...rows.map((row) => estimateCellWidth(row, mainField, detailFields)),
+    ...totals.map((total) => estimateTotalWidth(total, mainField)),
+  ].reduce((maxWidth, width) => Math.max(maxWidth, width));
+  return Math.max(Math.ceil(maxCellWidth * MAX_ENGINE_SCALE), MIN_FITTED_WIDTH);
 }
 
 /** Drops the columns whose fields the document leaves out, and gives each of the rest a width. */
 export function resolveColumns(table: Table, tableWidth: number): TableColumn[] {
-  const rows = listMeasuredRows(table);
+  const rows = table.groups.flatMap((group) => group.rows);
   const maxFittedWidth = Math.floor(tableWidth * MAX_FITTED_WIDTH_RATIO);
 
   const columns = (table.printColumns ?? []).flatMap(
@@ -74,7 +77,7 @@ export function resolveColumns(table: Table, tableWidth: number): TableColumn[] 
       return [
         {
           ...column,
-          width: Math.min(estimateFittedWidth(rows, mainField, detailFields), maxFittedWidth),
+          width: Math.min(estimateFittedWidth(table, mainField, detailFields), maxFittedWidth),
         },
       ];
     },

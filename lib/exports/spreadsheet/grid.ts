@@ -1,19 +1,19 @@
-import type { ExportDocument, Row, Table, TotalRow, Value } from '../model';
+import { removeIsolates } from '@/lib/i18n/bidi';
 
-type GridRow = (Value | null)[];
+import { createText } from '../documents/values';
+import type { DataSheet, ExportDocument, Row, Table, TotalRow, Value } from '../model';
 
-/** A table as cells. Totals and notes are apart from the rows, so that the rows can be sorted. */
-export interface Grid {
-  name: string;
-  headings: string[];
-  rows: GridRow[];
-  totals: GridRow[];
-  notes: string[];
+type Cells = (Value | null)[];
+
+export interface GridRow {
+  kind: 'heading' | 'data' | 'total' | 'note';
+  cells: Cells;
 }
 
-/** Translations isolate their interpolated values with characters that Excel draws as boxes. */
-function removeIsolates(text: string): string {
-  return text.replace(/[\u2066-\u2069]/g, '');
+/** A table as cells. Totals and notes are apart from the rows, so that the rows can be sorted. */
+export interface Grid extends Omit<DataSheet, 'type'> {
+  totals: Cells[];
+  notes: string[];
 }
 
 function listNotes(document: ExportDocument): string[] {
@@ -30,30 +30,43 @@ function addCurrency(values: Row): Row {
 
 function buildGrid(table: Table, notes: string[], includePictures: boolean): Grid {
   const fields = table.fields.filter((field) => includePictures || field.key !== 'picture');
-  const listCells = (row: Row): GridRow => fields.map((field) => row[field.key] ?? null);
-  const listTotalCells = ({ label, values }: TotalRow): GridRow => [
-    { type: 'text', text: removeIsolates(label) },
+  const listCells = (row: Row): Cells => fields.map((field) => row[field.key] ?? null);
+  const listTotalCells = ({ label, values }: TotalRow): Cells => [
+    createText(removeIsolates(label)),
     ...listCells(addCurrency(values)).slice(1),
   ];
+  const rows = table.groups.flatMap((group) => group.rows.map(listCells));
   const totals = [...table.groups.flatMap((group) => group.totals ?? []), ...(table.totals ?? [])];
   return {
     name: table.name,
     headings: fields.map((field) => field.spreadsheetLabel ?? field.label),
-    rows: table.groups.flatMap((group) => group.rows.map(listCells)),
+    rowCount: rows.length,
+    iterateRows: () => rows,
     totals: totals.map(listTotalCells),
     notes,
   };
 }
 
-/** Returns a grid per table, summaries last. */
+/** Returns a grid per data sheet and table, summaries last. */
 export function buildGrids(
   document: ExportDocument,
   options: { includePictures: boolean },
 ): Grid[] {
   const tables = document.blocks.filter((block) => block.type === 'table');
   const notes = listNotes(document);
-  return [
+  const dataSheets = document.blocks.filter((block) => block.type === 'dataSheet');
+  const tableGrids = [
     ...tables.filter((table) => !table.isSummary),
     ...tables.filter((table) => table.isSummary),
   ].map((table) => buildGrid(table, notes, options.includePictures));
+  return [...dataSheets.map((sheet) => ({ ...sheet, totals: [], notes })), ...tableGrids];
+}
+
+/** Returns every row of the file in order. An empty row separates the data from what follows. */
+export function* iterateGridRows(grid: Grid): Generator<GridRow> {
+  yield { kind: 'heading', cells: grid.headings.map(createText) };
+  for (const cells of grid.iterateRows()) yield { kind: 'data', cells };
+  yield { kind: 'note', cells: [] };
+  for (const cells of grid.totals) yield { kind: 'total', cells };
+  for (const note of grid.notes) yield { kind: 'note', cells: [createText(note)] };
 }

@@ -2,7 +2,7 @@ import { toMajorUnits } from '@traklin/domain/money/currencies';
 import { stringify } from 'csv-stringify/browser/esm/sync';
 
 import type { ExportDocument, Value } from '../model';
-import { buildGrids } from './grid';
+import { buildGrids, iterateGridRows } from './grid';
 
 /** Amounts are passed as numbers, because `escape_formulas` would prefix the string `-450`. */
 function getCsvValue(value: Value | null): string | number {
@@ -28,15 +28,9 @@ export function renderCsv(document: ExportDocument): Uint8Array {
   const [grid] = buildGrids(document, { includePictures: false });
   if (!grid) throw new Error(`Document "${document.title}" has no table to render as CSV`);
 
-  const createTextRow = (text: string) =>
-    grid.headings.map((_heading, index) => (index === 0 ? text : ''));
-  const rows = [
-    grid.headings,
-    ...grid.rows.map((row) => row.map(getCsvValue)),
-    createTextRow(''),
-    ...grid.totals.map((row) => row.map(getCsvValue)),
-    ...grid.notes.map(createTextRow),
-  ];
+  const rows = Array.from(iterateGridRows(grid), ({ cells }) =>
+    grid.headings.map((_heading, columnIndex) => getCsvValue(cells[columnIndex] ?? null)),
+  );
   // Excel splits on semicolons in some regions, where an unquoted `a;=1` would start a formula.
   const text = stringify(rows, {
     bom: true,

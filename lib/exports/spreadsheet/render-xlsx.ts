@@ -1,106 +1,94 @@
-import { printedPageHeaderFooter } from 'write-excel-file/features';
-import writeXlsxFile, {
-  type CellObject,
-  type FileContent,
-  type Sheet,
-} from 'write-excel-file/universal-single-thread';
-
-import { DOCUMENT_COLORS } from '../colors';
 import type { ExportDocument, Pictures } from '../model';
-import { buildGrids, type Grid } from './grid';
-import { createUnstyledXlsxCell, createXlsxCell } from './xlsx-cells';
-import { listXlsxImages, PICTURE_ROW_HEIGHT } from './xlsx-pictures';
+import { runInSlices } from '../run-in-slices';
+import { buildGrids, iterateGridRows, type GridRow } from './grid';
+import { createCellRenderer } from './xlsx-cells';
+import { PICTURE_ROW_HEIGHT, resolveImageContent } from './xlsx-pictures';
+import { planWorkbook, type SheetPlan } from './xlsx-plan';
+import {
+  createWorkbookTemplate,
+  fillWorksheet,
+  getWorksheetPath,
+  type WorkbookTemplate,
+} from './xlsx-template';
+import { createZipWriter } from './zip-writer';
 
-/** A workbook is built whole in memory. */
-export const MAX_WORKBOOK_ROWS = 100_000;
-const MAX_STYLED_ROWS = 2_000;
-/** In characters. The padding leaves room for the heading's filter button. */
-const COLUMN_WIDTH = { min: 12, max: 48, padding: 4 };
-
-const HEADING_STYLE = {
-  fontWeight: 'bold',
-  textColor: DOCUMENT_COLORS.page,
-  backgroundColor: DOCUMENT_COLORS.accent,
-  alignVertical: 'center',
-  height: 24,
-} satisfies CellObject;
-const TOTAL_STYLE = {
-  fontWeight: 'bold',
-  backgroundColor: DOCUMENT_COLORS.accentTint,
-} satisfies CellObject;
-const NOTE_STYLE = { textColor: DOCUMENT_COLORS.muted, wrap: false } satisfies CellObject;
+/** The compressed file and the index of its distinct strings are held in memory. */
+export const MAX_WORKBOOK_ROWS = 250_000;
+const ROWS_PER_PROGRESS_REPORT = 1_000;
+const HEADING_ROW_HEIGHT = 24;
+const SHARED_STRINGS_PATH = 'xl/sharedStrings.xml';
 
 export class WorkbookSizeError extends Error {}
 
-function listColumnWidths({ headings, rows, totals }: Grid): { width: number }[] {
-  const measuredRows = [...rows, ...totals];
-  return headings.map((heading, columnIndex) => {
-    const maxLength = measuredRows.reduce(
-      (length, row) => Math.max(length, row[columnIndex]?.text.length ?? 0),
-      heading.length,
-    );
-    const width = Math.max(maxLength + COLUMN_WIDTH.padding, COLUMN_WIDTH.min);
-    return { width: Math.min(width, COLUMN_WIDTH.max) };
-  });
+interface RenderOptions {
+  signal?: AbortSignal;
+  onProgress?: (fraction: number) => void;
 }
 
-function buildSheet(grid: Grid, document: ExportDocument, pictures: Pictures): Sheet<FileContent> {
-  const { language } = document;
-  const images = listXlsxImages(grid, pictures);
-  const rowStyle = {
-    alignVertical: 'center',
-    height: images.length > 0 ? PICTURE_ROW_HEIGHT : undefined,
-  } satisfies CellObject;
-  const createRow = (row: Grid['rows'][number], style: Omit<CellObject, 'type' | 'value'>) =>
-    row.map((value) => ({ ...createXlsxCell(value, language), ...style }));
-  const createTextRow = (texts: string[], style: Omit<CellObject, 'type' | 'value'>) =>
-    createRow(
-      texts.map((text) => ({ type: 'text', text })),
-      style,
-    );
-  const dataRows =
-    grid.rows.length > MAX_STYLED_ROWS && images.length === 0
-      ? grid.rows.map((row) => row.map((value) => createUnstyledXlsxCell(value, language)))
-      : grid.rows.map((row) => createRow(row, rowStyle));
-
-  return {
-    sheet: grid.name,
-    data: [
-      createTextRow(grid.headings, HEADING_STYLE),
-      ...dataRows,
-      [],
-      ...grid.totals.map((row) => createRow(row, TOTAL_STYLE)),
-      ...grid.notes.map((note) => createTextRow([note], NOTE_STYLE)),
-    ],
-    columns: listColumnWidths(grid),
-    images: images.length > 0 ? images : undefined,
-    stickyRowsCount: 1,
-    autoFilter: {
-      from: { row: 1, column: 1 },
-      to: { row: grid.rows.length + 1, column: grid.headings.length },
-    },
-    rightToLeft: language === 'he',
-    orientation: 'landscape',
-    printedPageHeader: {
-      center: [document.title, document.mark?.text].filter(Boolean).join(' · '),
-    },
-    printedPageFooter: { center: document.formatPageLabel('&P', '&N') },
-  };
+function sumRowCounts(sheets: { rowCount: number }[]): number {
+  return sheets.reduce((sum, sheet) => sum + sheet.rowCount, 0);
 }
 
+function getRowHeight({ kind }: GridRow, { images }: SheetPlan): number | undefined {
+  if (kind === 'heading') return HEADING_ROW_HEIGHT;
+  return kind === 'data' && images.length > 0 ? PICTURE_ROW_HEIGHT : undefined;
+}
+
+function* writeWorkbook(
+  { files, styleIds }: WorkbookTemplate,
+  sheets: SheetPlan[],
+  pictures: Pictures,
+  onProgress: RenderOptions['onProgress'],
+): Generator<void, Uint8Array> {
+  const zip = createZipWriter();
+  const { renderRow, renderSharedStrings } = createCellRenderer(styleIds);
+  const sheetsByPath = new Map(sheets.map((sheet, index) => [getWorksheetPath(index), sheet]));
+  let writtenRowCount = 0;
+
+  function* renderRows(sheet: SheetPlan): Generator<string> {
+    let rowIndex = 0;
+    for (const row of iterateGridRows(sheet.grid)) {
+      yield renderRow(row, rowIndex, getRowHeight(row, sheet));
+      rowIndex += 1;
+      writtenRowCount += 1;
+      if (writtenRowCount % ROWS_PER_PROGRESS_REPORT === 0) {
+        onProgress?.(writtenRowCount / sumRowCounts(sheets));
+      }
+    }
+  }
+
+  for (const [path, file] of Object.entries(files)) {
+    const sheet = sheetsByPath.get(path);
+    if (sheet) {
+      yield* zip.addTextFile(path, fillWorksheet(file, sheet, renderRows(sheet)));
+    } else if (path.startsWith('xl/media/')) {
+      zip.addFile(path, resolveImageContent(file, pictures), { isCompressible: false });
+    } else if (path !== SHARED_STRINGS_PATH) {
+      zip.addFile(path, file);
+    }
+    yield;
+  }
+  yield* zip.addTextFile(SHARED_STRINGS_PATH, renderSharedStrings());
+  return zip.finishArchive();
+}
+
+/**
+ * write-excel-file builds a whole workbook in memory in one synchronous call, so it writes only a
+ * template, into which the rows are streamed. Resolves to null when `signal` was aborted.
+ */
 export async function renderXlsx(
   document: ExportDocument,
   pictures: Pictures,
-): Promise<Uint8Array> {
+  { signal, onProgress }: RenderOptions = {},
+): Promise<Uint8Array | null> {
   const grids = buildGrids(document, { includePictures: true });
-  const rowCount = grids.reduce((count, grid) => count + grid.rows.length, 0);
+  const rowCount = sumRowCounts(grids);
   if (rowCount > MAX_WORKBOOK_ROWS) {
     throw new WorkbookSizeError(`rowCount ${rowCount} exceeds ${MAX_WORKBOOK_ROWS}`);
   }
 
-  const sheets = grids.map((grid) => buildSheet(grid, document, pictures));
-  const workbook = writeXlsxFile(sheets, {
-    features: [printedPageHeaderFooter],
-  });
-  return new Uint8Array(await workbook.toArrayBuffer());
+  const plan = await runInSlices(planWorkbook(grids, document.language, pictures), signal);
+  if (!plan) return null;
+  const template = await createWorkbookTemplate(plan, document);
+  return runInSlices(writeWorkbook(template, plan.sheets, pictures, onProgress), signal);
 }

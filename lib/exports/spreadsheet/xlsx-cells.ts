@@ -1,58 +1,66 @@
-import { getMinorDigits, toMajorUnits } from '@traklin/domain/money/currencies';
-import type { Cell, CellObject } from 'write-excel-file/universal-single-thread';
-
-import type { Language } from '@/lib/i18n/languages';
+import { toMajorUnits } from '@traklin/domain/money/currencies';
+import {
+  convertDateToSerialNumber,
+  escapeXString,
+  getCellAddress,
+  sanitizeTextContent,
+} from 'write-excel-file/utility';
 
 import type { Value } from '../model';
+import type { GridRow } from './grid';
+import { getWallClockDate } from './wall-clock';
+import { getStyleKey } from './xlsx-styles';
 
-const DATE_FORMATS = { en: 'd mmm yyyy', he: 'dd/mm/yyyy' };
-/** Only symbols that name one currency. The others are shown by their code. */
-const CURRENCY_SYMBOLS: Record<string, string> = { ILS: '₪', USD: '$', EUR: '€', GBP: '£' };
-
-function getCurrencyFormat(currency: string, language: Language): string {
-  const minorDigits = getMinorDigits(currency);
-  const digits = minorDigits === 0 ? '#,##0' : `#,##0.${'0'.repeat(minorDigits)}`;
-  const symbol = CURRENCY_SYMBOLS[currency];
-  if (language === 'he') return `${digits} "${symbol ?? currency}"`;
-  return `"${symbol ?? `${currency} `}"${digits}`;
-}
-
-export function createXlsxCell(value: Value | null, language: Language): CellObject {
-  if (value === null) return {};
+/** Returns null for a value that is stored as text. */
+function getCellNumber(value: Value): number | null {
   switch (value.type) {
-    case 'picture':
-      return {};
     case 'number':
-      return { type: Number, value: value.number };
+      return value.number;
     case 'duration':
-      return { type: Number, value: value.minutes / 60, format: '0.00' };
+      return value.minutes / 60;
     case 'money':
-      return {
-        type: Number,
-        value: toMajorUnits(value.amountMinor, value.currency),
-        format: getCurrencyFormat(value.currency, language),
-      };
+      return toMajorUnits(value.amountMinor, value.currency);
     case 'date':
-      return { type: Date, value: new Date(value.date), format: DATE_FORMATS[language] };
+      return convertDateToSerialNumber(new Date(value.date));
     case 'instant':
-      return {
-        type: Date,
-        value: new Date(value.instant),
-        format: `${DATE_FORMATS[language]} hh:mm`,
-      };
+      return convertDateToSerialNumber(getWallClockDate(value.instant, value.timeZone));
     default:
-      return {
-        type: String,
-        value: value.type === 'link' ? value.url : value.text,
-        // Without an alignment, Excel aligns each cell by the script of its own text.
-        align: language === 'he' ? 'right' : 'left',
-        wrap: value.type !== 'link',
-      };
+      return null;
   }
 }
 
-/** Keeps only number and date formats. The writer is several times slower for a styled cell. */
-export function createUnstyledXlsxCell(value: Value | null, language: Language): Cell {
-  if (value === null) return null;
-  return value.type === 'text' ? value.text : createXlsxCell(value, language);
+/** Renders the cells of one workbook. Text is stored in the shared strings, never as a formula. */
+export function createCellRenderer(styleIds: ReadonlyMap<string, number>) {
+  const stringIndexes = new Map<string, number>();
+
+  function renderCell(value: Value | null, attributes: string): string {
+    if (value === null || value.type === 'picture') return `<c ${attributes}/>`;
+    const number = getCellNumber(value);
+    if (number !== null) return `<c ${attributes}><v>${number}</v></c>`;
+    if (!stringIndexes.has(value.text)) stringIndexes.set(value.text, stringIndexes.size);
+    return `<c ${attributes} t="s"><v>${stringIndexes.get(value.text)}</v></c>`;
+  }
+
+  /** A row without `height` fits its text. */
+  function renderRow({ kind, cells }: GridRow, rowIndex: number, height?: number): string {
+    const cellElements = cells.map((value, columnIndex) => {
+      if (value === null && kind === 'data') return '';
+      const styleId = styleIds.get(getStyleKey(value, kind));
+      return renderCell(value, `r="${getCellAddress(rowIndex, columnIndex)}" s="${styleId}"`);
+    });
+    const heightAttributes = height ? ` ht="${height}" customHeight="1"` : '';
+    return `<row r="${rowIndex + 1}"${heightAttributes}>${cellElements.join('')}</row>`;
+  }
+
+  /** Must follow the last call of `renderRow`. */
+  function* renderSharedStrings(): Generator<string> {
+    yield '<?xml version="1.0" encoding="UTF-8"?>';
+    yield '<sst xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main">';
+    for (const text of stringIndexes.keys()) {
+      yield `<si><t xml:space="preserve">${sanitizeTextContent(escapeXString(text))}</t></si>`;
+    }
+    yield '</sst>';
+  }
+
+  return { renderRow, renderSharedStrings };
 }

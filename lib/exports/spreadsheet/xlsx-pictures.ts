@@ -1,27 +1,36 @@
 import { toByteArray } from 'base64-js';
+import { strFromU8, strToU8 } from 'fflate';
 import { imageDimensionsFromData } from 'image-dimensions';
 import type { Image } from 'write-excel-file/universal-single-thread';
 
 import type { Pictures } from '../model';
-import type { Grid } from './grid';
 
 const PICTURE_PIXELS = 72;
 const PICTURE_MARGIN_PIXELS = 4;
 /** In points: the picture and its margins at 96 DPI. */
 export const PICTURE_ROW_HEIGHT = 60;
-/** Anchors count from 1, and the first row holds the headings. */
-const FIRST_DATA_ROW = 2;
 
-function createImage(dataUri: string, anchor: Image['anchor']): Image | null {
-  const bytes = new Uint8Array(toByteArray(dataUri.slice(dataUri.indexOf(',') + 1)));
-  const dimensions = imageDimensionsFromData(bytes);
+function decodePicture(fileId: string, pictures: Pictures): Uint8Array {
+  const dataUri = pictures.get(fileId);
+  if (dataUri === undefined) throw new Error(`pictures has no entry for fileId ${fileId}`);
+  return toByteArray(dataUri.slice(dataUri.indexOf(',') + 1));
+}
+
+/** The image's content is `fileId`, which `resolveImageContent` replaces with the picture. */
+export function createXlsxImage(
+  fileId: string,
+  pictures: Pictures,
+  anchor: Image['anchor'],
+): Image | null {
+  if (!pictures.has(fileId)) return null;
+  const dimensions = imageDimensionsFromData(decodePicture(fileId, pictures));
   if (!dimensions) return null;
 
   const scale = PICTURE_PIXELS / Math.max(dimensions.width, dimensions.height);
   const width = Math.ceil(dimensions.width * scale);
   const height = Math.ceil(dimensions.height * scale);
   return {
-    content: bytes.buffer,
+    content: new Uint8Array(strToU8(fileId)).buffer,
     contentType: `image/${dimensions.type}`,
     width,
     height,
@@ -32,13 +41,6 @@ function createImage(dataUri: string, anchor: Image['anchor']): Image | null {
   };
 }
 
-export function listXlsxImages(grid: Grid, pictures: Pictures): Image[] {
-  const columnIndex = grid.rows[0]?.findIndex((value) => value?.type === 'picture') ?? -1;
-  if (columnIndex < 0) return [];
-  return grid.rows.flatMap((row, rowIndex) => {
-    const value = row[columnIndex];
-    const dataUri = value?.type === 'picture' && value.fileId && pictures.get(value.fileId);
-    if (!dataUri) return [];
-    return createImage(dataUri, { row: FIRST_DATA_ROW + rowIndex, column: columnIndex + 1 }) ?? [];
-  });
+export function resolveImageContent(content: Uint8Array, pictures: Pictures): Uint8Array {
+  return decodePicture(strFromU8(content), pictures);
 }

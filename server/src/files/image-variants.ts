@@ -1,10 +1,9 @@
 import { writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
+import { REDUCED_EDGES_PX } from '@traklin/domain/files/images';
 import sharp from 'sharp';
 
-const PRINT_EDGE_PX = 1_000;
-const THUMBNAIL_EDGE_PX = 320;
 const JPEG_QUALITY = 72;
 const MAX_IMAGE_PIXELS = 120_000_000;
 
@@ -24,9 +23,9 @@ export function encodeReducedJpeg(source: string | Buffer, edgePx: number): Prom
  * for an image that is corrupt or exceeds MAX_IMAGE_PIXELS.
  */
 export async function writeImageVariants(imagePath: string): Promise<boolean> {
-  const printJpeg = await encodeReducedJpeg(imagePath, PRINT_EDGE_PX).catch(() => null);
+  const printJpeg = await encodeReducedJpeg(imagePath, REDUCED_EDGES_PX.print).catch(() => null);
   if (!printJpeg) return false;
-  const thumbnailJpeg = await encodeReducedJpeg(printJpeg, THUMBNAIL_EDGE_PX);
+  const thumbnailJpeg = await encodeReducedJpeg(printJpeg, REDUCED_EDGES_PX.thumbnail);
   await writeFile(join(dirname(imagePath), 'print'), printJpeg);
   await writeFile(join(dirname(imagePath), 'thumbnail'), thumbnailJpeg);
   return true;

@@ -15,7 +15,12 @@ const STUDIO_FIELDS = {
   weekStart: 'sun',
   logoFileId: null,
   address: '1 Sample Street',
+  phone: '+972 3-555-0100',
   country: 'DE',
+  defaultCurrency: 'ILS',
+  defaultTaxRateBps: null,
+  paymentTermsDays: 30,
+  nextInvoiceNumber: 43,
   taxNumber: '515000001',
   bankDetails: 'IBAN DE00 1234',
 };
@@ -24,6 +29,8 @@ const PROJECT_FIELDS = {
   clientName: 'Sample Client',
   clientAddress: '2 Sample Road',
   clientTaxNumber: '',
+  clientUserIds: [],
+  memberIds: [],
   status: 'active',
   startDate: '2026-10-01',
 };
@@ -93,7 +100,7 @@ export function createExportFixture(fields = {}) {
 
   const studio = addRecord('studios', { ...STUDIO_FIELDS, ...fields.studio });
   const [admin, member, client] = ['admin', 'member', 'client'].map((role) =>
-    addRecord('users', { role, displayName: `Sample ${role}`, ...fields.user }),
+    addRecord('users', { role, status: 'active', displayName: `Sample ${role}`, ...fields.user }),
   );
   const project = addRecord('projects', { ...PROJECT_FIELDS, ...fields.project });
   const projectId = project.id;

@@ -25,6 +25,15 @@ function createScheduleJob(itemFields, options) {
   return fixture.createJob('itemSchedule', options);
 }
 
+async function createPicture() {
+  const create = { width: 200, height: 100, channels: 3, background: 'teal' };
+  const jpeg = await sharp({ create }).jpeg().toBuffer();
+  return {
+    jpeg,
+    pictures: new Map([['picture', `data:image/jpeg;base64,${jpeg.toString('base64')}`]]),
+  };
+}
+
 for (const rowCount of [0, 1, 300]) {
   test(`${rowCount} items with the longest names appear once each in both formats`, async () => {
     const createText = (maxLength, fieldId) => fieldId.padEnd(maxLength, 'ש');
@@ -63,9 +72,9 @@ describe('workbook', () => {
     assert.deepEqual(workbook['Invoice list'].records[0]['Due date'], new Date('2027-02-02'));
   });
 
-  test('is refused past 100,000 rows', async () => {
+  test('is refused past 250,000 rows', async () => {
     const { document } = buildJobDocument(createScheduleJob());
-    document.blocks[0].groups = [{ rows: new Array(100_001).fill({}) }];
+    document.blocks[0].groups = [{ rows: new Array(250_001).fill({}) }];
     await assert.rejects(renderXlsx(document, new Map()), WorkbookSizeError);
   });
 
@@ -79,6 +88,24 @@ describe('workbook', () => {
     );
   });
 
+  test('stops at the next time slice after a cancel', async (context) => {
+    const { document } = buildJobDocument(createScheduleJob());
+    const controller = new AbortController();
+    const onProgress = context.mock.fn();
+    function* iterateRows() {
+      setTimeout(() => controller.abort());
+      for (let index = 0; index < 1e8; index += 1) yield [null];
+      assert.fail('The timer did not run between rows');
+    }
+    document.blocks = [
+      { type: 'dataSheet', name: 'Rows', headings: ['A'], rowCount: 1, iterateRows },
+    ];
+
+    const bytes = await renderXlsx(document, new Map(), { signal: controller.signal, onProgress });
+
+    assert.deepEqual([bytes, onProgress.mock.callCount()], [null, 0]);
+  });
+
   test('freezes the heading row', async () => {
     const files = await unzipWorkbook(createScheduleJob());
     assert.match(files['xl/worksheets/sheet1.xml'], /<pane[^>]*ySplit="1"[^>]*state="frozen"/);
@@ -90,14 +117,19 @@ describe('workbook', () => {
   });
 
   test("embeds an item's picture with its proportions", async () => {
-    const create = { width: 200, height: 100, channels: 3, background: 'teal' };
-    const jpeg = await sharp({ create }).jpeg().toBuffer();
-    const pictures = new Map([['picture', `data:image/jpeg;base64,${jpeg.toString('base64')}`]]);
+    const { pictures } = await createPicture();
 
     const files = await unzipWorkbook(createScheduleJob({ imageFileId: 'picture' }), pictures);
 
     const [, width, height] = /cx="(\d+)" cy="(\d+)"/.exec(files['xl/drawings/drawing1.xml']);
     assert.equal(width / height, 2);
+  });
+
+  test("holds a picture's bytes unchanged", async () => {
+    const { jpeg, pictures } = await createPicture();
+    const { document } = buildJobDocument(createScheduleJob({ imageFileId: 'picture' }));
+    const files = unzipSync(await renderXlsx(document, pictures));
+    assert.deepEqual(Buffer.from(files['xl/media/sheet1-image1.jpeg']), jpeg);
   });
 });
 

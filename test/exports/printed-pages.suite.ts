@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
-import { after, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 
 import { exportFile } from '@/dev/documents/export-file';
-import { createPdfPrinter } from '@/dev/server/pdf-printer';
 import { PAGE_MARGINS } from '@/lib/exports/pdf/page-geometry';
 
 import { createExportFixture, createFilledFixture } from '../support/exports/export-fixture';
 import { countOccurrences, readPdf, removeWhitespace } from '../support/exports/read-files';
 import { planPages } from '../support/exports/render-files';
+import { printer } from '../support/exports/shared-printer';
 
 /** The field that identifies a row in each PDF, as `createFilledFixture` names it. */
 const ROW_FIELDS = {
@@ -22,9 +22,6 @@ const ROW_FIELDS = {
 const PDF_KINDS = Object.keys(ROW_FIELDS);
 /** WebKit enlarges every length by this much when it prints. */
 const ENLARGED_CSS = 'section>*{zoom:1.067}';
-
-const printer = createPdfPrinter();
-after(() => printer.close());
 
 async function printJob(job, extraCss = '') {
   const printPdf = (request) =>

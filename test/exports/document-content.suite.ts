@@ -22,7 +22,35 @@ test("a document states its last sync in the studio's time zone", () => {
   assert.match(text, /Data last synced Jan 7, 2027, 9:30\sAM/);
 });
 
+test("the letterhead has the studio's phone number", () => {
+  assert.match(getPlannedText(createExportFixture().createJob('itemSchedule')), /\+972 3-555-0100/);
+});
+
+test('a specification sheet names its project above the item', () => {
+  const fixture = createExportFixture();
+  fixture.addItem();
+  assert.match(getPlannedText(fixture.createJob('specSheets')), /Loft · Kitchen.*Pendant/);
+});
+
 describe('invoice', () => {
+  test('prints a negative line with a minus sign, not a hyphen', () => {
+    const lines = [
+      { description: 'Fee', amountMinor: 9000 },
+      { description: 'Deposit', amountMinor: -5000 },
+    ];
+    assert.match(getInvoiceText({ lines }), /Deposit \| \u2212₪50\.00/);
+  });
+
+  test('keeps its last two lines, totals and bank details on one page', () => {
+    for (let lineCount = 2; lineCount <= 30; lineCount += 1) {
+      const fixture = createExportFixture();
+      fixture.addInvoice({
+        lines: Array(lineCount).fill({ description: 'Fee', amountMinor: 100 }),
+      });
+      assert.match(planPages(fixture.createJob('invoice')).at(-1), /Fee.*Fee.*Balance due.*IBAN/);
+    }
+  });
+
   test('shows tax rounded once, the amount paid and the balance', () => {
     const lines = [{ description: 'Fee', amountMinor: 13_866 }];
     assert.match(
@@ -101,6 +129,16 @@ describe('item schedule', () => {
     );
   });
 
+  test("prints the total in the studio's currency first and adds the others to it", () => {
+    const euroFixture = createExportFixture();
+    euroFixture.addItem({ currency: 'EUR', quantity: 1 });
+    euroFixture.addItem();
+    assert.match(
+      getPlannedText(euroFixture.createJob('itemSchedule')),
+      /Project total \| ₪1,350\.00 \| \+\s€450\.00/,
+    );
+  });
+
   test('says that prices are before tax', () => {
     assert.match(getPlannedText(fixture.createJob('itemSchedule')), /Prices are before tax/);
   });
@@ -143,7 +181,7 @@ describe('order status', () => {
 
   test('can be grouped by vendor', () => {
     const text = getPlannedText(fixture.createJob('orderStatus', { groupBy: 'vendor' }));
-    assert.match(text, /Sample Lighting \| Pendant \| Kitchen/);
+    assert.match(text, /Sample Lighting \| 3 \| Pendant \| Kitchen/);
   });
 });
 
