@@ -1,3 +1,7 @@
+import './call-room/access.suite';
+import './call-room/presence.suite';
+import './call-room/session.suite';
+import './call-room/signals.suite';
 import './calls-booking.suite';
 import './calls-editing.suite';
 import './calls-notifications.suite';
