@@ -7,4 +7,7 @@ function rebasePath(_key, value) {
 
 const { expo } = JSON.parse(readFileSync(require.resolve('../../app.json'), 'utf8'), rebasePath);
 
-module.exports = { ...expo, name: 'Traklin Dev', experiments: { reactCompiler: true } };
+// A development build gets the server's address from `npm run dev:phone`.
+const plugins = expo.plugins.filter((plugin) => plugin !== '../../plugins/with-api-url-check.cjs');
+
+module.exports = { ...expo, name: 'Traklin Dev', plugins, experiments: { reactCompiler: true } };
