@@ -1,7 +1,10 @@
 import { UNKNOWN_MIME_TYPE } from '@traklin/domain/files/inputs';
 import dayjs from 'dayjs';
 import { getDocumentAsync } from 'expo-document-picker';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
 
 import { compressPhoto, type PhotoFormat } from './compress-photo';
 import type { LocalFile } from './local-file';
@@ -43,6 +46,8 @@ export async function pickPhotos(
     mediaTypes: 'images',
     allowsMultipleSelection: maxCount > 1,
     selectionLimit: maxCount,
+    // iOS would otherwise return an HDR screenshot as 10-bit HEIC, which the manipulator rejects.
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
   });
   const photos: LocalFile[] = [];
   // One at a time, to bound the memory that decoded bitmaps take.
