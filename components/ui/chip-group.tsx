@@ -12,9 +12,10 @@ export function ChipGroup<Value extends OptionValue>({
   value,
   onChange,
   disabled,
-}: ChoiceProps<Value> & { disabled?: boolean }) {
+  wrap = true,
+}: ChoiceProps<Value> & { disabled?: boolean; wrap?: boolean }) {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, wrap && styles.wrapped]}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -41,13 +42,15 @@ export function FilterChips<Value extends OptionValue>(props: ChoiceProps<Value>
       style={styles.scroller}
       contentContainerStyle={styles.scrollerContent}
     >
-      <ChipGroup {...props} />
+      {/* In a row exactly as wide as its chips, Yoga's rounding can wrap the last one. */}
+      <ChipGroup {...props} wrap={false} />
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  group: { flexDirection: 'row', columnGap: SPACING.sm },
+  wrapped: { flexWrap: 'wrap' },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_PADDING },
   scrollerContent: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING },
 });

@@ -38,7 +38,7 @@ export function SegmentedControl<Value extends OptionValue>({
               onPress={() => onChange(option.value)}
               style={styles.target}
             >
-              <View style={[styles.segment, isSelected && styles.selected]}>
+              <View collapsable={false} style={[styles.segment, isSelected && styles.selected]}>
                 <Text variant="label" tone={isSelected ? 'accent' : 'muted'}>
                   {option.label}
                 </Text>

@@ -65,7 +65,8 @@ export function SwitchRow({
         </Column>
       </Pressable>
       <Switch
-        aria-label={label}
+        // The native Switch ignores `aria-label`.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

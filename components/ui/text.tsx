@@ -1,10 +1,25 @@
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import type { TextTone } from '@/constants/colors';
 import { TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
 import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
 import { isolateForeignText, isolateText } from '@/lib/i18n/bidi';
+import type { Direction } from '@/lib/i18n/languages';
+
+const RIGHT_TO_LEFT_MARK = '\u200F';
+const LINE_START_WITHOUT_HEBREW = /^(?=[^\u05D0-\u05EA\n])/gm;
+
+/** Android ignores `writingDirection`: a line follows its first letter outside any isolate. */
+function markLineDirection(text: string, direction: Direction): string {
+  if (Platform.OS !== 'android' || direction === 'ltr') return text;
+  return text.replace(LINE_START_WITHOUT_HEBREW, RIGHT_TO_LEFT_MARK);
+}
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -50,7 +65,9 @@ export function Text({
         style,
       ]}
     >
-      {typeof children === 'string' ? isolateContent(children, direction) : children}
+      {typeof children === 'string'
+        ? markLineDirection(isolateContent(children, direction), direction)
+        : children}
     </NativeText>
   );
 }

@@ -74,6 +74,7 @@ function Day({
       </Text>
       {caption === undefined ? (
         <View
+          collapsable={false}
           style={[
             styles.dot,
             isMarked?.(date) && (isSelected ? styles.selectedDot : styles.selected),

@@ -65,6 +65,7 @@ export function MonthDay({ date: dateData }: { date?: DateData }) {
       style={[styles.day, closure && styles.closed, isSelected && styles.selectedDay]}
     >
       <View
+        collapsable={false}
         style={[styles.number, date === month.today && styles.today, isSelected && styles.selected]}
       >
         <Text
