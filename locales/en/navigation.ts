@@ -31,5 +31,11 @@ export const navigationTexts = {
     title: 'This page doesn’t exist',
     message: 'The link may be incomplete or out of date.',
   },
+  timeZoneChange: {
+    title: 'Your time zone has changed',
+    message: 'Restart Traklin to see calls and hours in local time. Everything you saved stays.',
+    restart: 'Restart now',
+    later: 'Later',
+  },
   crash: { title: 'This screen stopped working', message: 'Everything you saved is safe.' },
 };

@@ -31,5 +31,12 @@ export const navigationTexts: Translation<typeof english> = {
   },
   goHome: 'למסך הבית',
   notFound: { title: 'העמוד הזה לא קיים', message: 'ייתכן שהקישור חלקי או ישן.' },
+  timeZoneChange: {
+    title: 'אזור הזמן השתנה',
+    message:
+      'כדי לראות שיחות ושעות לפי השעון המקומי, צריך להפעיל מחדש את האפליקציה. כל מה ששמרת נשאר.',
+    restart: 'הפעלה מחדש',
+    later: 'לא עכשיו',
+  },
   crash: { title: 'המסך הפסיק לעבוד', message: 'כל מה ששמרת נשאר שמור.' },
 };
