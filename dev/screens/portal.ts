@@ -11,6 +11,7 @@ export const portalScreens: Screen[] = [
     steps: (device) =>
       device.pressButton(device.t('items.decision.rejectNamed', { name: 'Sella lounge chair' })),
   },
+  { name: 'portal-approvals', role: 'client', route: '/work-list?filter=awaiting' },
   { name: 'portal-items', role: 'client', route: '/my-items' },
   {
     name: 'portal-item-hidden-price',

@@ -6,6 +6,7 @@ export const portalTexts = {
   greeting: 'Hello, {{name}}',
   assistant: 'Assistant',
   awaiting: 'Awaiting your approval',
+  allDecided: 'All done',
   nothingAwaiting: 'Nothing is waiting for your approval.',
   noItemsHint: 'Items appear here when the studio shares them with you.',
 };

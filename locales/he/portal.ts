@@ -9,6 +9,7 @@ export const portalTexts: Translation<typeof english> = {
   greeting: 'שלום, {{name}}',
   assistant: 'עוזר',
   awaiting: 'ממתינים לאישורך',
+  allDecided: 'הכול טופל',
   nothingAwaiting: 'אין כרגע פריטים שממתינים לאישורך.',
   noItemsHint: 'פריטים יופיעו כאן כשהסטודיו ישתף אותם איתך.',
 };

@@ -38,8 +38,8 @@ test('the link in an approval mail opens the awaiting items for a client', async
 
   await openRoute(link.searchParams.get('path'));
 
-  await expect(page.getByRole('heading', { name: t('projects.workLists.awaiting') })).toBeVisible();
-  await expect(page.getByRole('button', { name: /Stool.*Awaiting approval/ })).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('portal.awaiting') })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Approve Stool' })).toBeVisible();
 });
 
 test('a client switches to the project whose chip counts an awaiting item', async ({
