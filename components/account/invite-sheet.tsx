@@ -37,7 +37,8 @@ export function InviteSheet({ fixedRole, initialName = '', onInvited, onClose }:
     id,
     displayName: initialName,
     email: '',
-    role: fixedRole ?? 'member',
+    // No role is preselected, because a client invited as a member would see every project.
+    role: fixedRole,
     language,
     timeZone,
   });
@@ -80,7 +81,7 @@ export function InviteSheet({ fixedRole, initialName = '', onInvited, onClose }:
           control={form.control}
           name="role"
           label={t('account.role')}
-          hint={t(`account.people.roleDescriptions.${role}`)}
+          hint={role && t(`account.people.roleDescriptions.${role}`)}
           options={roleOptions}
         />
       )}

@@ -20,6 +20,7 @@ test("the server's field error appears in the open sheet", async ({ openDevice, 
   await device.pressButton('Invite someone');
   await device.page.getByLabel('Name').fill('Dana Cohen');
   await device.page.getByLabel('Email').fill(studio.member.email);
+  await device.page.getByRole('radio', { name: 'Member' }).click();
 
   await device.pressButton('Send invitation');
 
