@@ -19,7 +19,6 @@ export function AddFileButtons({ projectId }: { projectId: string }) {
     <Row>
       <Button
         fill
-        variant="secondary"
         icon="camera-outline"
         label={t('files.camera.title')}
         onPress={() => router.push({ pathname: '/camera', params: { projectId } })}

@@ -27,5 +27,17 @@ export const itemScreens: Screen[] = [
     steps: ({ page, t }) => page.getByLabel(t('items.fields.finish')).scrollIntoViewIfNeeded(),
   },
   { name: 'tracker', role: 'admin', route: '/tracker' },
+  {
+    name: 'tracker-to-order',
+    role: 'admin',
+    route: '/tracker',
+    steps: ({ page, t }) => page.getByRole('radio', { name: t('tracker.toOrder') }).click(),
+  },
+  {
+    name: 'item-order-details',
+    role: 'admin',
+    route: getItemRoute('Fluted oak dining table'),
+    steps: (device) => device.pressButton(device.t('items.editOrder')),
+  },
   { name: 'tracker-empty', role: 'emptyStudioAdmin', route: '/tracker' },
 ];

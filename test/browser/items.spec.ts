@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, test } from '../support/browser/fixtures';
 import { takePhoto } from '../support/browser/take-photo';
 import { AWAITING, createLoftProject } from '../support/loft-project';
@@ -52,6 +54,29 @@ test('Acceptance check 3: quantity 0 blocks Save with an error on the field', as
   const quantityField = page.getByText('Quantity', { exact: true }).locator('..');
   await expect(quantityField.getByRole('alert')).toContainText('Must be at least 1.');
   expect(await pullFirstItem(studio.admin)).toBeUndefined();
+});
+
+test('Save and add another creates separate items in one room', async ({ studio, openDevice }) => {
+  const { projectId } = await createLoftProject(studio);
+  const roomId = randomUUID();
+  await studio.admin.call('createRoom', { id: roomId, projectId, name: 'Study' });
+  const { page, pressButton, openRoute } = await openDevice(studio.member);
+  await openRoute(`/items/new?projectId=${projectId}`);
+  const nameInput = page.getByLabel('Name', { exact: true });
+  await pressButton(/^Room:/);
+  await page.getByRole('radio', { name: 'Study' }).click();
+  await nameInput.fill('Desk');
+  await page.getByLabel('Unit price').fill('900');
+
+  await pressButton('Save and add another');
+  await expect(nameInput).toBeEmpty();
+  await nameInput.fill('Chair');
+  await page.getByLabel('Unit price').fill('300');
+  await pressButton('Save');
+
+  await expect
+    .poll(async () => (await studio.admin.pullAll()).items)
+    .toMatchObject([{ roomId }, { roomId }]);
 });
 
 test('the editor asks before it sends an approved item back to the client', async ({

@@ -41,7 +41,7 @@ export const englishHelpTexts: HelpTexts = {
     rooms:
       'In a project’s “Items”, tap “Rooms” to add, rename, reorder or delete rooms. Deleting a room that holds items asks where to move them.',
     items:
-      'In a project’s “Items”, tap “Add item” and fill in its room, name, vendor, quantity and unit price. To change or delete an item, open it and edit it.\nChanging the name, quantity, price or finish of an item that the client approved, before it’s ordered, sends it back for approval.',
+      'In a project’s “Items”, tap “Add item” and fill in its room, name, vendor, quantity and unit price. “Save and add another” continues in the same room. To change or delete an item, open it and edit it.\nChanging the name, quantity, price or finish of an item that the client approved, before it’s ordered, sends it back for approval.',
     hidePrice:
       'Edit the item and turn off “Show price to client”. The client then sees neither its price nor its product link. Amounts on an invoice are always visible to the client.',
     requestApproval:
@@ -49,7 +49,7 @@ export const englishHelpTexts: HelpTexts = {
     decideItem:
       'The client approves or rejects an item in their own app, after you tap “Send for approval”. If they answered by phone, open the item and tap “Record decision”.\nFor an item that needs no approval, turn off “Needs client approval” and tap “Mark approved”.',
     tracker:
-      'Open an approved item and tap “Mark ordered”. It then appears in “Tracker”, where tapping its stage moves it on to “Shipped”, “At warehouse” and “Delivered”. You can undo a move for ten minutes.\nEdit the item to set its “Lead time”, “Expected date” or “Tracking number”. An order is late from the day after its expected date.',
+      'In “Tracker”, “To order” lists approved items: tap “Mark ordered”. Tapping an order’s stage then moves it on to “Shipped”, “At warehouse” and “Delivered”. You can undo a move for ten minutes.\nEdit the item to set its “Lead time”, “Expected date” or “Tracking number”. An order is late from the day after its expected date.',
     shareImport:
       'On a product’s page in your browser or another app, tap Share and choose Traklin. You can also tap the link icon, “Paste a link”, in a project’s “Items”.\nPick the project and room, check the details filled in from the page, and tap “Save”. This requires a connection.',
     photos:
