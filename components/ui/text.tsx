@@ -2,6 +2,7 @@ import {
   Platform,
   StyleSheet,
   Text as NativeText,
+  View,
   type TextProps as NativeTextProps,
 } from 'react-native';
 
@@ -9,7 +10,7 @@ import type { TextTone } from '@/constants/colors';
 import { TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
 import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
-import { isolateForeignText, isolateText } from '@/lib/i18n/bidi';
+import { isForeignText, isolateForeignText, isolateText } from '@/lib/i18n/bidi';
 import type { Direction } from '@/lib/i18n/languages';
 
 const RIGHT_TO_LEFT_MARK = '\u200F';
@@ -49,8 +50,14 @@ export function Text({
   const { colors } = useTheme();
   const { direction } = useLanguage();
   const isolateContent = isUserText ? isolateText : isolateForeignText;
+  // A single line in the other script takes its own direction, so that its end is truncated.
+  const isForeignLine =
+    textProps.numberOfLines === 1 &&
+    !align &&
+    typeof children === 'string' &&
+    isForeignText(children, direction);
 
-  return (
+  const text = (
     <NativeText
       maxFontSizeMultiplier={2}
       {...textProps}
@@ -61,7 +68,8 @@ export function Text({
         align && styles[align],
         isTabular && styles.tabular,
         isStruck && styles.struck,
-        fill && styles.fill,
+        fill && !isForeignLine && styles.fill,
+        isForeignLine && [styles.start, { writingDirection: direction === 'rtl' ? 'ltr' : 'rtl' }],
         style,
       ]}
     >
@@ -70,6 +78,7 @@ export function Text({
         : children}
     </NativeText>
   );
+  return fill && isForeignLine ? <View style={styles.fill}>{text}</View> : text;
 }
 
 const variantStyles = StyleSheet.create(TEXT_VARIANTS);
@@ -79,6 +88,7 @@ const styles = StyleSheet.create({
   center: { textAlign: 'center' },
   // `textAlign` has no logical end value; an automatic margin follows the layout direction.
   end: { marginStart: 'auto' },
+  start: { marginEnd: 'auto', maxWidth: '100%' },
   tabular: { fontVariant: ['tabular-nums'] },
   struck: { textDecorationLine: 'line-through' },
   fill: { flex: 1 },

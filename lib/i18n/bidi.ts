@@ -3,6 +3,7 @@ import type { Direction } from './languages';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_ISOLATE = '\u2069';
 const RTL_LETTER = /[\u0590-\u06FF]/;
+const LATIN_LETTER = /[a-z]/i;
 const STABLE_IN_RTL = /^([\u0590-\u06FF\s]*|\d+)$/;
 
 /**
@@ -14,6 +15,13 @@ export function isolateText(text: string, direction: Direction): string {
   if (isStable) return text;
   // An isolate ends at a line break, so each line needs its own.
   return text.replace(/.+/g, (line) => FIRST_STRONG_ISOLATE + line + POP_ISOLATE);
+}
+
+/** True when `text` has letters only of the script that reads against `direction`, and no isolates. */
+export function isForeignText(text: string, direction: Direction): boolean {
+  const [ownLetter, foreignLetter] =
+    direction === 'rtl' ? [RTL_LETTER, LATIN_LETTER] : [LATIN_LETTER, RTL_LETTER];
+  return foreignLetter.test(text) && !ownLetter.test(text) && !text.includes(FIRST_STRONG_ISOLATE);
 }
 
 /**

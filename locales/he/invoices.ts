@@ -15,7 +15,7 @@ export const invoicesTexts: Translation<typeof english> = {
     void: 'בוטלה',
   },
   pastDue: 'באיחור',
-  unpaid: 'לתשלום',
+  unpaid: 'פתוחה',
   paymentPending: 'תשלום ממתין',
   dueOn: 'לתשלום עד {{date}}',
   issuedOn: 'הופקה ב־{{date}}',

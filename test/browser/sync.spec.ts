@@ -75,6 +75,20 @@ test('a conflict shows both values, and "Keep mine" sends the edit', async ({
   expect(await pullItems(studio.admin)).toMatchObject([{ quantity: 5 }]);
 });
 
+test("a form that saves online shows the server's value in a conflict", async ({
+  studio,
+  openDevice,
+}) => {
+  const { page, openRoute, pressButton } = await openDevice(studio.admin);
+  await openRoute('/settings/studio');
+  await page.getByLabel('Address').fill('1 Harbour Road');
+  await studio.admin.call('updateStudio', { address: '2 Mill Lane' });
+
+  await pressButton('Save');
+
+  await expect(page.getByRole('alertdialog')).toContainText(/2 Mill Lane.*1 Harbour Road/s);
+});
+
 test('an item whose room was deleted is edited into another room', async ({
   studio,
   openDevice,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ExportButton } from '@/components/exports/export-button';
 import { InvoiceList } from '@/components/invoices/invoice-list';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Column } from '@/components/ui/flex';
 import { IconButton } from '@/components/ui/icon-button';
 import { Page } from '@/components/ui/page';
 import { useRecord } from '@/hooks/use-records';
@@ -40,12 +41,14 @@ export default function InvoicesScreen() {
       {invoices.length > 0 ? (
         <InvoiceList invoices={invoices} />
       ) : (
-        <EmptyState
-          icon="receipt-outline"
-          title={t('invoices.list.empty')}
-          message={t('invoices.list.emptyHint')}
-          action={createAction}
-        />
+        <Column>
+          <EmptyState
+            icon="receipt-outline"
+            title={t('invoices.list.empty')}
+            message={t('invoices.list.emptyHint')}
+            action={createAction}
+          />
+        </Column>
       )}
     </Page>
   );
