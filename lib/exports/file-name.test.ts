@@ -27,6 +27,13 @@ test('drops a part that has no usable character', () => {
   assert.equal(buildScheduleName('///'), 'Item schedule - 2027-01-07.pdf');
 });
 
+test('shortens a long part at a space', () => {
+  assert.equal(
+    buildFileName(['Rothschild Boulevard penthouse renovation'], 'pdf'),
+    'Rothschild Boulevard penthouse.pdf',
+  );
+});
+
 test('removes direction overrides', () => {
   assert.equal(buildFileName(['Loft\u202eexe'], 'pdf'), 'Loftexe.pdf');
 });

@@ -5,6 +5,7 @@ const MAX_PART_CODE_POINTS = 40;
 const RESERVED_CHARACTERS = /[<>:/\\|?*#%\p{Cc}]/gu;
 /** Includes the direction overrides that could disguise the extension. */
 const REMOVED_CHARACTERS = /["\p{Cf}]/gu;
+const SHORT_LAST_WORD = / \S{1,15}$/;
 const EXTENSION = /\.[a-z0-9]{1,8}$/i;
 
 export function sanitizeFileNamePart(part: string): string {
@@ -13,7 +14,9 @@ export function sanitizeFileNamePart(part: string): string {
     .replace(RESERVED_CHARACTERS, ' ')
     .replace(/\s+/g, ' ')
     .replace(/^[. ]+/, '');
-  return [...text].slice(0, MAX_PART_CODE_POINTS).join('').trim();
+  const prefix = [...text].slice(0, MAX_PART_CODE_POINTS).join('');
+  const isWordSplit = /\S/.test(text.charAt(prefix.length));
+  return (isWordSplit ? prefix.replace(SHORT_LAST_WORD, '') : prefix).trim();
 }
 
 /** `extension` includes its dot, and is empty when the name has none. */

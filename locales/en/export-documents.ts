@@ -111,7 +111,7 @@ export const exportDocumentTexts = {
   report: {
     started: 'Started',
     progress: 'Progress',
-    tasksDone: '{{doneTaskCount}} of {{taskCount}} tasks done · {{percent}}',
+    tasksDone: 'Tasks done: {{doneTaskCount}} of {{taskCount}} · {{percent}}',
     milestones: 'Milestones',
     done: 'Done',
     overdue: 'Overdue',

@@ -113,7 +113,7 @@ export const exportDocumentTexts: Translation<typeof english> = {
   report: {
     started: 'תחילת הפרויקט',
     progress: 'התקדמות',
-    tasksDone: '{{doneTaskCount}} מתוך {{taskCount}} משימות הושלמו · {{percent}}',
+    tasksDone: 'משימות שהושלמו: {{doneTaskCount}} מתוך {{taskCount}} · {{percent}}',
     milestones: 'אבני דרך',
     done: 'הושלמה',
     overdue: 'באיחור',

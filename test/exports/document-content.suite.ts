@@ -22,6 +22,12 @@ test("a document states its last sync in the studio's time zone", () => {
   assert.match(text, /Data last synced Jan 7, 2027, 9:30\sAM/);
 });
 
+test("a document uses the phone's regional date format", () => {
+  const job = createExportFixture().createJob('itemSchedule');
+  job.source.languageTags = ['en-GB'];
+  assert.match(getPlannedText(job), /Date \| 7 Jan 2027/);
+});
+
 test("the letterhead has the studio's phone number", () => {
   assert.match(getPlannedText(createExportFixture().createJob('itemSchedule')), /\+972 3-555-0100/);
 });

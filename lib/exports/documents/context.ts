@@ -5,6 +5,7 @@ import { isStaff } from '@traklin/domain/core/roles';
 
 import { getFormats } from '@/lib/format/formats';
 import { getTranslator } from '@/lib/i18n/instances';
+import { resolveLocale } from '@/lib/i18n/languages';
 import type { exportsTexts } from '@/locales/en/exports';
 
 import type { ExportDocument, Field } from '../model';
@@ -18,13 +19,18 @@ export interface ExportSource {
   studio: Studio;
   now: string;
   lastSyncedAt: string | null;
+  /** The phone's, which select the regional format of dates and amounts. */
+  languageTags?: string[];
 }
 
 export type FieldKey = keyof typeof exportsTexts.fields;
 
 export function createDocumentContext(source: ExportSource, options: ExportOptions) {
   const t = getTranslator(options.language);
-  const formats = getFormats(options.language);
+  const formats = getFormats(
+    options.language,
+    resolveLocale(options.language, source.languageTags ?? []),
+  );
   return {
     ...source,
     ...createLocalizedValues(t, formats),

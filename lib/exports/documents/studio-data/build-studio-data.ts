@@ -1,5 +1,7 @@
 import { RECORD_KINDS } from '@traklin/domain/records';
 
+import { getZoneCity } from '@/lib/format/time-zones';
+
 import type { DocumentContent, DocumentContext } from '../context';
 import { buildConversationSheets } from './conversation-sheets';
 import { createDataContext } from './data-context';
@@ -10,7 +12,7 @@ import { buildTeamSheets } from './team-sheets';
 
 export function buildStudioData(documentContext: DocumentContext): DocumentContent {
   const context = createDataContext(documentContext);
-  const { studio, t, today } = context;
+  const { studio, options, t, today } = context;
   const sheets = {
     ...buildTeamSheets(context),
     ...buildProjectSheets(context),
@@ -22,7 +24,9 @@ export function buildStudioData(documentContext: DocumentContext): DocumentConte
   return {
     subject: '',
     fileNameParts: [studio.name, t('exports.documents.studioData'), today],
-    notes: [t('exports.notes.timeZone', { timeZone: studio.timeZone })],
+    notes: [
+      t('exports.notes.timeZone', { timeZone: getZoneCity(studio.timeZone, options.language) }),
+    ],
     blocks: RECORD_KINDS.flatMap((kind) =>
       kind === 'invoices' ? [sheets.invoices, sheets.invoiceLines] : [sheets[kind]],
     ),
