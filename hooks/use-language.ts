@@ -1,3 +1,4 @@
+import { getLanguageWeekStart } from '@traklin/domain/core/dates';
 import { createContext, use } from 'react';
 
 import { LANGUAGES, type Language } from '@/lib/i18n/languages';
@@ -9,6 +10,7 @@ export const LanguageContext = createContext<{ language: Language; locale: strin
 
 export function useLanguage() {
   const { language, locale } = use(LanguageContext);
-  const { direction, weekStart } = LANGUAGES[language];
+  const { direction } = LANGUAGES[language];
+  const weekStart = getLanguageWeekStart(language);
   return { language, locale, direction, weekStart, isRtl: direction === 'rtl' };
 }

@@ -1,5 +1,4 @@
 import { addDays, getWeekStartDate } from '@traklin/domain/core/dates';
-import { getTimesheetWeekStart } from '@traklin/domain/time/timesheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +19,7 @@ import { selectRunningTimer } from '@/store/time/selectors';
 
 export default function TimeScreen() {
   const { t } = useTranslation();
-  const { language } = useLanguage();
+  const { weekStart } = useLanguage();
   const currentUser = useCurrentUser();
   const today = useLocalToday();
   const timer = useStoreSelector(selectRunningTimer);
@@ -28,7 +27,7 @@ export default function TimeScreen() {
   const [selectedDate, setSelectedDate] = useState(today);
   const [formTarget, setFormTarget] = useState<TimeEntryFormTarget | null>(null);
 
-  const startDate = getWeekStartDate(selectedDate, getTimesheetWeekStart(language));
+  const startDate = getWeekStartDate(selectedDate, weekStart);
   const week = { startDate, endDate: addDays(startDate, 6) };
 
   function showOwnDay(date: string) {

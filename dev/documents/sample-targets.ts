@@ -1,10 +1,15 @@
-import { addDays, getDateInZone, getWeekStartDate } from '@traklin/domain/core/dates';
+import {
+  addDays,
+  getDateInZone,
+  getLanguageWeekStart,
+  getWeekStartDate,
+} from '@traklin/domain/core/dates';
 import { getInvoiceStatus } from '@traklin/domain/invoices/figures';
 import { INVOICE_STATUSES } from '@traklin/domain/invoices/records';
 
 import type { ExportSource } from '@/lib/exports/documents/context';
 import type { ExportTarget } from '@/lib/exports/options';
-import { LANGUAGES, type Language } from '@/lib/i18n/languages';
+import { type Language } from '@/lib/i18n/languages';
 
 import { SAMPLE_PROJECT_IDS } from '../sample/project-ids';
 
@@ -14,7 +19,7 @@ export function listSampleTargets(
   language: Language,
 ): ExportTarget[] {
   const today = getDateInZone(now, studio.timeZone);
-  const startDate = getWeekStartDate(addDays(today, -7), LANGUAGES[language].weekStart);
+  const startDate = getWeekStartDate(addDays(today, -7), getLanguageWeekStart(language));
   const projectId = SAMPLE_PROJECT_IDS[language === 'he' ? 'gardenHouse' : 'penthouse'];
   const invoices = INVOICE_STATUSES.flatMap(
     (status) =>

@@ -1,6 +1,6 @@
 export const LANGUAGES = {
-  en: { direction: 'ltr', defaultLocale: 'en-US', weekStart: 'mon' },
-  he: { direction: 'rtl', defaultLocale: 'he-IL', weekStart: 'sun' },
+  en: { direction: 'ltr', defaultLocale: 'en-US' },
+  he: { direction: 'rtl', defaultLocale: 'he-IL' },
 } as const;
 
 export type Language = keyof typeof LANGUAGES;

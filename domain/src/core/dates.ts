@@ -44,6 +44,11 @@ export function getWeekday(date: string): number {
   return dayjs.utc(date).day();
 }
 
+/** The timesheet and the calendar follow the language, not `Studio.weekStart`. */
+export function getLanguageWeekStart(language: string): WeekStart {
+  return language === 'he' ? 'sun' : 'mon';
+}
+
 export function getWeekStartDate(date: string, weekStart: WeekStart): string {
   const firstWeekday = weekStart === 'sun' ? 0 : 1;
   return addDays(date, -((getWeekday(date) - firstWeekday + 7) % 7));

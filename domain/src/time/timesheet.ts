@@ -1,4 +1,4 @@
-import { addDays, type WeekStart } from '../core/dates';
+import { addDays } from '../core/dates';
 import type { RecordReader } from '../core/record-reader';
 import { compareByStart } from './intervals';
 import type { TimeEntry } from './records';
@@ -29,11 +29,6 @@ export interface Timesheet {
   /** Ordered by minutes, descending. */
   projects: TimesheetProject[];
   totalMinutes: number;
-}
-
-/** The timesheet's week follows the language, not `Studio.weekStart`. */
-export function getTimesheetWeekStart(language: string): WeekStart {
-  return language === 'he' ? 'sun' : 'mon';
 }
 
 function listDates({ startDate, endDate }: DateRange): string[] {

@@ -1,6 +1,5 @@
-import { getDateInZone } from '@traklin/domain/core/dates';
+import { getDateInZone, getLanguageWeekStart } from '@traklin/domain/core/dates';
 import { isStaff } from '@traklin/domain/core/roles';
-import { getTimesheetWeekStart } from '@traklin/domain/time/timesheet';
 
 import { resolveDateRange } from '../matching/date-ranges';
 import type { Period } from '../matching/periods';
@@ -50,7 +49,7 @@ function getCalendar(reportName: ReportName, { scope, now, language }: AnswerCon
   const appLanguage = actor.locale === 'system' ? language : actor.locale;
   return {
     today: getDateInZone(now, usesAskerZone ? actor.timeZone : studio.timeZone),
-    weekStart: reportName === 'hours' ? getTimesheetWeekStart(appLanguage) : studio.weekStart,
+    weekStart: reportName === 'hours' ? getLanguageWeekStart(appLanguage) : studio.weekStart,
     defaultDirection: timeframe === 'past' ? -1 : 1,
   } as const;
 }
