@@ -13,6 +13,13 @@ const TRANSFORMED_PACKAGES = [
   'yocto-queue',
 ];
 
+/**
+ * Babel is many times slower than esbuild, so it gets only the files that need it: Flow sources,
+ * and tests, whose `jest.mock` calls it hoists.
+ */
+const BABEL_DIRECTORIES = ['node_modules/@?react-native(-community)?', 'test/(support/)?native'];
+const ESBUILD_FILES = `^(?!.*/(${BABEL_DIRECTORIES.join('|')})/).+\\.[jt]sx?$`;
+
 export default {
   // The first test of a file also pays for transforming everything that it imports.
   testTimeout: 120_000,
@@ -24,6 +31,9 @@ export default {
     displayName: platform,
     roots: ['<rootDir>/test/native'],
     setupFilesAfterEnv: ['<rootDir>/test/support/native/setup.ts'],
+    transform: {
+      [ESBUILD_FILES]: ['<rootDir>/test/support/native/esbuild-transformer.cjs', { platform }],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/react-native-(reanimated|worklets)/plugin/',

@@ -1,16 +1,22 @@
 import { readdirSync } from 'node:fs';
 
-import { screen } from 'expo-router/testing-library';
+import { reloadAppAsync } from 'expo';
+import { act, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
 import { getSampleCredentials } from '@/dev/sample/people';
+import { getTranslator } from '@/lib/i18n/instances';
 
+import { findNativeFaults } from '../support/native/native-faults';
 import { startApp } from '../support/native/render-app';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 
 const { apiUrl, screens } = JSON.parse(process.env.SAMPLE_SERVER);
 
 // One language for each preset covers both directions in half the time.
 const language = Platform.OS === 'ios' ? 'en' : 'he';
+const t = getTranslator(language);
 
 function listUnique(values) {
   return [...new Set(values)];
@@ -28,14 +34,6 @@ function buildRoutePattern(routeFile) {
     .filter((segment) => segment !== 'index' && !segment.startsWith('('))
     .map((segment) => (segment.startsWith('[') ? '[0-9a-f-]{36}' : segment));
   return new RegExp(`^/${segments.join('/')}$`);
-}
-
-/** A string outside <Text> is an error on a phone and passes unnoticed in a browser. */
-function findStringsOutsideText(nodes) {
-  return [nodes ?? []].flat().flatMap((node) => {
-    if (typeof node === 'string') return [node];
-    return node.type === 'Text' ? [] : findStringsOutsideText(node.children);
-  });
 }
 
 test('the screen catalogue covers every route under app/', () => {
@@ -65,16 +63,51 @@ describe.each(listUnique(screens.map(({ role }) => role)))('as %s', (role) => {
 
     expect(app.takeCrashReports()).toEqual([]);
     expect(consoleError).not.toHaveBeenCalled();
-    expect(findStringsOutsideText(screen.toJSON())).toEqual([]);
+    expect(findNativeFaults(screen.toJSON())).toEqual([]);
     expect(screen).toHavePathname(getPathname(route));
     expect(screen.getAllByRole('button')).not.toHaveLength(0);
   });
 });
 
-test('Projects lists the synced projects', async () => {
-  const app = await startApp({ apiUrl, language, credentials: getSampleCredentials('member') });
-  await app.renderRoute('/');
-  app.stop();
+describe('a signed-in admin', () => {
+  let app;
 
-  expect(screen.getByText(/Rothschild Penthouse/)).toBeOnTheScreen();
+  beforeAll(async () => {
+    app = await startApp({ apiUrl, language, credentials: getSampleCredentials('admin') });
+  });
+  afterAll(() => app.stop());
+
+  test('sees the synced projects', async () => {
+    await app.renderRoute('/');
+
+    expect(screen.getByText(/Rothschild Penthouse/)).toBeOnTheScreen();
+  });
+
+  test('sees a tile for each member after joining a call', async () => {
+    const members = ['own', 'other'].map((peerId) => ({ peerId, isConnected: true }));
+    const roster = { version: Number.MAX_SAFE_INTEGER, members };
+    app.client.emitEvent = async () => ({ peerId: 'own', roster });
+    await app.renderRoute(screens.find(({ name }) => name === 'call-room-lobby').route);
+    await app.pressText(t('callRoom.lobby.join'));
+
+    expect(screen.getAllByRole('img')).toHaveLength(2);
+    expect(findNativeFaults(screen.toJSON())).toEqual([]);
+  });
+
+  test('can restart the app after the time zone changes', async () => {
+    const appStateListeners = new Set();
+    let timeZone = 'Asia/Jerusalem';
+    app.device.system.getTimeZone = () => timeZone;
+    app.device.system.onAppStateChange = (listener) => {
+      appStateListeners.add(listener);
+      return () => appStateListeners.delete(listener);
+    };
+    await app.renderRoute('/more');
+
+    timeZone = 'Europe/Rome';
+    act(() => appStateListeners.forEach((listener) => listener('active')));
+    await app.pressText(t('navigation.timeZoneChange.restart'));
+
+    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  });
 });

@@ -1,4 +1,4 @@
-import { act, renderHook, renderRouter } from 'expo-router/testing-library';
+import { act, fireEvent, renderHook, renderRouter, screen } from 'expo-router/testing-library';
 
 import { StoreProvider } from '@/components/sync/store-provider';
 import { useAppClient } from '@/hooks/use-app-client';
@@ -82,8 +82,14 @@ export async function startApp({ apiUrl, language, credentials }) {
   if (credentials) await Promise.all([client.signIn(credentials), waitUntilIdle()]);
 
   return {
+    client,
+    device,
     stop: client.stop,
     takeCrashReports: () => device.crashReports.errors.splice(0),
+    async pressText(text) {
+      fireEvent.press(screen.getByText(text));
+      await waitUntilIdle();
+    },
     async renderRoute(initialUrl) {
       renderRouter('./app', { initialUrl, wrapper: DeviceProvider });
       await waitUntilIdle();

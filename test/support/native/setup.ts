@@ -1,5 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// React's development build captures a stack for each element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
+
 // The mocks that these libraries publish for Jest.
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
