@@ -1,3 +1,5 @@
+import { setInterval } from 'node:timers';
+
 import { sessions } from '../account/tables';
 import { isAnyOf } from '../database/conditions';
 import { listIds } from '../records/by-kind';
