@@ -90,6 +90,7 @@ const hermesRules = {
   ],
   'no-restricted-properties': [
     'error',
+    { property: 'localeCompare', message: 'This is slow in Hermes. Use compareNames.' },
     ...MISSING_METHODS.map((property) => ({ property, message: HERMES_MESSAGE })),
     ...Object.entries(MISSING_STATICS).flatMap(([object, properties]) =>
       properties.map((property) => ({ object, property, message: HERMES_MESSAGE })),
