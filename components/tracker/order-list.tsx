@@ -15,7 +15,7 @@ import { useToday } from '@/hooks/use-clock';
 import { useRecords } from '@/hooks/use-records';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { matchesSearch } from '@/lib/format/search';
-import { selectItemsToOrder, selectOrdersByStage } from '@/store/tracker/selectors';
+import { selectOrdersByStage, sortGroupItems } from '@/store/tracker/selectors';
 
 import { OrderRow } from './order-row';
 
@@ -25,7 +25,7 @@ export function OrderList() {
   const { t } = useTranslation();
   const today = useToday();
   const stageGroups = useStoreSelector(selectOrdersByStage, shallowEqual);
-  const itemsToOrder = useStoreSelector(selectItemsToOrder);
+  const itemsToOrder = useRecords('items', { status: 'approved' });
   const projects = useRecords('projects');
   const [filter, setFilter] = useState<OrderFilter>('all');
   const [query, setQuery] = useState('');
@@ -111,6 +111,7 @@ export function OrderList() {
   return (
     <GroupedList
       groups={groups}
+      sortItems={sortGroupItems}
       getKey={(item) => item.id}
       header={showsFilters && header}
       renderGroupHeader={(group) => (

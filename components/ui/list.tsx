@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_PADDING, SPACING } from '@/constants/layout';
@@ -7,6 +7,11 @@ import { usePageBottomPadding } from '@/hooks/use-page-layout';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 
 import { ListCell, type ListAppearance } from './list-cell';
+
+/** FlashList lays out every cell that it is given, so it is given more only as the user scrolls. */
+const INITIAL_CELL_LIMIT = 500;
+/** The distance from the end, in screen heights, at which the limit doubles. */
+const END_THRESHOLD = 5;
 
 interface ListOptions<Item> {
   renderRow: (item: Item) => ReactNode;
@@ -25,6 +30,8 @@ interface ListGroup {
 
 interface GroupedListProps<Group extends ListGroup> extends ListOptions<Group['items'][number]> {
   groups: readonly Group[];
+  /** Called only for groups near the scroll position, so a long list sorts few of its rows. */
+  sortItems?: (group: Group) => Group['items'];
   renderGroupHeader?: (group: Group) => ReactNode;
   renderGroupFooter?: (group: Group) => ReactNode;
 }
@@ -39,19 +46,24 @@ function buildCells<Group extends ListGroup>(
   groups: readonly Group[],
   hasHeaders: boolean,
   hasFooters: boolean,
+  cellLimit: number,
+  sortItems: GroupedListProps<Group>['sortItems'],
 ) {
   const cells: Cell<Group>[] = [];
-  for (const group of groups) {
+  for (const sourceGroup of groups) {
+    if (cells.length >= cellLimit) break;
+    const group = sortItems ? { ...sourceGroup, items: sortItems(sourceGroup) } : sourceGroup;
     if (hasHeaders) cells.push({ type: 'header', group, rowIndex: 0 });
     group.items.forEach((_, rowIndex) => cells.push({ type: 'row', group, rowIndex }));
     if (hasFooters) cells.push({ type: 'footer', group, rowIndex: 0 });
   }
-  return cells;
+  return cells.slice(0, cellLimit);
 }
 
 /** A virtualised list of groups. Cells are recycled, so a row must not hold state of its own. */
 export function GroupedList<Group extends ListGroup>({
   groups,
+  sortItems,
   renderGroupHeader,
   renderGroupFooter,
   renderRow,
@@ -65,7 +77,8 @@ export function GroupedList<Group extends ListGroup>({
   const refreshControl = useRefreshControl();
   const hasHeaders = renderGroupHeader !== undefined;
   const hasFooters = renderGroupFooter !== undefined;
-  const cells = buildCells(groups, hasHeaders, hasFooters);
+  const [cellLimit, setCellLimit] = useState(INITIAL_CELL_LIMIT);
+  const cells = buildCells(groups, hasHeaders, hasFooters, cellLimit, sortItems);
 
   function renderCell({ type, group, rowIndex }: Cell<Group>, cellIndex: number) {
     if (type === 'header') {
@@ -92,6 +105,8 @@ export function GroupedList<Group extends ListGroup>({
         `${group.key}/${type === 'row' ? getKey(group.items[rowIndex]) : type}`
       }
       getItemType={(cell) => cell.type}
+      onEndReached={() => setCellLimit(Math.max(cellLimit, 2 * cells.length))}
+      onEndReachedThreshold={END_THRESHOLD}
       ListHeaderComponent={
         <View style={[styles.padded, styles.header, Boolean(header) && styles.filledHeader]}>
           {header}

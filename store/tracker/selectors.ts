@@ -1,4 +1,4 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { compareStrings } from '@traklin/domain/core/compare';
 import { ORDER_STAGES, sortOrders, type OrderStage } from '@traklin/domain/items/orders';
 import type { Item } from '@traklin/domain/items/records';
@@ -7,32 +7,33 @@ import { selectRecords } from '@/store/records/selectors';
 import type { RootState } from '@/store/root-reducer';
 
 interface OrderGroup {
-  key: OrderStage;
+  key: OrderStage | 'approved';
   items: readonly Item[];
 }
 
-// The cache is keyed by one stage's array, so a move sorts only the two stages that it changes.
-const buildOrderGroup = weakMapMemoize((items: readonly Item[], stage: OrderStage): OrderGroup => ({
-  key: stage,
-  items:
-    stage === 'delivered'
-      ? [...items].sort((first, second) => compareStrings(second.updatedAt, first.updatedAt))
-      : sortOrders(items),
+const buildOrderGroup = weakMapMemoize((items: readonly Item[], key: OrderStage): OrderGroup => ({
+  key,
+  items,
 }));
 
+/** The items are unsorted. A group keeps its reference until one of them changes. */
 export function selectOrdersByStage(state: RootState): OrderGroup[] {
   return ORDER_STAGES.map((status) =>
     buildOrderGroup(selectRecords(state, 'items', { status }), status),
   );
 }
 
-/** Approved items, sorted so that one vendor's items can be ordered together. */
-export const selectItemsToOrder = createSelector(
-  [(state: RootState) => selectRecords(state, 'items', { status: 'approved' })],
-  (items) =>
-    [...items].sort(
+/** Approved items are sorted so that one vendor's items can be ordered together. */
+export function sortGroupItems({ key, items }: OrderGroup): Item[] {
+  if (key === 'approved') {
+    return [...items].sort(
       (first, second) =>
         compareStrings(first.vendor, second.vendor) ||
         compareStrings(first.createdAt, second.createdAt),
-    ),
-);
+    );
+  }
+  if (key === 'delivered') {
+    return [...items].sort((first, second) => compareStrings(second.updatedAt, first.updatedAt));
+  }
+  return sortOrders(items);
+}
