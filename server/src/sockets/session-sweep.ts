@@ -1,5 +1,3 @@
-import { setInterval } from 'node:timers';
-
 import { sessions } from '../account/tables';
 import { isAnyOf } from '../database/conditions';
 import { listIds } from '../records/by-kind';
@@ -25,7 +23,7 @@ export async function disconnectEndedSessions({ io, db }: Services): Promise<voi
  * Ending a session disconnects its sockets at once. This covers a process that missed that
  * notification while its database connection was down.
  */
-export function startSessionSweep(services: Services): NodeJS.Timeout {
+export function startSessionSweep(services: Services) {
   return setInterval(() => {
     disconnectEndedSessions(services).catch((error: unknown) => {
       services.logger.warn({ error }, 'Could not check the sessions of open sockets');
