@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { captureScreens, VARIANTS, type CaptureOptions } from '../automation/capture-screens';
 import { startWebApp } from '../automation/web-app';
 import { getChromiumOptions } from '../chromium';
-import { screens } from '../screens/catalogue';
+import { screens } from '../screens/catalog';
 import { runWithSampleServer } from '../server/sample-server';
 
 const VARIANT_NAMES = Object.keys(VARIANTS) as CaptureOptions['variant'][];

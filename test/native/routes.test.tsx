@@ -36,7 +36,7 @@ function buildRoutePattern(routeFile) {
   return new RegExp(`^/${segments.join('/')}$`);
 }
 
-test('the screen catalogue covers every route under app/', () => {
+test('the screen catalog covers every route under app/', () => {
   const routeFiles = readdirSync('app', { recursive: true }).filter((file) =>
     /(^|\/)[^_+/][^/]*\.tsx$/.test(file),
   );

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 
-import { screens } from '../../../dev/screens/catalogue';
+import { screens } from '../../../dev/screens/catalog';
 import { runWithSampleServer } from '../../../dev/server/sample-server';
 
 await runWithSampleServer(async (apiUrl) => {
