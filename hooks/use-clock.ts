@@ -2,6 +2,7 @@ import { getDateInZone } from '@traklin/domain/core/dates';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import type { System, Unsubscribe } from '@/lib/device/system';
+import { getLocalDate } from '@/lib/format/local-time';
 import { selectStudio } from '@/store/session/selectors';
 import { addClockOffset } from '@/store/sync/server-clock';
 
@@ -47,4 +48,9 @@ export function useToday(): string {
     (onTick) => subscribeToClock(system, MINUTE_MS, onTick),
     () => getDateInZone(getNow(), timeZone),
   );
+}
+
+/** The current date in the phone's time zone. */
+export function useLocalToday(): string {
+  return getLocalDate(useNow());
 }

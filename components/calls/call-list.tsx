@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { GroupedList } from '@/components/ui/list';
 import { SectionHeader } from '@/components/ui/section';
 import { useFormat } from '@/hooks/use-format';
-import { getLocalDate, groupByLocalDate } from '@/lib/calls/local-time';
+import { getLocalDate, groupByLocalDate } from '@/lib/format/local-time';
 
 import { CallRow } from './call-row';
 

@@ -10,7 +10,7 @@ import { useParticipants } from '@/hooks/calls/use-calls';
 import { useCurrentUser } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
 import { useRecord } from '@/hooks/use-records';
-import { getLocalDate } from '@/lib/calls/local-time';
+import { getLocalDate } from '@/lib/format/local-time';
 
 import { CallStatusChip } from './call-status-chip';
 import { JoinButton } from './join-button';

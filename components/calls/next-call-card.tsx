@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useCallFormat } from '@/hooks/calls/use-call-format';
 import { useFormat } from '@/hooks/use-format';
-import { getLocalDate } from '@/lib/calls/local-time';
+import { getLocalDate } from '@/lib/format/local-time';
 
 import { JoinButton } from './join-button';
 

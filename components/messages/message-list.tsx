@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { SCREEN_PADDING, SPACING } from '@/constants/layout';
-import { useLocalToday } from '@/hooks/time/use-local-today';
+import { useLocalToday } from '@/hooks/use-clock';
 import { useDevice } from '@/hooks/use-device';
 import { useFormat } from '@/hooks/use-format';
 

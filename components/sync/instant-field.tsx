@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { FieldRow } from '@/components/ui/field-row';
 import { PickerButton } from '@/components/ui/picker-button';
 import { useField, type FieldProps } from '@/hooks/use-field';
 import { useFormat } from '@/hooks/use-format';
+import { getLocalDate, getLocalTime, parseLocalInstant } from '@/lib/format/local-time';
 
 /** Stores an ISO instant, picked as a date and a time in the phone's zone. */
 export function InstantField({ control, name, label }: FieldProps<FieldValues>) {
@@ -15,11 +15,11 @@ export function InstantField({ control, name, label }: FieldProps<FieldValues>) 
   const { formatInstantDate, formatTime } = useFormat();
   const { value, onChange, error } = useField(control, name);
   const [pickerMode, setPickerMode] = useState<'date' | 'time' | null>(null);
-  const parts = { date: dayjs(value).format('YYYY-MM-DD'), time: dayjs(value).format('HH:mm') };
+  const parts = { date: getLocalDate(value), time: getLocalTime(value) };
 
   function changePart(mode: 'date' | 'time', partValue: string) {
     const nextParts = { ...parts, [mode]: partValue };
-    onChange(dayjs(`${nextParts.date}T${nextParts.time}`).toISOString());
+    onChange(parseLocalInstant(nextParts.date, nextParts.time));
   }
 
   return (

@@ -8,12 +8,12 @@ import { Column, Row } from '@/components/ui/flex';
 import { HeroCard } from '@/components/ui/hero-card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { useLocalToday } from '@/hooks/time/use-local-today';
 import { useStopTimer } from '@/hooks/time/use-stop-timer';
 import type { TimeEntryFormTarget } from '@/hooks/time/use-time-entry-form';
+import { useLocalToday } from '@/hooks/use-clock';
 import { useFormat } from '@/hooks/use-format';
 import { useRecord } from '@/hooks/use-records';
-import { getLocalDate } from '@/lib/time/local-time';
+import { getLocalDate } from '@/lib/format/local-time';
 
 import { ElapsedTime } from './elapsed-time';
 import { StartTimerSheet } from './start-timer-sheet';

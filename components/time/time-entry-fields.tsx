@@ -10,7 +10,7 @@ import { TextField } from '@/components/ui/text-field';
 import { TimeField } from '@/components/ui/time-field';
 import type { TimeEntryFormValues } from '@/hooks/time/use-time-entry-form';
 import { useFormat } from '@/hooks/use-format';
-import { buildEntryTimes, isOvernight } from '@/lib/time/local-time';
+import { buildEntryTimes, isOvernight } from '@/lib/time/entry-times';
 
 interface TimeEntryFieldsProps {
   control: Control<TimeEntryFormValues>;

@@ -1,10 +1,10 @@
-import dayjs from 'dayjs';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
 
 import { useField, type FieldProps } from '@/hooks/use-field';
 import { useFormat } from '@/hooks/use-format';
+import { getLocalDate } from '@/lib/format/local-time';
 
 import { DateTimeSheet } from './date-time-sheet';
 import { PickerButton } from './picker-button';
@@ -21,7 +21,7 @@ interface DateFieldProps<Values extends FieldValues> extends FieldProps<Values> 
 
 /** Returns the phone's date, or `minimumDate` if that is later. */
 function getDefaultDate(minimumDate?: string): string {
-  const today = dayjs().format('YYYY-MM-DD');
+  const today = getLocalDate(new Date().toISOString());
   return minimumDate && today < minimumDate ? minimumDate : today;
 }
 

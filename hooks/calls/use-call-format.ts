@@ -4,7 +4,7 @@ import { getCallEnd } from '@traklin/domain/calls/timing';
 import { useFormat } from '@/hooks/use-format';
 import { useLanguage } from '@/hooks/use-language';
 import { useTheme } from '@/hooks/use-theme';
-import { findDateInZone, getLocalDate } from '@/lib/calls/local-time';
+import { findDateInZone, getLocalDate } from '@/lib/format/local-time';
 import { getRecordColor } from '@/lib/format/record-color';
 import { isolateText } from '@/lib/i18n/bidi';
 

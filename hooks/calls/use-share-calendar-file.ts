@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useApi } from '@/hooks/use-api';
 import { useDevice } from '@/hooks/use-device';
-import { getLocalDate } from '@/lib/calls/local-time';
+import { getLocalDate } from '@/lib/format/local-time';
 
 /** Returns a function that opens the share sheet with a call's .ics file. It may never resolve. */
 export function useShareCalendarFile() {

@@ -3,8 +3,8 @@ import type { EndpointInput } from '@traklin/domain/endpoints';
 import { useState } from 'react';
 
 import { useEndpointQuery } from '@/hooks/use-api';
-import { useNow } from '@/hooks/use-clock';
-import { getLocalDate, getLocalDayStart, groupByLocalDate } from '@/lib/calls/local-time';
+import { useLocalToday } from '@/hooks/use-clock';
+import { getLocalDayStart, groupByLocalDate } from '@/lib/format/local-time';
 
 /** Slots are fetched four weeks at a time, so most changes of week need no request. */
 const PAGE_DAY_COUNT = 28;
@@ -20,7 +20,7 @@ export function useSlotCalendar(
   query: EndpointInput<'getCallAvailability'>,
   initialDate: string | undefined,
 ) {
-  const today = getLocalDate(useNow());
+  const today = useLocalToday();
   const [position, setPosition] = useState<Position>({
     date: initialDate ?? today,
     searchDayCount: initialDate ? 0 : PAGE_DAY_COUNT,

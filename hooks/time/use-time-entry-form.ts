@@ -13,7 +13,8 @@ import { useRecord, useRecords } from '@/hooks/use-records';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { useWrite } from '@/hooks/use-write';
 import { useZodForm } from '@/hooks/use-zod-form';
-import { buildEntryTimes, getLocalTime, getLocalTimes } from '@/lib/time/local-time';
+import { getLocalTime } from '@/lib/format/local-time';
+import { buildEntryTimes, getLocalTimes } from '@/lib/time/entry-times';
 import { selectDefaultProjectId } from '@/store/time/selectors';
 
 /** `end` asks for the end of a timer that could not be stopped at the current time. */

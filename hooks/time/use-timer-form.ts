@@ -1,14 +1,13 @@
 import { timeEntrySchema } from '@traklin/domain/time/records';
 import type { z } from 'zod';
 
+import { useLocalToday } from '@/hooks/use-clock';
 import { useCreateId } from '@/hooks/use-create-id';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { useWrite } from '@/hooks/use-write';
 import { useZodForm } from '@/hooks/use-zod-form';
-import { getLocalDate } from '@/lib/time/local-time';
+import { getLocalDate } from '@/lib/format/local-time';
 import { selectDefaultProjectId } from '@/store/time/selectors';
-
-import { useLocalToday } from './use-local-today';
 
 const timerFormSchema = timeEntrySchema.pick({ projectId: true, note: true });
 export type TimerFormValues = z.infer<typeof timerFormSchema>;

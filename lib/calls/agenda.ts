@@ -2,7 +2,7 @@ import type { Call, Closure, TimeBlock } from '@traklin/domain/calls/records';
 import { getCallEnd } from '@traklin/domain/calls/timing';
 import { addDays } from '@traklin/domain/core/dates';
 
-import { getLocalDayStart } from './local-time';
+import { getLocalDayStart } from '@/lib/format/local-time';
 
 export interface InstantRange {
   start: string;

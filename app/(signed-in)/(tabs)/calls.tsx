@@ -19,7 +19,7 @@ import { useSortedCalls } from '@/hooks/calls/use-calls';
 import { useCurrentUser } from '@/hooks/use-account';
 import { useNow } from '@/hooks/use-clock';
 import { useRecord } from '@/hooks/use-records';
-import { getLocalDate } from '@/lib/calls/local-time';
+import { getLocalDate } from '@/lib/format/local-time';
 
 const VIEWS = ['calendar', 'upcoming', 'past'] as const;
 

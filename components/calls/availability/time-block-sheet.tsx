@@ -7,12 +7,11 @@ import { FieldRow } from '@/components/ui/field-row';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { TextField } from '@/components/ui/text-field';
 import { TimeField } from '@/components/ui/time-field';
-import { useNow } from '@/hooks/use-clock';
+import { useLocalToday } from '@/hooks/use-clock';
 import { useCreateId } from '@/hooks/use-create-id';
 import { useWrite } from '@/hooks/use-write';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { resolveTimeRange, timeBlockFormSchema } from '@/lib/calls/availability-forms';
-import { getLocalDate } from '@/lib/calls/local-time';
 
 import { BookedCallsNotice } from './booked-calls-notice';
 
@@ -20,7 +19,7 @@ export function TimeBlockSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const submitWrite = useWrite();
   const [id] = useState(useCreateId());
-  const today = getLocalDate(useNow());
+  const today = useLocalToday();
   const form = useZodForm(timeBlockFormSchema, {
     title: '',
     date: today,

@@ -8,8 +8,8 @@ import { Text } from '@/components/ui/text';
 import type { useSlotCalendar } from '@/hooks/calls/use-slot-calendar';
 import { useFormat } from '@/hooks/use-format';
 import { useTheme } from '@/hooks/use-theme';
-import { getLocalDate } from '@/lib/calls/local-time';
 import { isNightSlot, listSuggestedSlots } from '@/lib/calls/suggestions';
+import { getLocalDate } from '@/lib/format/local-time';
 import { getErrorMessage } from '@/lib/i18n/error-messages';
 
 import { SlotGrid } from './slot-grid';

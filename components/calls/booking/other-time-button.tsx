@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { DateTimeSheet } from '@/components/ui/date-time-sheet';
 import { Notice } from '@/components/ui/notice';
 import { useFormat } from '@/hooks/use-format';
-import { getLocalTime, resolveLocalTime } from '@/lib/calls/local-time';
+import { getLocalTime, resolveLocalTime } from '@/lib/format/local-time';
 
 interface OtherTimeButtonProps {
   date: string;

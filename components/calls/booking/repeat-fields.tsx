@@ -9,7 +9,7 @@ import { NumberField } from '@/components/ui/number-field';
 import { useField } from '@/hooks/use-field';
 import { useFormat } from '@/hooks/use-format';
 import { SINGLE_CALL_VALUES, type CallFormValues } from '@/lib/calls/call-form';
-import { getLocalDate } from '@/lib/calls/local-time';
+import { getLocalDate } from '@/lib/format/local-time';
 
 export function RepeatFields({ control }: { control: Control<CallFormValues> }) {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { useSlotCalendar } from '@/hooks/calls/use-slot-calendar';
 import { useCurrentUser } from '@/hooks/use-account';
 import { useEndpointQuery } from '@/hooks/use-api';
 import { useField, type FieldProps } from '@/hooks/use-field';
-import { getLocalDate } from '@/lib/calls/local-time';
+import { getLocalDate } from '@/lib/format/local-time';
 
 import { PeriodHeader } from '../calendar/period-header';
 import { SwipeArea } from '../calendar/swipe-area';

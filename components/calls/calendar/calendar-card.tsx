@@ -14,7 +14,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { useLanguage } from '@/hooks/use-language';
 import { useRecords } from '@/hooks/use-records';
 import { getLocalRange, listCallsInRange } from '@/lib/calls/agenda';
-import { groupByLocalDate } from '@/lib/calls/local-time';
+import { groupByLocalDate } from '@/lib/format/local-time';
 
 import { MonthGrid } from './month-grid';
 import { PeriodHeader } from './period-header';

@@ -18,7 +18,7 @@ import {
   listBlocksInRange,
   listCallsInRange,
 } from '@/lib/calls/agenda';
-import { getLocalDate } from '@/lib/calls/local-time';
+import { getLocalDate } from '@/lib/format/local-time';
 
 import { CallRow } from '../call-row';
 import { TimeColumn } from '../time-column';

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import type { IconName } from '@/constants/icons';
 import { useCallFormat } from '@/hooks/calls/use-call-format';
 import { useFormat } from '@/hooks/use-format';
-import { getLocalDate } from '@/lib/calls/local-time';
+import { getLocalDate } from '@/lib/format/local-time';
 
 function SummaryLine({ icon, text }: { icon: IconName; text: string }) {
   return (

@@ -7,7 +7,7 @@ import { FormSheet } from '@/components/ui/form-sheet';
 import { useFormat } from '@/hooks/use-format';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { createNewTimeFormSchema } from '@/lib/calls/call-form';
-import { getLocalDate } from '@/lib/calls/local-time';
+import { getLocalDate } from '@/lib/format/local-time';
 
 import { BookingSummary } from '../booking/booking-summary';
 import { ScopeField } from '../booking/scope-field';

@@ -1,3 +1,5 @@
+import { groupByKey } from '@traklin/domain/core/group-by-key';
+
 import { splitTokens } from '../matching/tokens';
 import { getStem } from '../matching/word-forms';
 import { NUMBERED_PHRASES } from './calendar';
@@ -41,15 +43,6 @@ function buildPhrases(): Phrase[] {
   return [...phrasesByText.values()];
 }
 
-function indexValues<Value>(values: Iterable<Value>, getKey: (value: Value) => string | undefined) {
-  const valuesByKey = new Map<string | undefined, Value[]>();
-  for (const value of values) {
-    const key = getKey(value);
-    valuesByKey.set(key, [...(valuesByKey.get(key) ?? []), value]);
-  }
-  return valuesByKey;
-}
-
 const phrases = buildPhrases();
 
 export const knownWords = new Set(phrases.flatMap((phrase) => phrase.words));
@@ -58,5 +51,5 @@ export const conceptWords = new Set(
     words.length === 1 && concepts.length > 0 ? words : [],
   ),
 );
-export const phrasesByFirstWord = indexValues(phrases, (phrase) => phrase.words[0]);
-export const wordsByStem = indexValues(knownWords, getStem);
+export const phrasesByFirstWord = groupByKey(phrases, (phrase) => phrase.words[0]);
+export const wordsByStem = groupByKey(knownWords, getStem);

@@ -1,4 +1,5 @@
 import { getDateInZone } from '@traklin/domain/core/dates';
+import { groupByKey } from '@traklin/domain/core/group-by-key';
 import dayjs from 'dayjs';
 
 /** Returns the date of `instant` in the phone's zone. */
@@ -16,9 +17,14 @@ export function getLocalDayStart(date: string): string {
   return dayjs(date).toISOString();
 }
 
-/** Returns the instant of `time` on `date` in the phone's zone; null if a clock change skips it. */
+/** Returns the instant of `time` on `date` in the phone's zone. */
+export function parseLocalInstant(date: string, time: string): string {
+  return dayjs(`${date}T${time}`).toISOString();
+}
+
+/** Like `parseLocalInstant`, but returns null if a clock change skips `time`. */
 export function resolveLocalTime(date: string, time: string): string | null {
-  const instant = dayjs(`${date}T${time}`).toISOString();
+  const instant = parseLocalInstant(date, time);
   return getLocalTime(instant) === time ? instant : null;
 }
 
@@ -36,12 +42,5 @@ export function groupByLocalDate<Item>(
   items: readonly Item[],
   getInstant: (item: Item) => string,
 ): Map<string, Item[]> {
-  const itemsByDate = new Map<string, Item[]>();
-  for (const item of items) {
-    const date = getLocalDate(getInstant(item));
-    const dateItems = itemsByDate.get(date);
-    if (dateItems) dateItems.push(item);
-    else itemsByDate.set(date, [item]);
-  }
-  return itemsByDate;
+  return groupByKey(items, (item) => getLocalDate(getInstant(item)));
 }

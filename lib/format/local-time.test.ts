@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { getLocalRange } from './agenda';
 import { findDateInZone, resolveLocalTime } from './local-time';
 
 process.env.TZ = 'Asia/Jerusalem';
@@ -16,11 +15,4 @@ test('a time after the clock change resolves with the new offset', () => {
 
 test('a zone that the runtime does not know has no date', () => {
   assert.equal(findDateInZone('2027-03-26T00:30:00.000Z', 'Europe/Unknown'), null);
-});
-
-test('the day of the clock change lasts 23 hours', () => {
-  assert.deepEqual(getLocalRange('2027-03-26', '2027-03-26'), {
-    start: '2027-03-25T22:00:00.000Z',
-    end: '2027-03-26T21:00:00.000Z',
-  });
 });

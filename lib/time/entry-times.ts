@@ -1,6 +1,7 @@
 import { addDays } from '@traklin/domain/core/dates';
 import type { TimeEntry } from '@traklin/domain/time/records';
-import dayjs from 'dayjs';
+
+import { getLocalDate, getLocalTime, parseLocalInstant } from '@/lib/format/local-time';
 
 /** A form's view of an entry, in the phone's zone. The times are `HH:mm`. */
 export interface LocalTimes {
@@ -11,18 +12,6 @@ export interface LocalTimes {
 }
 
 type EntryTimes = Pick<TimeEntry, 'day' | 'start' | 'end'>;
-
-export function getLocalDate(instant: string): string {
-  return dayjs(instant).format('YYYY-MM-DD');
-}
-
-export function getLocalTime(instant: string): string {
-  return dayjs(instant).format('HH:mm');
-}
-
-function parseLocalInstant(date: string, time: string): string {
-  return dayjs(`${date}T${time}`).toISOString();
-}
 
 export function getLocalTimes({ start, end }: EntryTimes): LocalTimes {
   return {

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { countMinutes } from '@traklin/domain/time/intervals';
 
-import { buildEntryTimes, getLocalTimes } from './local-time';
+import { buildEntryTimes, getLocalTimes } from './entry-times';
 
 process.env.TZ = 'Asia/Jerusalem';
 
