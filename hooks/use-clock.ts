@@ -1,4 +1,4 @@
-import { getDateInZone } from '@traklin/domain/core/dates';
+import { getDateInZone, MINUTE_MS } from '@traklin/domain/core/dates';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import type { System, Unsubscribe } from '@/lib/device/system';
@@ -8,8 +8,6 @@ import { addClockOffset } from '@/store/sync/server-clock';
 
 import { useDevice } from './use-device';
 import { useStoreSelector } from './use-store-selector';
-
-const MINUTE_MS = 60_000;
 
 const getNow = () => new Date().toISOString();
 

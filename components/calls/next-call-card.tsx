@@ -1,5 +1,5 @@
 import type { Call } from '@traklin/domain/calls/records';
-import { MINUTE_MS } from '@traklin/domain/calls/timing';
+import { MINUTE_MS } from '@traklin/domain/core/dates';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 

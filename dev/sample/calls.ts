@@ -1,7 +1,6 @@
 import type { Call } from '@traklin/domain/calls/records';
 import { createAcceptance } from '@traklin/domain/calls/revisions';
-import { MINUTE_MS } from '@traklin/domain/calls/timing';
-import { addDays, getWeekStartDate } from '@traklin/domain/core/dates';
+import { addDays, getWeekStartDate, MINUTE_MS } from '@traklin/domain/core/dates';
 import { studios } from '@traklin/server/account/tables';
 import { getEpochMs } from '@traklin/server/calls/scheduling/zones';
 import { saveChanges } from '@traklin/server/records/save-changes';

@@ -1,11 +1,11 @@
 import type { WorkingInterval } from '@traklin/domain/account/records';
+import { MINUTE_MS, MINUTES_PER_DAY } from '@traklin/domain/core/dates';
 import { dateSchema, nameSchema } from '@traklin/domain/core/fields';
 import dayjs from 'dayjs';
 import { z } from 'zod';
 
 import type { InstantRange } from './agenda';
 
-const MINUTES_PER_DAY = 24 * 60;
 export const MAX_RANGES_PER_DAY = 4;
 
 function parseMinuteOfDay(time: string): number {
@@ -18,7 +18,7 @@ function parseEndMinute(time: string): number {
 }
 
 function formatTimeValue(minuteOfDay: number): string {
-  return new Date(minuteOfDay * 60_000).toISOString().slice(11, 16);
+  return new Date(minuteOfDay * MINUTE_MS).toISOString().slice(11, 16);
 }
 
 const timeRangeSchema = z

@@ -1,4 +1,4 @@
-import { countDaysBetween } from '@traklin/domain/core/dates';
+import { countDaysBetween, MINUTE_MS } from '@traklin/domain/core/dates';
 import type { TFunction } from 'i18next';
 
 const STYLES = {
@@ -16,8 +16,6 @@ const STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type DateStyle = Exclude<keyof typeof STYLES, 'time'>;
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 export function createDateFormats(locale: string, t: TFunction) {
   const formatsByKey = new Map<string, Intl.DateTimeFormat>();
@@ -52,7 +50,7 @@ export function createDateFormats(locale: string, t: TFunction) {
   }
 
   function formatMinuteOfDay(minuteOfDay: number): string {
-    return formatInZone(new Date(minuteOfDay * MILLISECONDS_PER_MINUTE), 'time', 'UTC');
+    return formatInZone(new Date(minuteOfDay * MINUTE_MS), 'time', 'UTC');
   }
 
   /** Returns Today, Tomorrow or Yesterday, or else the date, with its year if not `today`'s. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MINUTES_PER_DAY } from '../core/dates';
 import {
   createTextSchema,
   currencySchema,
@@ -11,8 +12,6 @@ import {
 } from '../core/fields';
 import { ALL_ROLES } from '../core/roles';
 import { NOTIFICATION_KINDS } from '../notifications/kinds';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 const phoneSchema = createTextSchema(40);
 export const addressSchema = createTextSchema(300);

@@ -1,7 +1,5 @@
+import { MINUTE_MS } from '../core/dates';
 import type { Call } from './records';
-
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** Every current UTC offset is a multiple of this, so slots fall on local quarter hours. */
 export const SLOT_STEP_MIN = 15;

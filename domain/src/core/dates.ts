@@ -5,6 +5,10 @@ dayjs.extend(utc);
 
 export type WeekStart = 'sun' | 'mon';
 
+export const MINUTES_PER_DAY = 24 * 60;
+export const MINUTE_MS = 60_000;
+export const DAY_MS = MINUTES_PER_DAY * MINUTE_MS;
+
 const DATE_FORMAT = 'YYYY-MM-DD';
 
 // Constructing an Intl.DateTimeFormat costs far more than using one.

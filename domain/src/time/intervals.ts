@@ -1,9 +1,8 @@
 import { compareStrings } from '../core/compare';
+import { MINUTE_MS } from '../core/dates';
 import type { TimeEntry } from './records';
 
 export const MAX_ENTRY_MINUTES = 16 * 60;
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 export interface Interval {
   start: string;
@@ -21,7 +20,7 @@ export function exceedsMaxLength(interval: Interval): boolean {
 }
 
 export function spansFullMinute({ start, end }: Interval): boolean {
-  return Date.parse(end) - Date.parse(start) >= MILLISECONDS_PER_MINUTE;
+  return Date.parse(end) - Date.parse(start) >= MINUTE_MS;
 }
 
 /** Intervals that touch, or share less than a minute, do not overlap. */

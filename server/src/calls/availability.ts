@@ -1,7 +1,7 @@
 import type { ScheduleQuery } from '@traklin/domain/calls/inputs';
 import type { Call } from '@traklin/domain/calls/records';
 import { requireScheduledCalls } from '@traklin/domain/calls/series';
-import { DAY_MS } from '@traklin/domain/calls/timing';
+import { DAY_MS } from '@traklin/domain/core/dates';
 import { DomainError } from '@traklin/domain/core/domain-error';
 import type { RecordReader } from '@traklin/domain/core/record-reader';
 import { isStaff } from '@traklin/domain/core/roles';

@@ -1,7 +1,5 @@
-import { addMinutes } from '@traklin/domain/core/dates';
+import { addMinutes, MINUTES_PER_DAY } from '@traklin/domain/core/dates';
 import { buildSingletonEdit } from '@traklin/domain/core/edit';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 const isScheduled = ({ status }) => status === 'scheduled';
 

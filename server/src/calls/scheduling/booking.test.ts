@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { MINUTE_MS } from '@traklin/domain/core/dates';
 import fc from 'fast-check';
 
 import {
@@ -12,7 +13,6 @@ import { assertBookable, buildConflictReport } from './booking';
 import { listOccurrenceStarts } from './occurrences';
 import { listSlots } from './slots';
 
-const MINUTE_MS = 60_000;
 const RANGE_MIN = 2 * 24 * 60;
 const PROPERTY_OPTIONS = { seed: 20270309, numRuns: 25 };
 

@@ -1,5 +1,5 @@
 import { isClash, type Conflict, type ConflictReport } from '@traklin/domain/calls/conflicts';
-import { DAY_MS, MINUTE_MS } from '@traklin/domain/calls/timing';
+import { DAY_MS, MINUTE_MS } from '@traklin/domain/core/dates';
 import { DomainError } from '@traklin/domain/core/domain-error';
 import { isStaff } from '@traklin/domain/core/roles';
 

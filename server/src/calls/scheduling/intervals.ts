@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@traklin/domain/calls/timing';
+import { MINUTE_MS } from '@traklin/domain/core/dates';
 
 /** A half-open range of epoch milliseconds, so intervals that touch do not overlap. */
 export interface Interval {

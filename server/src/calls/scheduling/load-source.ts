@@ -1,5 +1,5 @@
 import type { User } from '@traklin/domain/account/records';
-import { DAY_MS } from '@traklin/domain/calls/timing';
+import { DAY_MS } from '@traklin/domain/core/dates';
 import { and, arrayOverlaps, between, eq, gte, lte, ne } from 'drizzle-orm';
 
 import { isAnyOf } from '../../database/conditions';

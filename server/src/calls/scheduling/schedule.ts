@@ -1,15 +1,13 @@
 import type { Studio, User } from '@traklin/domain/account/records';
 import { hasDeclined } from '@traklin/domain/calls/participants';
 import type { Call, Closure, TimeBlock } from '@traklin/domain/calls/records';
-import { MINUTE_MS } from '@traklin/domain/calls/timing';
 import { getWorkingHours } from '@traklin/domain/calls/working-hours';
+import { MINUTE_MS, MINUTES_PER_DAY } from '@traklin/domain/core/dates';
 import { isStaff, type Actor } from '@traklin/domain/core/roles';
 import type { TimeOffRequest } from '@traklin/domain/time-off/records';
 
 import { getCallInterval, mergeIntervals, type Interval } from './intervals';
 import { getEpochMs, listLocalDates } from './zones';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 /** The stored facts that decide when a group is free, whether or not `actor` may see them. */
 export interface ScheduleSource {

@@ -1,4 +1,5 @@
-import { DAY_MS, MINUTE_MS, SLOT_STEP_MIN } from '@traklin/domain/calls/timing';
+import { SLOT_STEP_MIN } from '@traklin/domain/calls/timing';
+import { DAY_MS, MINUTE_MS } from '@traklin/domain/core/dates';
 
 import { findConflicts } from './conflicts';
 import type { Interval } from './intervals';
