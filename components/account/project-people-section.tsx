@@ -1,4 +1,5 @@
 import type { User } from '@traklin/domain/account/records';
+import { hasAccess } from '@traklin/domain/account/status';
 import { isStaff } from '@traklin/domain/core/roles';
 import type { Project } from '@traklin/domain/projects/records';
 import { useState } from 'react';
@@ -16,7 +17,7 @@ import { useAction } from '@/hooks/use-action';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useRecords } from '@/hooks/use-records';
 import { useWrite } from '@/hooks/use-write';
-import { hasAccess, sortPeople } from '@/lib/account/people';
+import { sortPeople } from '@/lib/account/people';
 
 import { InviteSheet } from './invite-sheet';
 import { PersonRow } from './person-row';

@@ -1,3 +1,4 @@
+import { hasAccess } from '@traklin/domain/account/status';
 import { buildEdit } from '@traklin/domain/core/edit';
 import { isStaff } from '@traklin/domain/core/roles';
 import { taskSchema, type Task } from '@traklin/domain/tasks/records';
@@ -54,11 +55,7 @@ export function TaskSheet({ task, projectId, onClose }: TaskSheetProps) {
   const { control } = form;
 
   const assigneeOptions = users
-    .filter(
-      (user) =>
-        user.id === task?.assigneeId ||
-        (isStaff(user) && ['active', 'invited'].includes(user.status)),
-    )
+    .filter((user) => user.id === task?.assigneeId || (isStaff(user) && hasAccess(user)))
     .map((user) => ({
       value: user.id,
       label: user.displayName,

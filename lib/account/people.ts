@@ -1,13 +1,9 @@
 import type { User } from '@traklin/domain/account/records';
+import { hasAccess } from '@traklin/domain/account/status';
 import { isStaff } from '@traklin/domain/core/roles';
 
 import { compareNames } from '@/lib/format/compare-names';
 import { matchesSearch } from '@/lib/format/search';
-
-/** An invited person counts, so that they can be put on a project before their first sign-in. */
-export function hasAccess(user: User): boolean {
-  return user.status === 'active' || user.status === 'invited';
-}
 
 export function sortPeople(users: readonly User[]): User[] {
   return [...users].sort((first, second) => compareNames(first.displayName, second.displayName));

@@ -1,4 +1,5 @@
 import type { User } from '../account/records';
+import { hasAccess } from '../account/status';
 import { DomainError } from '../core/domain-error';
 import { isStaff, type Actor } from '../core/roles';
 import type { ErrorCode } from '../error-codes';
@@ -30,11 +31,6 @@ export function canManageCall(call: Call, user: Pick<Actor, 'id' | 'role'>): boo
   return call.participantIds.includes(user.id) && (isStaff(user) || call.organizerId === user.id);
 }
 
-/** An invited user can be booked before they have set a password. */
-export function isBookableUser(user: User): boolean {
-  return user.status === 'active' || user.status === 'invited';
-}
-
 /** A call about a project admits no client of another project. */
 export function isEligibleForProjectCall(user: User, project: Project | undefined): boolean {
   return isStaff(user) || !project || project.clientUserIds.includes(user.id);
@@ -58,7 +54,7 @@ export function listInvitableUserIds(
   project: Project | undefined,
 ): string[] {
   return users
-    .filter((user) => user.id !== inviter.id && isBookableUser(user))
+    .filter((user) => user.id !== inviter.id && hasAccess(user))
     .filter((user) => canInviteUser(inviter, user, project))
     .map((user) => user.id);
 }
@@ -86,7 +82,7 @@ export function assertParticipants(check: ParticipantsCheck): void {
       const message = `User ${user.id} does not belong to project ${project?.id ?? null}`;
       throw createParticipantsError('participant_not_on_project', message, user);
     }
-    if (!isBookableUser(user)) {
+    if (!hasAccess(user)) {
       const message = `User ${user.id} has status ${user.status}`;
       throw createParticipantsError('participant_inactive', message, user);
     }

@@ -1,5 +1,6 @@
 import type { User } from '@traklin/domain/account/records';
-import { isBookableUser, isEligibleForProjectCall } from '@traklin/domain/calls/participants';
+import { hasAccess } from '@traklin/domain/account/status';
+import { isEligibleForProjectCall } from '@traklin/domain/calls/participants';
 import type { Call } from '@traklin/domain/calls/records';
 import { removeParticipants } from '@traklin/domain/calls/revisions';
 import { isUpcomingCall } from '@traklin/domain/calls/timing';
@@ -40,9 +41,7 @@ function removeIneligibleParticipants(
   const project = call.projectId ? records.get('projects', call.projectId) : undefined;
   const participants = requireUsers(records, call.participantIds);
   const isEligible = (user: User) =>
-    isBookableUser(user) &&
-    isEligibleForProjectCall(user, project) &&
-    !formerStaffIds.includes(user.id);
+    hasAccess(user) && isEligibleForProjectCall(user, project) && !formerStaffIds.includes(user.id);
 
   const removedIds = listIds(participants.filter((user) => !isEligible(user)));
   if (removedIds.length === 0) return [];

@@ -1,5 +1,6 @@
 import type { User } from '@traklin/domain/account/records';
 import type { Language } from '@traklin/domain/account/session';
+import { STATUSES_WITH_ACCESS } from '@traklin/domain/account/status';
 import type { NotificationKind } from '@traklin/domain/notifications/kinds';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
@@ -23,7 +24,7 @@ export async function loadRecipients(
     .select({ user: users, accountLanguage: accounts.language })
     .from(users)
     .leftJoin(accounts, eq(accounts.userId, users.id))
-    .where(and(inArray(users.status, ['invited', 'active']), condition));
+    .where(and(inArray(users.status, STATUSES_WITH_ACCESS), condition));
 
   return rows.flatMap(
     ({ user: { accessCounter: _accessCounter, email, ...user }, accountLanguage }) => {

@@ -1,3 +1,4 @@
+import { STATUSES_WITH_ACCESS } from '@traklin/domain/account/status';
 import type { Actor } from '@traklin/domain/core/roles';
 import type { RecordKind } from '@traklin/domain/records';
 import { and, eq, inArray, sql } from 'drizzle-orm';
@@ -28,7 +29,7 @@ function buildQuery(db: Database, kind: RecordKind) {
     .where(
       and(
         eq(viewer.studioId, sql.placeholder('studioId')),
-        inArray(viewer.status, ['invited', 'active']),
+        inArray(viewer.status, STATUSES_WITH_ACCESS),
         seesRecord,
       ),
     );
