@@ -14,6 +14,7 @@ import { useAction } from '@/hooks/use-action';
 import { useDevice } from '@/hooks/use-device';
 import { useFormat } from '@/hooks/use-format';
 import { useRecords } from '@/hooks/use-records';
+import { getPhoneUrl } from '@/lib/format/phone-url';
 
 export function PersonSheet({ person, onClose }: { person: User; onClose: () => void }) {
   const { t } = useTranslation();
@@ -81,6 +82,7 @@ function PersonDetails({ person: { id, email, phone } }: { person: User }) {
     .filter((project) => project.memberIds.includes(id) || project.clientUserIds.includes(id))
     .map((project) => project.name)
     .sort();
+  const phoneUrl = getPhoneUrl(phone);
   const openUrl = (url: string) => runAction(() => system.openUrl(url));
 
   return (
@@ -92,7 +94,7 @@ function PersonDetails({ person: { id, email, phone } }: { person: User }) {
         <ListRow
           icon="call-outline"
           title={phone}
-          onPress={() => openUrl(`tel:${phone.replace(/[^\d+]/g, '')}`)}
+          onPress={phoneUrl ? () => openUrl(phoneUrl) : undefined}
         />
       ) : null}
       {projectNames.length > 0 ? (

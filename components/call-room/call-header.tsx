@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
 import { useNow } from '@/hooks/use-clock';
 import type { CallSession } from '@/lib/call-room/call-session';
-import { formatElapsedTime } from '@/lib/time/clock-format';
+import { formatElapsedTime } from '@/lib/format/elapsed-time';
 
 import { PeopleSheet } from './people-sheet';
 

@@ -13,7 +13,7 @@ import { useOtherParticipants } from '@/hooks/call-room/use-participants';
 import { useCurrentUser, useStudio } from '@/hooks/use-account';
 import { useAction } from '@/hooks/use-action';
 import { useDevice } from '@/hooks/use-device';
-import { getPhoneUrl } from '@/lib/calls/phone-url';
+import { getPhoneUrl } from '@/lib/format/phone-url';
 
 interface PhoneSheetProps {
   call: Call;

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { CallReminderRow } from '@/components/calls/availability/reminder-row';
+import { CallReminderRow } from '@/components/calls/availability/call-reminder-row';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { SelectRow } from '@/components/ui/select-row';

@@ -1,7 +1,7 @@
 import { Text } from '@/components/ui/text';
 import type { TextVariant } from '@/constants/typography';
 import { useNow } from '@/hooks/use-clock';
-import { formatElapsedTime } from '@/lib/time/clock-format';
+import { formatElapsedTime } from '@/lib/format/elapsed-time';
 
 const TICK_INTERVAL_MS = 1_000;
 

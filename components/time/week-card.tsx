@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { WeekStrip } from '@/components/ui/week-strip';
 import { useDateRangeLabel } from '@/hooks/use-date-range-label';
 import { useFormat } from '@/hooks/use-format';
-import { formatHoursAndMinutes } from '@/lib/time/clock-format';
+import { formatHoursAndMinutes } from '@/lib/format/elapsed-time';
 
 interface WeekCardProps {
   week: DateRange;

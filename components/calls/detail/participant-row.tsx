@@ -13,7 +13,7 @@ import { useAction } from '@/hooks/use-action';
 import { useDevice } from '@/hooks/use-device';
 import { useFormat } from '@/hooks/use-format';
 import { useRecord } from '@/hooks/use-records';
-import { getPhoneUrl } from '@/lib/calls/phone-url';
+import { getPhoneUrl } from '@/lib/format/phone-url';
 
 const REPLY_TONES = { accepted: 'success', declined: 'danger', unanswered: 'neutral' } as const;
 
