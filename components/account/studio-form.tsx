@@ -49,8 +49,8 @@ export function StudioForm() {
         control={control}
         name="phone"
         kind="phone"
-        label={t('callRoom.studioPhone.label')}
-        hint={t('callRoom.studioPhone.hint')}
+        label={t('account.studio.phone')}
+        hint={t('account.studio.phoneHint')}
       />
       <FieldRow>
         <CountryField control={control} name="country" label={t('account.studio.country')} />

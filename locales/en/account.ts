@@ -125,6 +125,8 @@ export const accountTexts = {
     title: 'Studio details',
     name: 'Studio name',
     address: 'Address',
+    phone: 'Studio phone',
+    phoneHint: 'Clients can phone this number when a video call doesn’t connect.',
     country: 'Country',
     taxNumber: 'Tax number',
     calendar: 'Calendar',

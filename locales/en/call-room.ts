@@ -81,10 +81,6 @@ export const callRoomTexts = {
     noNumber: 'No phone number',
     ownNumber: 'The studio can phone you on this number:',
   },
-  studioPhone: {
-    label: 'Studio phone',
-    hint: 'Clients can phone this number when a video call doesn’t connect.',
-  },
   refusals: {
     call_cancelled: 'This call was cancelled',
     call_ended: 'This call is over',

@@ -130,6 +130,8 @@ export const accountTexts: Translation<typeof english> = {
     title: 'פרטי הסטודיו',
     name: 'שם הסטודיו',
     address: 'כתובת',
+    phone: 'טלפון הסטודיו',
+    phoneHint: 'לקוחות יוכלו לחייג למספר הזה כששיחת וידאו לא מתחברת.',
     country: 'מדינה',
     taxNumber: 'מספר עוסק / ח״פ',
     calendar: 'יומן',

@@ -83,10 +83,6 @@ export const callRoomTexts: Translation<typeof english> = {
     noNumber: 'אין מספר טלפון',
     ownNumber: 'בסטודיו יכולים להתקשר אליך למספר הזה:',
   },
-  studioPhone: {
-    label: 'טלפון הסטודיו',
-    hint: 'לקוחות יוכלו לחייג למספר הזה כששיחת וידאו לא מתחברת.',
-  },
   refusals: {
     call_cancelled: 'השיחה בוטלה',
     call_ended: 'השיחה הסתיימה',
