@@ -34,10 +34,10 @@ test("three browsers receive each other's frames and audio, also after one rejoi
     studio.member,
     studio.client,
   ]);
-  const [leavingDevice, ...stayingDevices] = devices;
+  const [leavingDevice, ...remainingDevices] = devices;
 
   await leavingDevice.pressButton('Leave call');
-  for (const { page } of stayingDevices)
+  for (const { page } of remainingDevices)
     await expect(page.getByTestId('remote-video')).toHaveCount(1);
   await joinCall(leavingDevice, call);
 

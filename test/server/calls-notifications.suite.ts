@@ -181,13 +181,13 @@ describe('call notifications', () => {
     assert.equal(await countRemindersAt(client, '11:45'), 1);
   });
 
-  const REMINDER_STOPPERS = {
+  const REMINDER_CANCELLATIONS = {
     'a cancellation': ({ member }, id) => member.call('cancelCall', { id }),
     declining: ({ client }, id) => client.call('replyToCall', { id, status: 'declined' }),
     'turning reminders off': ({ client }) => client.call('updateMe', { callReminderMin: null }),
   };
 
-  for (const [name, stopReminder] of Object.entries(REMINDER_STOPPERS)) {
+  for (const [name, stopReminder] of Object.entries(REMINDER_CANCELLATIONS)) {
     test(`no reminder follows ${name}`, async () => {
       const studio = await createCallStudio(server);
       const [{ id }] = await bookCalls(studio.member, [studio.client]);

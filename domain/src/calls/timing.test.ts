@@ -20,7 +20,7 @@ const JOIN_CASES = [
   { name: 'days early', now: '2027-03-01T10:00:00.000Z', expected: null },
   { name: 'while overrunning', now: '2027-03-09T12:30:00.000Z', expected: null },
   { name: 'long after the end', now: '2027-03-09T12:31:00.000Z', expected: 'ended' },
-  { name: 'as an outsider', userId: 'outsider', expected: 'not_participant' },
+  { name: 'as a non-participant', userId: 'other', expected: 'not_participant' },
   { name: 'a cancelled call', fields: { status: 'cancelled' }, expected: 'cancelled' },
   { name: 'a phone call', fields: { medium: 'phone' }, expected: 'phone_call' },
 ];

@@ -7,7 +7,7 @@ import { startServer } from '@traklin/server/start-server';
 import { createTestClient } from '../../support/api-client';
 import { enterRoom, insertCurrentCall } from '../../support/call-room';
 import { server } from '../../support/shared-server';
-import { createCallFixture, createRoomFixture, sendSignal, waitForRoster } from './helpers';
+import { createCallFixture, createRoomFixture, sendSignal, waitForRoster } from './fixture';
 
 test('joining without TURN_URLS returns the room id and no ICE server', async () => {
   const { client, call } = await createCallFixture();

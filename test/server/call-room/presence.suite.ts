@@ -10,7 +10,7 @@ import {
   expireLease,
   triggerHeartbeat,
   waitForRoster,
-} from './helpers';
+} from './fixture';
 
 async function signInAgain({ email, password }) {
   return createTestUser(server.url, await server.signedOut.call('login', { email, password }));

@@ -10,7 +10,7 @@ import { insertCurrentCall } from '../../support/call-room';
 import { createFakeCallMedia } from '../../support/fake-call-media';
 import { server } from '../../support/shared-server';
 import { waitUntil } from '../../support/wait-until';
-import { createCallFixture, expireLease, triggerHeartbeat } from './helpers';
+import { createCallFixture, expireLease, triggerHeartbeat } from './fixture';
 
 /** Opens the app's call session on a real socket, with fake media. */
 async function openPhone(context, user, call, serverUrl = server.url) {

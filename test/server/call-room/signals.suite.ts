@@ -6,7 +6,7 @@ import { startServer } from '@traklin/server/start-server';
 
 import { enterRoom, insertCurrentCall } from '../../support/call-room';
 import { server } from '../../support/shared-server';
-import { createCallFixture, createRoomFixture, OFFER, sendSignal } from './helpers';
+import { createCallFixture, createRoomFixture, OFFER, sendSignal } from './fixture';
 
 test('the longest offer reaches a member on another server, with its sender', async (context) => {
   const secondServer = await startServer(server.settings, server.adapters);
@@ -33,11 +33,11 @@ test('a participant who has not entered cannot signal', async () => {
 
 test('a signal does not cross into another room', async () => {
   const fixture = await createRoomFixture();
-  const outsider = await enterRoom(
+  const otherRoomMember = await enterRoom(
     fixture.admin,
     await insertCurrentCall(fixture, [fixture.admin]),
   );
-  assert.equal((await sendSignal(outsider, fixture.host)).error.code, 'not_found');
+  assert.equal((await sendSignal(otherRoomMember, fixture.host)).error.code, 'not_found');
 });
 
 test('malformed and oversized signals are refused', async () => {
