@@ -2,7 +2,8 @@ import type { User } from '@traklin/domain/account/records';
 import type { Language } from '@traklin/domain/account/session';
 import { isStaff } from '@traklin/domain/core/roles';
 
-import { isolateText, type MailContent } from '../mail/content';
+import { isolateText } from '../formats';
+import { type MailContent } from '../mail/content';
 import type { LinkPurpose } from './password-links';
 
 type BuildLinkMail = (values: {

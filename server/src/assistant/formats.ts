@@ -2,8 +2,7 @@ import type { Language } from '@traklin/domain/account/session';
 import type { Money } from '@traklin/domain/money/totals';
 import type { DateRange } from '@traklin/domain/time/timesheet';
 
-import { isolateText } from '../mail/content';
-import { formatMailAmount } from '../mail/formats';
+import { formatMoney, isolateText } from '../formats';
 import { isHebrew } from './matching/word-forms';
 import { answerTexts } from './texts/answer-texts';
 
@@ -20,7 +19,7 @@ export function createAnswerFormats(language: Language, timeZone: string) {
 
   function formatAmounts(amounts: Money[]): string {
     return amounts
-      .map(({ amountMinor, currency }) => formatMailAmount(amountMinor, currency, language))
+      .map(({ amountMinor, currency }) => formatMoney(amountMinor, currency, language))
       .map(formatUserText)
       .join(' + ');
   }

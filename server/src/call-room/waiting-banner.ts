@@ -4,7 +4,7 @@ import type { Call } from '@traklin/domain/calls/records';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 
 import type { CallerContext } from '../feature';
-import { isolateText } from '../mail/content';
+import { isolateText } from '../formats';
 import { emitBanners } from '../notifications/notify-users';
 
 const TITLES: Record<Language, (name: string) => string> = {

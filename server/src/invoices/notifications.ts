@@ -4,8 +4,8 @@ import type { Role } from '@traklin/domain/core/roles';
 import { getInvoiceBalance } from '@traklin/domain/invoices/figures';
 import { BANK_TRANSFER_METHOD, type Invoice, type Payment } from '@traklin/domain/invoices/records';
 
-import { isolateText, type MailContent } from '../mail/content';
-import { formatMailAmount, formatMailDate } from '../mail/formats';
+import { formatLongDate, formatMoney, isolateText } from '../formats';
+import { type MailContent } from '../mail/content';
 import type { Recipient } from '../mail/recipients';
 import { notifyUsers } from '../notifications/notify-users';
 import { listViewers } from '../records/viewers';
@@ -52,13 +52,13 @@ async function notifyOfEvent(
     const { labels, events } = invoiceMailTexts[language];
     const { subject, body } = events[event]({
       number: invoice.number,
-      amount: isolateText(formatMailAmount(amountMinor, invoice.currency, language)),
+      amount: isolateText(formatMoney(amountMinor, invoice.currency, language)),
       studioName: isolateText(write.studio.name),
     });
     const balanceMinor = getInvoiceBalance(invoice);
     const balanceDetails = [
-      { label: labels.balance, value: formatMailAmount(balanceMinor, invoice.currency, language) },
-      { label: labels.dueDate, value: formatMailDate(invoice.dueDate, language) },
+      { label: labels.balance, value: formatMoney(balanceMinor, invoice.currency, language) },
+      { label: labels.dueDate, value: formatLongDate(invoice.dueDate, language) },
     ];
     return {
       subject,

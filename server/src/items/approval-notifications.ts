@@ -3,7 +3,7 @@ import type { Item } from '@traklin/domain/items/records';
 import { listAwaitingItems } from '@traklin/domain/items/schedule';
 import type { Project } from '@traklin/domain/projects/records';
 
-import { isolateText } from '../mail/content';
+import { isolateText } from '../formats';
 import { enqueueMail } from '../mail/send-mail';
 import { emitBanners } from '../notifications/notify-users';
 import { listIds } from '../records/by-kind';

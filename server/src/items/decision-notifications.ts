@@ -4,7 +4,7 @@ import { compareStrings } from '@traklin/domain/core/compare';
 import { requireRecord } from '@traklin/domain/core/record-reader';
 import type { Decision } from '@traklin/domain/items/records';
 
-import { isolateText } from '../mail/content';
+import { isolateText } from '../formats';
 import { enqueueMail } from '../mail/send-mail';
 import { emitBanners } from '../notifications/notify-users';
 import { loadRecords } from '../records/load-records';

@@ -19,8 +19,3 @@ export interface Mail {
   studioName: string;
   content: MailContent;
 }
-
-/** Keeps a user's text, number or code in its own direction inside a sentence. */
-export function isolateText(text: string): string {
-  return `\u2068${text}\u2069`;
-}

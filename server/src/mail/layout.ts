@@ -1,5 +1,5 @@
+import { getDirection } from '../formats';
 import { html, type Html } from '../pages/html';
-import { getDirection } from '../pages/layout';
 import type { Mail, MailContent } from './content';
 
 const SANS_SERIF = 'font-family:Assistant,Helvetica,Arial,sans-serif';

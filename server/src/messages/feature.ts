@@ -5,8 +5,8 @@ import type { Message } from '@traklin/domain/messages/records';
 import { z } from 'zod';
 
 import type { Feature } from '../feature';
+import { isolateText } from '../formats';
 import { invokeEndpoint, parseIdempotencyKey } from '../http/invoke-endpoint';
-import { isolateText } from '../mail/content';
 import { emitBanners } from '../notifications/notify-users';
 import { emitToViewers } from '../sockets/emit-to-viewers';
 import type { Write } from '../writes/write';

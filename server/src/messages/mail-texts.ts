@@ -1,6 +1,6 @@
 import type { Language } from '@traklin/domain/account/session';
 
-import { isolateText } from '../mail/content';
+import { isolateText } from '../formats';
 
 interface MessageMailTexts {
   photo: string;

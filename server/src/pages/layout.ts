@@ -1,6 +1,7 @@
 import type { Language } from '@traklin/domain/account/session';
 import type { Request, Response } from 'express';
 
+import { getDirection } from '../formats';
 import { html, type Html } from './html';
 
 export interface Page {
@@ -9,10 +10,6 @@ export interface Page {
   intro: string;
   content?: Html;
   head?: Html;
-}
-
-export function getDirection(language: Language): 'ltr' | 'rtl' {
-  return language === 'he' ? 'rtl' : 'ltr';
 }
 
 /** Returns `fallback` when the browser accepts neither language, or both equally. */

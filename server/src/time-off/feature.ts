@@ -4,8 +4,8 @@ import { requireRecord } from '@traklin/domain/core/record-reader';
 import type { TimeOffRequest } from '@traklin/domain/time-off/records';
 
 import type { Feature } from '../feature';
+import { formatLongDate } from '../formats';
 import type { MailContent } from '../mail/content';
-import { formatMailDate } from '../mail/formats';
 import { notifyUsers } from '../notifications/notify-users';
 import { listViewers } from '../records/viewers';
 import type { Write } from '../writes/write';
@@ -18,7 +18,7 @@ function buildRequestContent(
 ): MailContent {
   const texts = timeOffMailTexts[language];
   const dates = [...new Set([request.startDate, request.endDate])].map((date) =>
-    formatMailDate(date, language),
+    formatLongDate(date, language),
   );
   return {
     subject,

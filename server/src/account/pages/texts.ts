@@ -1,7 +1,7 @@
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@traklin/domain/account/inputs';
 import type { Language } from '@traklin/domain/account/session';
 
-import { isolateText } from '../../mail/content';
+import { isolateText } from '../../formats';
 
 const englishTexts = {
   invitationTitle: (studioName: string) => `Join ${isolateText(studioName)}`,

@@ -1,7 +1,7 @@
 import { canManageCall, getReply } from '@traklin/domain/calls/participants';
 import type { Call } from '@traklin/domain/calls/records';
 
-import { isolateText } from '../../mail/content';
+import { isolateText } from '../../formats';
 import type { Recipient } from '../../mail/recipients';
 import { enqueueMail } from '../../mail/send-mail';
 import { emitBanners } from '../../notifications/notify-users';

@@ -1,7 +1,7 @@
 import type { Call } from '@traklin/domain/calls/records';
 import type { Banner } from '@traklin/domain/notifications/banner';
 
-import { isolateText } from '../../mail/content';
+import { isolateText } from '../../formats';
 import type { Recipient } from '../../mail/recipients';
 import { getCallPath } from './call-view';
 import { callMailTexts } from './mail-texts';

@@ -1,7 +1,7 @@
 import type { Call } from '@traklin/domain/calls/records';
 import { getCallEnd } from '@traklin/domain/calls/timing';
 
-import { isolateText } from '../../mail/content';
+import { isolateText } from '../../formats';
 import type { Recipient } from '../../mail/recipients';
 import { callMailTexts } from './mail-texts';
 
