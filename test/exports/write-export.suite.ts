@@ -89,14 +89,14 @@ test('prints one document at a time', async () => {
 
 test('a print that hangs times out and does not block the next', async (context) => {
   context.mock.timers.enable({ apis: ['setTimeout'] });
-  const hangingExport = writeExport(
+  const pendingExport = writeExport(
     createRequest(),
     createFakeServices(() => new Promise(() => {})),
   );
   await setImmediate();
   context.mock.timers.tick(120_000);
 
-  await assert.rejects(hangingExport, { name: 'TimeoutError' });
+  await assert.rejects(pendingExport, { name: 'TimeoutError' });
   assert.notEqual(await writeExport(createRequest(), createFakeServices()), null);
 });
 

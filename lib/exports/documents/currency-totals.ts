@@ -1,4 +1,4 @@
-import type { Money } from '@traklin/domain/money/totals';
+import { sortTotals, type Money } from '@traklin/domain/money/totals';
 
 import type { Value } from '../model';
 import type { DocumentContext } from './context';
@@ -11,8 +11,7 @@ export function createTotalLines(
   totals: Money[],
   { studio, createMoney }: DocumentContext,
 ): Value[] {
-  const isDefault = ({ currency }: Money) => currency === studio.defaultCurrency;
-  return [...totals.filter(isDefault), ...totals.filter((total) => !isDefault(total))]
+  return sortTotals(totals, studio.defaultCurrency)
     .flatMap((total) => createMoney(total) ?? [])
     .map((value, index) => (index === 0 ? value : { ...value, text: `+\u00a0${value.text}` }));
 }

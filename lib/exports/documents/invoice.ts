@@ -36,7 +36,7 @@ function listTotals(invoice: Invoice, { t, formats, createMoney }: DocumentConte
 
   const totals: TotalRow[] = [];
   if (invoice.taxRateBps !== null) {
-    const rate = `${formats.formatNumber(invoice.taxRateBps / 100)}%`;
+    const rate = formats.formatBasisPoints(invoice.taxRateBps);
     totals.push(createTotal(t('exports.fields.subtotal'), subtotalMinor));
     totals.push(createTotal(t('exports.invoice.taxAtRate', { rate }), taxMinor));
   }

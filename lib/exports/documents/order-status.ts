@@ -1,5 +1,6 @@
 import { compareStrings } from '@traklin/domain/core/compare';
 import { getDateInZone } from '@traklin/domain/core/dates';
+import { groupByKey } from '@traklin/domain/core/group-by-key';
 import { requireRecord } from '@traklin/domain/core/record-reader';
 import {
   countDaysLate,
@@ -13,7 +14,6 @@ import type { Item } from '@traklin/domain/items/records';
 import type { PrintColumn, Row, RowGroup, Table } from '../model';
 import type { TargetOf } from '../options';
 import type { DocumentContent, DocumentContext } from './context';
-import { groupByKey } from './group-by-key';
 import { createFact, createText } from './values';
 
 const FITTED_KEYS = [
@@ -54,7 +54,7 @@ export function buildOrderRow(item: Item, context: DocumentContext): Row {
 function groupOrders(orders: Item[], context: DocumentContext): RowGroup[] {
   const { records, options, t } = context;
   const isByVendor = options.groupBy === 'vendor';
-  return groupByKey(orders, (item) => (isByVendor ? item.vendor : item.projectId))
+  return [...groupByKey(orders, (item) => (isByVendor ? item.vendor : item.projectId))]
     .map(([key, items]) => ({
       title: isByVendor
         ? key || t('exports.orders.noVendor')

@@ -1,9 +1,9 @@
+import { groupByKey } from '@traklin/domain/core/group-by-key';
 import type { TimeEntry } from '@traklin/domain/time/records';
 import { buildTimesheet, type DateRange, type Timesheet } from '@traklin/domain/time/timesheet';
 
 import type { Field, Row, Table } from '../model';
 import type { DocumentContext } from './context';
-import { groupByKey } from './group-by-key';
 import { createDuration, createText } from './values';
 
 /** A longer range has too many days for a column each. */
@@ -72,7 +72,7 @@ export function buildPersonSummary(
   range: DateRange,
   context: DocumentContext,
 ): Table {
-  const lines = groupByKey(entries, (entry) => entry.userId)
+  const lines = [...groupByKey(entries, (entry) => entry.userId)]
     .map(([userId, userEntries]) => {
       const { days, totalMinutes } = buildTimesheet(userEntries, range);
       const name = context.records.get('users', userId)?.displayName;
