@@ -1,4 +1,4 @@
-import type { DateRange } from '@traklin/domain/time/timesheet';
+import type { DateRange } from '@traklin/domain/core/dates';
 
 import { useToday } from './use-clock';
 import { useFormat } from './use-format';

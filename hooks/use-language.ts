@@ -1,7 +1,8 @@
+import type { Language } from '@traklin/domain/account/session';
 import { getLanguageWeekStart } from '@traklin/domain/core/dates';
 import { createContext, use } from 'react';
 
-import { LANGUAGES, type Language } from '@/lib/i18n/languages';
+import { LANGUAGES } from '@/lib/i18n/languages';
 
 export const LanguageContext = createContext<{ language: Language; locale: string }>({
   language: 'en',

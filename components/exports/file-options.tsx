@@ -1,8 +1,9 @@
+import type { Language } from '@traklin/domain/account/session';
 import { useTranslation } from 'react-i18next';
 
 import { FieldRow } from '@/components/ui/field-row';
 import { PAPER_SIZES, type ExportFormat, type RememberedOptions } from '@/lib/exports/options';
-import { LANGUAGES, type Language } from '@/lib/i18n/languages';
+import { LANGUAGES } from '@/lib/i18n/languages';
 
 import { SegmentedField } from './segmented-field';
 

@@ -1,5 +1,5 @@
-import { addDays } from '@traklin/domain/core/dates';
-import type { DateRange, Timesheet } from '@traklin/domain/time/timesheet';
+import { addDays, type DateRange } from '@traklin/domain/core/dates';
+import type { Timesheet } from '@traklin/domain/time/timesheet';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/card';

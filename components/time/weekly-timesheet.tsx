@@ -1,4 +1,5 @@
-import { buildTimesheet, type DateRange } from '@traklin/domain/time/timesheet';
+import type { DateRange } from '@traklin/domain/core/dates';
+import { buildTimesheet } from '@traklin/domain/time/timesheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';

@@ -1,3 +1,4 @@
+import type { Language } from '@traklin/domain/account/session';
 import {
   addDays,
   getDateInZone,
@@ -9,7 +10,6 @@ import { INVOICE_STATUSES } from '@traklin/domain/invoices/records';
 
 import type { ExportSource } from '@/lib/exports/documents/context';
 import type { ExportTarget } from '@/lib/exports/options';
-import { type Language } from '@/lib/i18n/languages';
 
 import { SAMPLE_PROJECT_IDS } from '../sample/project-ids';
 

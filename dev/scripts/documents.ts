@@ -1,11 +1,12 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import type { Language } from '@traklin/domain/account/session';
+
 import { DOCUMENT_CATALOG } from '@/lib/exports/catalog';
 import type { ExportSource } from '@/lib/exports/documents/context';
 import type { ExportJob } from '@/lib/exports/export-job';
 import { createDefaultOptions } from '@/lib/exports/options';
-import type { Language } from '@/lib/i18n/languages';
 
 import { exportFile } from '../documents/export-file';
 import { loadSampleSource } from '../documents/sample-source';

@@ -1,4 +1,5 @@
 import type { User, WorkingInterval } from '@traklin/domain/account/records';
+import type { Language } from '@traklin/domain/account/session';
 import type { Call } from '@traklin/domain/calls/records';
 import { addDays } from '@traklin/domain/core/dates';
 import type { RecordReader } from '@traklin/domain/core/record-reader';
@@ -10,7 +11,6 @@ import type { TFunction } from 'i18next';
 import { getCountryName } from '@/lib/format/countries';
 import type { Formats } from '@/lib/format/formats';
 import { getZoneCity } from '@/lib/format/time-zones';
-import type { Language } from '@/lib/i18n/languages';
 import { FIELD_TYPES, type FieldName } from '@/lib/sync/entry-fields';
 import { getRecordLabel } from '@/store/outbox/build-entry';
 

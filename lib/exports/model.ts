@@ -1,7 +1,7 @@
+import type { Language } from '@traklin/domain/account/session';
 import type { Money } from '@traklin/domain/money/totals';
 
 import type { Tone } from '@/constants/colors';
-import type { Language } from '@/lib/i18n/languages';
 
 /** `text` is what a page shows, in the document's language. Spreadsheets read the typed fields. */
 export type Value = { text: string } & (

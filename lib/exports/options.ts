@@ -1,4 +1,4 @@
-import type { Language } from '@/lib/i18n/languages';
+import type { Language } from '@traklin/domain/account/session';
 
 export const EXPORT_FORMATS = ['pdf', 'xlsx', 'csv'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];

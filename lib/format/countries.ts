@@ -1,7 +1,6 @@
+import type { Language } from '@traklin/domain/account/session';
 import englishCountries from 'i18n-iso-countries/langs/en.json';
 import hebrewCountries from 'i18n-iso-countries/langs/he.json';
-
-import type { Language } from '@/lib/i18n/languages';
 
 /** A country with several names lists its official one first. */
 const COUNTRY_NAMES: Record<Language, Record<string, string | string[]>> = {

@@ -1,6 +1,8 @@
+import type { Language } from '@traklin/domain/account/session';
+
 import { isolateText } from '@/lib/i18n/bidi';
 import { getTranslator } from '@/lib/i18n/instances';
-import { LANGUAGES, type Language } from '@/lib/i18n/languages';
+import { LANGUAGES } from '@/lib/i18n/languages';
 
 import { createDateFormats } from './dates';
 import { createNumberFormats } from './numbers';

@@ -1,6 +1,6 @@
+import type { Language } from '@traklin/domain/account/session';
 import timeZones from '@vvo/tzdb/raw-time-zones.json';
 
-import type { Language } from '@/lib/i18n/languages';
 import hebrewCities from '@/locales/he/time-zone-cities.json';
 
 import { getCountryName } from './countries';

@@ -1,13 +1,14 @@
 // Hermes has no Intl.PluralRules, without which i18next ignores Hebrew's dual form.
 import 'intl-pluralrules';
 
+import type { Language } from '@traklin/domain/account/session';
 import { createInstance, type i18n, type TFunction } from 'i18next';
 
 import { englishTexts } from '@/locales/en';
 import { hebrewTexts } from '@/locales/he';
 
 import { isolateText } from './bidi';
-import { LANGUAGES, type Language } from './languages';
+import { LANGUAGES } from './languages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,9 +1,10 @@
+import type { Language } from '@traklin/domain/account/session';
+
 export const LANGUAGES = {
   en: { direction: 'ltr', defaultLocale: 'en-US' },
   he: { direction: 'rtl', defaultLocale: 'he-IL' },
 } as const;
 
-export type Language = keyof typeof LANGUAGES;
 export type Direction = 'ltr' | 'rtl';
 
 /** Android can report Hebrew under its withdrawn code, `iw`. */

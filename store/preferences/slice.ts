@@ -1,8 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Language } from '@traklin/domain/account/session';
 
 /** Settings of this device. They outlast a sign-out. */
 export interface Preferences {
-  language: 'system' | 'en' | 'he';
+  language: 'system' | Language;
   appearance: 'system' | 'light' | 'dark';
   isAppLockEnabled: boolean;
   /** The project that a client with several projects last selected. */
@@ -10,7 +11,7 @@ export interface Preferences {
   /** The options last used in the export sheet. */
   exportSettings: {
     format?: 'pdf' | 'xlsx' | 'csv';
-    language?: 'en' | 'he';
+    language?: Language;
     paper?: 'a4' | 'letter';
   };
 }

@@ -1,7 +1,7 @@
-import { addDays } from '@traklin/domain/core/dates';
+import { addDays, type DateRange } from '@traklin/domain/core/dates';
 import { compareByStart } from '@traklin/domain/time/intervals';
 import type { TimeEntry } from '@traklin/domain/time/records';
-import { listTimeEntries, type DateRange } from '@traklin/domain/time/timesheet';
+import { listTimeEntries } from '@traklin/domain/time/timesheet';
 
 import { selectRejectedEntries } from '@/store/outbox/selectors';
 import { selectOnlyActiveProjectId } from '@/store/projects/only-active-project';

@@ -5,6 +5,12 @@ dayjs.extend(utc);
 
 export type WeekStart = 'sun' | 'mon';
 
+/** Both dates are included. */
+export interface DateRange {
+  startDate: string;
+  endDate: string;
+}
+
 export const MINUTES_PER_DAY = 24 * 60;
 export const MINUTE_MS = 60_000;
 export const DAY_MS = MINUTES_PER_DAY * MINUTE_MS;

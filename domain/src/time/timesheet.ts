@@ -1,13 +1,7 @@
-import { addDays } from '../core/dates';
+import { addDays, type DateRange } from '../core/dates';
 import type { RecordReader } from '../core/record-reader';
 import { compareByStart } from './intervals';
 import type { TimeEntry } from './records';
-
-/** Both dates are included. */
-export interface DateRange {
-  startDate: string;
-  endDate: string;
-}
 
 export interface TimesheetDay {
   date: string;

@@ -1,6 +1,7 @@
+import type { DateRange } from '@traklin/domain/core/dates';
 import { groupByKey } from '@traklin/domain/core/group-by-key';
 import type { TimeEntry } from '@traklin/domain/time/records';
-import { buildTimesheet, type DateRange, type Timesheet } from '@traklin/domain/time/timesheet';
+import { buildTimesheet, type Timesheet } from '@traklin/domain/time/timesheet';
 
 import type { Field, Row, Table } from '../model';
 import type { DocumentContext } from './context';

@@ -1,6 +1,5 @@
+import type { Language } from '@traklin/domain/account/session';
 import type { CellObject, Image } from 'write-excel-file/universal-single-thread';
-
-import type { Language } from '@/lib/i18n/languages';
 
 import type { Pictures } from '../model';
 import { iterateGridRows, type Grid } from './grid';

@@ -1,7 +1,6 @@
+import type { Language } from '@traklin/domain/account/session';
 import { getMinorDigits } from '@traklin/domain/money/currencies';
 import type { CellObject } from 'write-excel-file/universal-single-thread';
-
-import type { Language } from '@/lib/i18n/languages';
 
 import { DOCUMENT_COLORS } from '../colors';
 import type { Value } from '../model';

@@ -1,6 +1,6 @@
 import type { Language } from '@traklin/domain/account/session';
+import type { DateRange } from '@traklin/domain/core/dates';
 import type { Money } from '@traklin/domain/money/totals';
-import type { DateRange } from '@traklin/domain/time/timesheet';
 
 import { formatMoney, isolateText } from '../formats';
 import { isHebrew } from './matching/word-forms';

@@ -1,6 +1,11 @@
-import { addDays, getWeekday, getWeekStartDate, type WeekStart } from '@traklin/domain/core/dates';
+import {
+  addDays,
+  getWeekday,
+  getWeekStartDate,
+  type DateRange,
+  type WeekStart,
+} from '@traklin/domain/core/dates';
 import { compareStrings } from '@traklin/domain/core/compare';
-import type { DateRange } from '@traklin/domain/time/timesheet';
 import { Temporal } from 'temporal-polyfill';
 
 import type { BasePeriod, Period, PeriodUnit } from './periods';

@@ -1,8 +1,7 @@
 import type { User } from '@traklin/domain/account/records';
 import type { Language } from '@traklin/domain/account/session';
-import { addDays } from '@traklin/domain/core/dates';
+import { addDays, type DateRange } from '@traklin/domain/core/dates';
 import type { Project } from '@traklin/domain/projects/records';
-import type { DateRange } from '@traklin/domain/time/timesheet';
 import { and, between, gte, lt, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { Temporal } from 'temporal-polyfill';
