@@ -1,9 +1,9 @@
-import { createArrayReader } from '@traklin/domain/core/record-reader';
 import { RECORD_KINDS, type RecordsByKind } from '@traklin/domain/records';
 
 import type { ExportSource } from '@/lib/exports/documents/context';
 import type { PictureReader } from '@/lib/exports/pictures';
 
+import { createArrayReader } from '../array-reader';
 import { callEndpoint } from '../sample/api-user';
 import { getSampleCredentials } from '../sample/people';
 

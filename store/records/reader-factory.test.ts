@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createArrayReader } from '@traklin/domain/core/record-reader';
 import fc from 'fast-check';
 
 import { addRecords, buildTask } from '@/test/support/store-builders';
 
+import { createArrayReader } from '../../dev/array-reader';
 import { createReaderFactory } from './reader-factory';
 import { patchTables } from './table';
 

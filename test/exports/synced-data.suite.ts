@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createArrayReader } from '@traklin/domain/core/record-reader';
 import { RECORD_KINDS } from '@traklin/domain/records';
 
 import { exportFile } from '@/dev/documents/export-file';
@@ -9,6 +8,7 @@ import { createDefaultOptions } from '@/lib/exports/options';
 import { getFormats } from '@/lib/format/formats';
 import { exportDocumentTexts } from '@/locales/en/export-documents';
 
+import { createArrayReader } from '../../dev/array-reader';
 import { readPdf } from '../support/exports/read-files';
 import {
   exportCsv,

@@ -3,13 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { addMinutes } from '@traklin/domain/core/dates';
-import { createArrayReader } from '@traklin/domain/core/record-reader';
 import { getThreadId } from '@traklin/domain/messages/threads';
 
 import { DOCUMENT_CATALOG } from '@/lib/exports/catalog';
 import { buildJobDocument } from '@/lib/exports/export-job';
 import { createDefaultOptions } from '@/lib/exports/options';
 
+import { createArrayReader } from '../../dev/array-reader';
 import { createJpeg } from '../support/images';
 import { createDraftInvoice, createSentInvoice } from '../support/invoice-builders';
 import { AWAITING, createLoftProject } from '../support/loft-project';

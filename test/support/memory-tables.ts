@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { parseInput } from '@traklin/domain/core/parse-input';
-import { createArrayReader } from '@traklin/domain/core/record-reader';
 import { endpoints } from '@traklin/domain/endpoints';
+
+import { createArrayReader } from '../../dev/array-reader';
 
 /** Runs endpoint rules against `tables`, which holds an array of records for each kind. */
 export function createMemoryTables(tables) {

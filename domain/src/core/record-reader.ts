@@ -1,4 +1,4 @@
-import type { RecordKind, RecordOf, RecordsByKind } from '../records';
+import type { RecordKind, RecordOf } from '../records';
 import { DomainError } from './domain-error';
 
 /** Equality on scalar fields. The first field selects the index, so put the most selective first. */
@@ -34,13 +34,4 @@ export function matchesFilter<Kind extends RecordKind>(
   return Object.entries(filter).every(
     ([field, value]) => record[field as keyof typeof record] === value,
   );
-}
-
-/** Creates a reader over arrays. It has no index: every read is a linear scan. */
-export function createArrayReader(recordsByKind: RecordsByKind): RecordReader {
-  function list<Kind extends RecordKind>(kind: Kind, filter: RecordFilter<Kind> = {}) {
-    const records: RecordOf<Kind>[] = recordsByKind[kind] ?? [];
-    return records.filter((record) => matchesFilter(record, filter));
-  }
-  return { list, get: (kind, id) => list(kind).find((record) => record.id === id) };
 }

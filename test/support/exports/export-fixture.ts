@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { createArrayReader } from '@traklin/domain/core/record-reader';
 import { getInvoiceTotals } from '@traklin/domain/invoices/figures';
 import { buildInvoiceParties } from '@traklin/domain/invoices/parties';
 
 import { createDefaultOptions } from '@/lib/exports/options';
+
+import { createArrayReader } from '../../../dev/array-reader';
 
 const NOW = '2027-01-07T10:00:00.000Z';
 const LAST_SYNCED_AT = '2027-01-07T07:30:00.000Z';
