@@ -5,6 +5,7 @@ import { processDueCalls } from '@traklin/server/calls/due-calls';
 import { reminderMailJob } from '@traklin/server/calls/reminders';
 import { startServer } from '@traklin/server/start-server';
 
+import { takeCallMail } from '../support/call-mail';
 import {
   bookCalls,
   createCallStudio,
@@ -14,10 +15,6 @@ import {
 } from '../support/call-studio';
 import { getMailLink } from '../support/mailbox';
 import { server } from '../support/shared-server';
-
-function takeMail(user, headline) {
-  return server.mailbox.takeMail(user.email, (mail) => mail.subject.startsWith(headline));
-}
 
 async function countMails(user, headline) {
   await server.waitForJobs();
@@ -40,13 +37,13 @@ describe('call notifications', () => {
     const client = await addUser('client', { displayName: 'לקוח לדוגמה בע"מ', locale: 'he' });
     const title = 'בחירת אריחים, ברזים; ותאורה למטבח ולחדר הרחצה של ההורים';
     const [{ id }] = await bookCalls(member, [client], { title });
-    const mails = [await takeMail(client, 'נקבעה שיחה')];
+    const mails = [await takeCallMail(client, 'נקבעה שיחה')];
     for (const time of ['11:00', '12:00']) {
       await member.call('updateCall', { id, startsAt: getInstant(time) });
-      mails.push(await takeMail(client, 'מועד השיחה השתנה'));
+      mails.push(await takeCallMail(client, 'מועד השיחה השתנה'));
     }
     await member.call('cancelCall', { id });
-    mails.push(await takeMail(client, 'השיחה בוטלה'));
+    mails.push(await takeCallMail(client, 'השיחה בוטלה'));
 
     const attachments = mails.map(parseCalendarAttachment);
     assert.deepEqual(
@@ -63,13 +60,13 @@ describe('call notifications', () => {
     const { member, addUser } = await createCallStudio(server);
     const client = await addUser('client', { timeZone: 'Asia/Kolkata' });
     await bookCalls(member, [client]);
-    assert.match((await takeMail(client, 'Call booked')).text, /3:30\sPM–4:00\sPM/);
+    assert.match((await takeCallMail(client, 'Call booked')).text, /3:30\sPM–4:00\sPM/);
   });
 
   test('an invitation and its attachment link to the call', async () => {
     const { member, client } = await createCallStudio(server);
     const [{ id }] = await bookCalls(member, [client]);
-    const mail = await takeMail(client, 'Call booked');
+    const mail = await takeCallMail(client, 'Call booked');
     const expected = `${server.url}/open?path=/calls/${id}`;
     assert.equal(getMailLink(mail).href, expected);
     assert.equal(
@@ -82,7 +79,7 @@ describe('call notifications', () => {
     const { member, client } = await createCallStudio(server);
     await bookCalls(member, [client], { repeat: { intervalWeeks: 1, occurrenceCount: 26 } });
     assert.equal(await countMails(client, ''), 1);
-    assert.equal((await takeMail(client, 'Call booked')).text.match(/10:00\sAM/g).length, 26);
+    assert.equal((await takeCallMail(client, 'Call booked')).text.match(/10:00\sAM/g).length, 26);
   });
 
   test('the invitation to a later occurrence goes out two weeks ahead', async () => {
@@ -94,7 +91,7 @@ describe('call notifications', () => {
     assert.equal(await countMails(client, 'Upcoming call'), 0);
     await processDueCalls(server.services, getInstant('10:00', -7));
     assert.equal(
-      parseCalendarAttachment(await takeMail(client, 'Upcoming call')).event.uid,
+      parseCalendarAttachment(await takeCallMail(client, 'Upcoming call')).event.uid,
       calls[1].id,
     );
   });
@@ -104,7 +101,7 @@ describe('call notifications', () => {
     const [{ id }] = await bookCalls(member, [admin, client]);
     await member.call('updateCall', { id, participantIds: [member.id, admin.id] });
     assert.equal(
-      parseCalendarAttachment(await takeMail(client, 'Invitation withdrawn')).method,
+      parseCalendarAttachment(await takeCallMail(client, 'Invitation withdrawn')).method,
       'CANCEL',
     );
   });
@@ -117,7 +114,10 @@ describe('call notifications', () => {
       status: 'declined',
       proposedStartsAt: getInstant('14:00'),
     });
-    assert.match((await takeMail(member, 'New time proposed')).text, /Proposed time: .*2:00\sPM/);
+    assert.match(
+      (await takeCallMail(member, 'New time proposed')).text,
+      /Proposed time: .*2:00\sPM/,
+    );
   });
 
   test('call:updated reaches every participant, without the notes for a client', async () => {

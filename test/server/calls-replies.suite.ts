@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { takeCallMail } from '../support/call-mail';
 import {
   bookCalls,
   createCallStudio,
@@ -8,10 +9,6 @@ import {
   parseCalendarAttachment,
 } from '../support/call-studio';
 import { server } from '../support/shared-server';
-
-function takeMail(user, headline) {
-  return server.mailbox.takeMail(user.email, (mail) => mail.subject.startsWith(headline));
-}
 
 /** Returns a call that the user with `role` declined before booking its time again. */
 async function createDeclinedCallWithClash(role) {
@@ -50,11 +47,11 @@ test('a first acceptance of a call that was booked over another is not a clash',
 test('accepting after declining mails the current calendar file', async () => {
   const { member, client } = await createCallStudio(server);
   const [{ id }] = await bookCalls(member, [client]);
-  await takeMail(client, 'Call booked');
+  await takeCallMail(client, 'Call booked');
   await client.call('replyToCall', { id, status: 'declined' });
   await member.call('updateCall', { id, title: 'Lighting' });
   await client.call('replyToCall', { id, status: 'accepted' });
-  const { event } = parseCalendarAttachment(await takeMail(client, 'Call booked'));
+  const { event } = parseCalendarAttachment(await takeCallMail(client, 'Call booked'));
   assert.equal(event.summary, 'Lighting');
 });
 
@@ -64,13 +61,13 @@ test('staff are mailed a time proposed by the client who organised the call', as
   await member.call('updateCall', { id, startsAt: getInstant('12:00') });
   const proposedStartsAt = getInstant('14:00');
   await client.call('replyToCall', { id, status: 'declined', proposedStartsAt });
-  assert.match((await takeMail(member, 'New time proposed')).text, /Proposed time: .*2:00\sPM/);
+  assert.match((await takeCallMail(member, 'New time proposed')).text, /Proposed time: .*2:00\sPM/);
 });
 
 test('declining twice mails the organiser once', async () => {
   const { member, client } = await createCallStudio(server);
   const [{ id }] = await bookCalls(member, [client]);
-  await takeMail(member, 'Call booked');
+  await takeCallMail(member, 'Call booked');
   await client.call('replyToCall', { id, status: 'declined' });
   await client.call('replyToCall', { id, status: 'declined' });
   await server.waitForJobs();
