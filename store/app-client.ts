@@ -6,10 +6,11 @@ import { hasErrorCode } from '@/lib/api/errors';
 import { createRequestSender, type SendRequest } from '@/lib/api/http';
 import { createEventEmitter, createSocket } from '@/lib/api/socket';
 import { createTokenManager } from '@/lib/api/token-manager';
+import type { LocalFile } from '@/lib/files/local-file';
 
 import { createEndpointCaller, createWriteSubmitter } from './endpoint-calls';
 import type { Outbox } from './outbox/outbox';
-import { queueUpload, type UploadSource, type UploadTarget } from './outbox/queue-upload';
+import { queueUpload, type UploadTarget } from './outbox/queue-upload';
 import { createPersistedStore } from './persisted-store';
 import type { Services, StoreDevice } from './services';
 import { trackCrashIdentity } from './session/crash-identity';
@@ -98,7 +99,7 @@ export function createAppClient(device: StoreDevice, fetchResponse: typeof fetch
     /** Sends the waiting writes, then pulls. A failure is reported in `state.sync`. */
     syncNow: async () => getSession()?.syncLoop.syncNow(),
     sendUploads: async () => getSession()?.syncLoop.sendUploads(),
-    queueUpload: async (source: UploadSource, target: UploadTarget) =>
+    queueUpload: async (source: LocalFile, target: UploadTarget) =>
       queueUpload(requireSession(), source, target),
 
     retryEntry: (key: string) => changeOutbox((outbox) => outbox.retryEntry(key)),

@@ -10,7 +10,7 @@ import { Section } from '@/components/ui/section';
 import { useRecords } from '@/hooks/use-records';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import type { PhotoTarget } from '@/lib/files/photo-target';
-import { selectOnlyActiveProjectId } from '@/store/projects/only-active-project';
+import { selectOnlyActiveProjectId } from '@/store/projects/selectors';
 
 interface PhotoTargetFormProps {
   initialProjectId?: string;

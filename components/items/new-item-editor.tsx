@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui/notice';
 import { useRecord, useRecords } from '@/hooks/use-records';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import type { ItemFormValues } from '@/lib/items/item-form';
-import { selectOnlyActiveProjectId } from '@/store/projects/only-active-project';
+import { selectOnlyActiveProjectId } from '@/store/projects/selectors';
 
 import { ItemEditor } from './item-editor';
 

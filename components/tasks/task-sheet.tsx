@@ -19,7 +19,7 @@ import { useStoreSelector } from '@/hooks/use-store-selector';
 import { useWrite } from '@/hooks/use-write';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { compareNames } from '@/lib/format/compare-names';
-import { selectOnlyActiveProjectId } from '@/store/projects/only-active-project';
+import { selectOnlyActiveProjectId } from '@/store/projects/selectors';
 
 const formSchema = taskSchema.pick({
   projectId: true,

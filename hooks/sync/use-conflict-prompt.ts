@@ -6,9 +6,8 @@ import { useFormat } from '@/hooks/use-format';
 import { useLanguage } from '@/hooks/use-language';
 import { useAppStore } from '@/hooks/use-store-selector';
 import type { FieldName } from '@/lib/sync/entry-fields';
+import { formatFieldValue } from '@/lib/sync/format-field-value';
 import { selectRecordReader } from '@/store/records/selectors';
-
-import { formatFieldValue } from './format-field-value';
 
 type Fields = Record<string, unknown>;
 type Version = 'mine' | 'theirs';

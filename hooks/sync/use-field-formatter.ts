@@ -5,9 +5,8 @@ import { useFormat } from '@/hooks/use-format';
 import { useLanguage } from '@/hooks/use-language';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import type { FieldName } from '@/lib/sync/entry-fields';
+import { formatFieldValue } from '@/lib/sync/format-field-value';
 import { selectRecordReader } from '@/store/records/selectors';
-
-import { formatFieldValue } from './format-field-value';
 
 /** Returns a function that formats one field of `values`, an amount in `values.currency`. */
 export function useFieldFormatter() {

@@ -1,14 +1,9 @@
 import { parseInput } from '@traklin/domain/core/parse-input';
 import { endpoints, type EndpointInput } from '@traklin/domain/endpoints';
 
+import type { LocalFile } from '@/lib/files/local-file';
 import { throwStorageFull } from '@/lib/stored-value';
 import type { ActiveSession } from '@/store/session/active-session';
-
-export interface UploadSource {
-  uri: string;
-  name: string;
-  mime: string;
-}
 
 export type UploadTarget = Partial<
   Pick<EndpointInput<'uploadFile'>, 'id' | 'projectId' | 'itemId' | 'messageId' | 'purpose'>
@@ -17,7 +12,7 @@ export type UploadTarget = Partial<
 /** Resolves with the file's id once its bytes and its outbox entry are on disk. */
 export async function queueUpload(
   { context, outbox, syncLoop, recordsLoaded }: ActiveSession,
-  { uri, name, mime }: UploadSource,
+  { uri, name, mime }: LocalFile,
   target: UploadTarget,
 ): Promise<string> {
   const { device, createId } = context;

@@ -4,7 +4,7 @@ import type { TimeEntry } from '@traklin/domain/time/records';
 import { listTimeEntries } from '@traklin/domain/time/timesheet';
 
 import { selectRejectedEntries } from '@/store/outbox/selectors';
-import { selectOnlyActiveProjectId } from '@/store/projects/only-active-project';
+import { selectOnlyActiveProjectId } from '@/store/projects/selectors';
 import { selectRecordReader, selectRecords } from '@/store/records/selectors';
 import type { RootState } from '@/store/root-reducer';
 import { selectCurrentUser } from '@/store/session/selectors';

@@ -11,8 +11,9 @@ import type { TFunction } from 'i18next';
 import { getCountryName } from '@/lib/format/countries';
 import type { Formats } from '@/lib/format/formats';
 import { getZoneCity } from '@/lib/format/time-zones';
-import { FIELD_TYPES, type FieldName } from '@/lib/sync/entry-fields';
-import { getRecordLabel } from '@/store/outbox/build-entry';
+
+import { FIELD_TYPES, type FieldName } from './entry-fields';
+import { getRecordLabel } from './record-label';
 
 const REFERENCE_SUNDAY = '2023-01-01';
 
