@@ -15,7 +15,7 @@ function readFont(fontPath: string): Promise<string> {
   return readFile(require.resolve(`@expo-google-fonts/${fontPath}.ttf`), 'base64');
 }
 
-export async function readFonts(): Promise<DocumentFonts> {
+async function readFonts(): Promise<DocumentFonts> {
   return {
     regular: await readFont('assistant/400Regular/Assistant_400Regular'),
     semibold: await readFont('assistant/600SemiBold/Assistant_600SemiBold'),
