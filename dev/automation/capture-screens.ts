@@ -45,16 +45,25 @@ export async function captureScreens(
 ): Promise<number> {
   const { appUrl, apiUrl, variant, viewport, deviceScaleFactor } = options;
   const { language, colorScheme } = VARIANTS[variant];
-  // Pages of one context share the compiled bundle.
-  const context = await browser.newContext({
-    ...getPhoneContextOptions(language),
-    colorScheme,
-    viewport,
-    deviceScaleFactor,
-  });
-  context.setDefaultTimeout(LOAD_TIMEOUT_MS);
 
-  async function openDevice({ name, role }: Screen): Promise<BrowserDevice> {
+  async function createContext() {
+    const context = await browser.newContext({
+      ...getPhoneContextOptions(language),
+      colorScheme,
+      viewport,
+      deviceScaleFactor,
+    });
+    context.setDefaultTimeout(LOAD_TIMEOUT_MS);
+    return context;
+  }
+
+  // Pages of one context share the compiled bundle.
+  const mainContext = await createContext();
+  // The fake clock's script is injected into every frame, and a document preview blocks it.
+  const fakeClockContext = await createContext();
+
+  async function openDevice({ name, role, setsClock }: Screen): Promise<BrowserDevice> {
+    const context = setsClock ? fakeClockContext : mainContext;
     await context.grantPermissions(MEDIA_PERMISSIONS);
     const device = await openBrowserDevice(context, { appUrl, apiUrl, language, name });
     if (role !== 'signedOut') await device.signIn(getSampleCredentials(role));
@@ -93,6 +102,6 @@ export async function captureScreens(
       device = undefined;
     }
   }
-  await context.close();
+  await Promise.all([mainContext.close(), fakeClockContext.close()]);
   return problemCount;
 }

@@ -30,6 +30,7 @@ export const timeScreens: Screen[] = [
   { name: 'time', role: 'member', route: '/time' },
   {
     name: 'time-running',
+    setsClock: true,
     role: 'admin',
     route: '/time',
     steps: (device) => runTimerOffline(device),
@@ -45,6 +46,7 @@ export const timeScreens: Screen[] = [
   },
   {
     name: 'time-bar',
+    setsClock: true,
     role: 'admin',
     route: '/time',
     async steps(device) {
@@ -54,6 +56,7 @@ export const timeScreens: Screen[] = [
   },
   {
     name: 'time-new-timer',
+    setsClock: true,
     role: 'member',
     route: '/time',
     async steps(device) {
@@ -63,6 +66,7 @@ export const timeScreens: Screen[] = [
   },
   {
     name: 'time-real-end',
+    setsClock: true,
     role: 'member',
     route: '/time',
     async steps(device) {
