@@ -39,8 +39,13 @@ export function MessageComposer({ thread, label }: { thread: Thread; label: stri
     setPhotos((currentPhotos) => [...currentPhotos, ...newPhotos]);
   }
 
+  function reportUnreadablePhoto(name: string) {
+    const reason = t('files.unreadablePhoto');
+    showToast({ message: t('files.uploadFailure', { name, reason }), isError: true });
+  }
+
   async function choosePhotos() {
-    addPhotos(await pickPhotos(MAX_MESSAGE_PHOTOS - photos.length));
+    addPhotos(await pickPhotos(MAX_MESSAGE_PHOTOS - photos.length, reportUnreadablePhoto));
   }
 
   async function queueDraft() {
