@@ -23,7 +23,9 @@ export const settingsScreens: Screen[] = [
     async steps(device) {
       await device.setOffline(true);
       await device.page.getByRole('switch', { name: device.t('appLock.title') }).click();
-      await device.setAppState('background');
+      await device.waitUntilIdle();
+      await device.page.reload();
+      await device.answerUnlockPrompt('Fail');
     },
   },
 ];
