@@ -48,6 +48,29 @@ test('removing a client from a series keeps the guest of one call', async () => 
   );
 });
 
+/** Moves a series to 11:00. Its second call has a guest who is busy at 11:00 on `busyDayOffset`. */
+async function moveSeriesWithGuest(busyDayOffset) {
+  const { admin, member, client, addUser } = await createCallStudio(server);
+  const [first, second] = await bookCalls(member, [client], { repeat });
+  await member.call('updateCall', { id: second.id, participantIds: [client.id, admin.id] });
+  await bookCalls(admin, [await addUser('member')], {
+    startsAt: getInstant('11:00', busyDayOffset),
+  });
+  return member.request('updateCall', {
+    id: first.id,
+    startsAt: getInstant('11:00'),
+    scope: 'following',
+  });
+}
+
+test("a series moves although one call's guest is busy on another date", async () => {
+  assert.equal((await moveSeriesWithGuest(0)).status, 200);
+});
+
+test("a series does not move when one call's guest is busy on that date", async () => {
+  assert.equal((await moveSeriesWithGuest(7)).body.error.code, 'call_clash');
+});
+
 test('an edit includes the caller in participantIds, as a booking does', async () => {
   const { admin, member, client } = await createCallStudio(server);
   const [{ id }] = await bookCalls(member, [client]);

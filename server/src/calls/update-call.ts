@@ -77,13 +77,14 @@ export async function updateCall(write: Write, input: ParsedInput<'updateCall'>)
     return { before, after: reviseCall(before, changes, { actorId: actor.id, now }) };
   });
 
+  const userIdsByOccurrence = revisions.map(listAffectedIds);
   const participants = await write.read((records) => {
     for (const revision of revisions) assertRevisedParticipants(records, revision, actor);
-    return requireUsers(records, [...new Set(revisions.flatMap(listAffectedIds))]);
+    return requireUsers(records, [...new Set(userIdsByOccurrence.flat())]);
   });
   if (participants.length > 0) {
     const durationMin = Math.max(...revisions.map(({ after }) => after.durationMin));
-    const booking = { startsAt, durationMin, listStarts };
+    const booking = { startsAt, durationMin, listStarts, userIdsByOccurrence };
     await checkBooking(write, booking, {
       participants,
       ignoredCallIds: listIds(calls),

@@ -20,6 +20,18 @@ export interface Booking {
   durationMin: number;
   /** Returns the start of every occurrence when the first starts at `firstStartsAt`. */
   listStarts(firstStartsAt: string): string[];
+  /** For each occurrence, the users to check. By default, all participants of the ScheduleSource. */
+  userIdsByOccurrence?: string[][];
+}
+
+function getOccurrenceSource(
+  source: ScheduleSource,
+  booking: Booking,
+  occurrenceIndex: number,
+): ScheduleSource {
+  const userIds = booking.userIdsByOccurrence?.[occurrenceIndex];
+  if (!userIds) return source;
+  return { ...source, participants: source.participants.filter(({ id }) => userIds.includes(id)) };
 }
 
 /** The range that a ScheduleSource must cover to check `booking` and find slots near it. */
@@ -33,7 +45,9 @@ export function getBookingRange(booking: Booking): Interval {
 function isOfferedBooking(source: ScheduleSource, booking: Booking, startsAt: string): boolean {
   try {
     const starts = booking.listStarts(startsAt);
-    return starts.every((start) => isOfferedSlot(source, start, booking.durationMin));
+    return starts.every((start, index) =>
+      isOfferedSlot(getOccurrenceSource(source, booking, index), start, booking.durationMin),
+    );
   } catch (error) {
     if (error instanceof DomainError && error.code === 'local_time_missing') return false;
     throw error;
@@ -68,7 +82,9 @@ export function listCallConflicts(
 export function buildConflictReport(source: ScheduleSource, booking: Booking): ConflictReport {
   const conflicts = booking
     .listStarts(booking.startsAt)
-    .flatMap((startsAt) => listCallConflicts(source, { ...booking, startsAt }));
+    .flatMap((startsAt, index) =>
+      listCallConflicts(getOccurrenceSource(source, booking, index), { ...booking, startsAt }),
+    );
   const nearestSlots = conflicts.some(isClash) ? findNearestSlots(source, booking) : [];
   return { conflicts, nearestSlots };
 }
