@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { createLoftProject } from '../support/loft-project';
+import { AWAITING, createLoftProject } from '../support/loft-project';
 import { buildRecord } from '../support/project-records';
 import { server } from '../support/shared-server';
 
@@ -76,4 +76,35 @@ test('a question past the rate limit is refused', async () => {
   await server.query(`update rate_limits set points = 300 where key like 'assistant_questions%'`);
 
   await assert.rejects(member.call('askAssistant', INPUT), { status: 429, code: 'rate_limited' });
+});
+
+test('an answer uses the name that a project got after the previous question', async () => {
+  const studio = await server.createStudio();
+  const { projectId } = await createLoftProject(studio);
+  await studio.member.call('askAssistant', INPUT);
+  await studio.admin.call('updateProject', { id: projectId, name: 'Harbour' });
+
+  const { answer } = await studio.member.call('askAssistant', INPUT);
+  assert.match(answer, /Harbour/);
+});
+
+test('an answer omits a project that was deleted after the previous question', async () => {
+  const studio = await server.createStudio();
+  const { projectId } = await createLoftProject(studio);
+  await studio.member.call('askAssistant', INPUT);
+  await studio.admin.call('deleteProject', { id: projectId, name: 'Loft' });
+
+  const { answer } = await studio.member.call('askAssistant', INPUT);
+  assert.doesNotMatch(answer, /Loft/);
+});
+
+test('a question can name a vendor that was added after the previous question', async () => {
+  const studio = await server.createStudio();
+  const { createItem } = await createLoftProject(studio);
+  const input = { question: 'Which items from Artemide are awaiting approval?' };
+  await studio.member.call('askAssistant', input);
+  await createItem({ ...AWAITING, vendor: 'Artemide' });
+
+  const { answer } = await studio.member.call('askAssistant', input);
+  assert.match(answer, /Pendant/);
 });

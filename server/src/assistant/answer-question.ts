@@ -2,9 +2,10 @@ import type { AssistantAnswer } from '@traklin/domain/assistant/records';
 import { isStaff } from '@traklin/domain/core/roles';
 
 import { answerQuery } from './answer-query';
+import { loadCachedEntities } from './entity-cache';
 import { createAnswerFormats } from './formats';
 import { answerHelp } from './help/answer-help';
-import { loadEntities, loadItemEntities, type AskerScope } from './load-entities';
+import { loadItemEntities, type AskerScope } from './load-entities';
 import { interpretQuestion } from './matching/interpret-question';
 import type { Entity } from './matching/mentions';
 import { answerTexts } from './texts/answer-texts';
@@ -25,7 +26,7 @@ export async function answerQuestion(
   question: string,
   now: string,
 ): Promise<AssistantAnswer> {
-  const { projects, users, entities } = await loadEntities(scope);
+  const { projects, users, entities } = await loadCachedEntities(scope);
   const interpretation = await interpretWithItems(scope, question, entities);
   const { language } = interpretation;
   const texts = answerTexts[language];

@@ -45,6 +45,14 @@ function listNameWords(name: string): string[][] {
   });
 }
 
+const nameWordsByEntity = new WeakMap<Entity, string[][]>();
+
+function getNameWords(entity: Entity): string[][] {
+  const nameWords = nameWordsByEntity.get(entity) ?? listNameWords(entity.name);
+  nameWordsByEntity.set(entity, nameWords);
+  return nameWords;
+}
+
 function isExactMatch(word: QuestionWord, nameForms: string[]): boolean {
   return word.forms.some((form) => nameForms.includes(form));
 }
@@ -54,6 +62,10 @@ function isApproximateMatch(word: QuestionWord, nameForms: string[]): boolean {
   return word.forms.some((form) =>
     nameForms.some((nameForm) => isTypoOf(form, nameForm) || hasSameStem(form, nameForm)),
   );
+}
+
+function isWordInName(word: QuestionWord, nameWords: string[][]): boolean {
+  return nameWords.some((forms) => isExactMatch(word, forms) || isApproximateMatch(word, forms));
 }
 
 /** Matches consecutive words from `startIndex` to the words of the name, in any order. */
@@ -120,7 +132,8 @@ export function findMentions(tokens: Token[], terms: Term[], entities: Entity[])
   });
   const mentions = selectBestMatches(
     entities.flatMap((entity) => {
-      const nameWords = listNameWords(entity.name);
+      const nameWords = getNameWords(entity);
+      if (!words.some((word) => isWordInName(word, nameWords))) return [];
       return words.flatMap((_word, index) => matchEntity(words, index, entity, nameWords) ?? []);
     }),
   );

@@ -25,7 +25,7 @@ function listUserIds(context: ReportContext): string[] | undefined {
 function sumByName(
   entries: TimeEntry[],
   field: 'userId' | 'projectId',
-  records: { id: string; name: string }[],
+  records: readonly { id: string; name: string }[],
 ) {
   return records
     .map(({ id, name }) => ({

@@ -11,7 +11,7 @@ import {
 import { sortInvoices } from '@traklin/domain/invoices/listing';
 import type { Invoice, InvoiceStatus, Payment } from '@traklin/domain/invoices/records';
 import { sumByCurrency } from '@traklin/domain/money/totals';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, lt, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { invoices, payments } from '../../invoices/tables';
@@ -116,11 +116,17 @@ function summarizePayments(status: Payment['status']): InvoiceSummarizer {
   };
 }
 
-/** `dateColumn` is the column that the question's dates apply to. */
+interface InvoiceSelection {
+  /** The column that the question's dates apply to. */
+  dateColumn?: PgColumn;
+  /** Limits the rows that are loaded. */
+  rowCondition?: SQL;
+}
+
 function createInvoiceReport(
   timeframe: Report['timeframe'],
   summarize: InvoiceSummarizer,
-  dateColumn?: PgColumn,
+  { dateColumn, rowCondition }: InvoiceSelection = {},
 ): Report {
   return {
     timeframe,
@@ -138,6 +144,7 @@ function createInvoiceReport(
       const condition = and(
         matchesAny(invoices.projectId, projectIds),
         dateColumn && isDateInRange(dateColumn, range),
+        rowCondition,
       );
       const result = await summarize(await loadRecords(scope, 'invoices', condition), context);
       return {
@@ -150,16 +157,23 @@ function createInvoiceReport(
   };
 }
 
+const NOT_FULLY_PAID = { rowCondition: lt(invoices.paidMinor, invoices.totalMinor) };
+
 const summarizeUnpaid = summarizeBalances((invoice) => getInvoiceBalance(invoice) > 0);
 const isPastDue: InvoiceTest = (invoice, { today }) => isInvoicePastDue(invoice, today);
 const hasQueriedNumber: InvoiceTest = ({ number }, { query }) =>
   number !== '' && query.invoiceNumbers.includes(Number(number));
 
 export const invoiceReports = {
-  unpaidInvoices: createInvoiceReport('current', summarizeUnpaid),
-  dueInvoices: createInvoiceReport('future', summarizeUnpaid, invoices.dueDate),
-  pastDueInvoices: createInvoiceReport('current', summarizeBalances(isPastDue)),
-  issuedInvoices: createInvoiceReport('past', summarizeTotals(isInvoiceIssued), invoices.issueDate),
+  unpaidInvoices: createInvoiceReport('current', summarizeUnpaid, NOT_FULLY_PAID),
+  dueInvoices: createInvoiceReport('future', summarizeUnpaid, {
+    ...NOT_FULLY_PAID,
+    dateColumn: invoices.dueDate,
+  }),
+  pastDueInvoices: createInvoiceReport('current', summarizeBalances(isPastDue), NOT_FULLY_PAID),
+  issuedInvoices: createInvoiceReport('past', summarizeTotals(isInvoiceIssued), {
+    dateColumn: invoices.issueDate,
+  }),
   numberedInvoices: createInvoiceReport('current', summarizeTotals(hasQueriedNumber)),
   paidInvoices: createInvoiceReport('current', summarizeStatus('paid')),
   draftInvoices: createInvoiceReport('current', summarizeStatus('draft')),

@@ -19,8 +19,8 @@ export interface AnswerContext {
   now: string;
   language: Language;
   /** The projects and users that the asker may see. */
-  projects: Project[];
-  users: User[];
+  projects: readonly Project[];
+  users: readonly User[];
   texts: AnswerTexts;
   formats: AnswerFormats;
 }
