@@ -15,7 +15,11 @@ import { useToday } from '@/hooks/use-clock';
 import { useRecords } from '@/hooks/use-records';
 import { useStoreSelector } from '@/hooks/use-store-selector';
 import { matchesSearch } from '@/lib/format/search';
-import { selectOrdersByStage, sortGroupItems } from '@/store/tracker/selectors';
+import {
+  selectLateOrderCount,
+  selectOrdersByStage,
+  sortGroupItems,
+} from '@/store/tracker/selectors';
 
 import { OrderRow } from './order-row';
 
@@ -25,6 +29,7 @@ export function OrderList() {
   const { t } = useTranslation();
   const today = useToday();
   const stageGroups = useStoreSelector(selectOrdersByStage, shallowEqual);
+  const lateCount = useStoreSelector((state) => selectLateOrderCount(state, today));
   const itemsToOrder = useRecords('items', { status: 'approved' });
   const projects = useRecords('projects');
   const [filter, setFilter] = useState<OrderFilter>('all');
@@ -55,17 +60,15 @@ export function OrderList() {
   }
 
   const sourceGroups = filter === 'approved' ? [{ key: filter, items: itemsToOrder }] : stageGroups;
+  const isFiltered = filter !== 'all' || deferredQuery !== '';
   const groups = sourceGroups
-    .map((group) => ({ ...group, items: group.items.filter(isListed) }))
+    .map((group) => (isFiltered ? { ...group, items: group.items.filter(isListed) } : group))
     .filter((group) => group.items.length > 0);
 
-  const lateOrders = stageGroups.flatMap((group) =>
-    group.items.filter((item) => isItemLate(item, today)),
-  );
   const filterOptions: Option<OrderFilter>[] = [
     { value: 'all', label: t('tracker.allOrders') },
     { value: 'approved', label: t('tracker.toOrder'), count: itemsToOrder.length },
-    { value: 'late', label: t('tracker.late'), count: lateOrders.length },
+    { value: 'late', label: t('tracker.late'), count: lateCount },
     ...stageGroups.map(({ key, items }) => ({
       value: key,
       label: t(`items.statuses.${key}`),

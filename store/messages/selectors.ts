@@ -36,6 +36,7 @@ function selectSortedMessages(state: RootState, threadId: string): Message[] {
 export const selectThreadMessages = createSelector(
   [selectSortedMessages, selectUnsentEntries],
   (messages, unsentEntries) => {
+    if (unsentEntries.length === 0) return messages;
     const unsentIds = new Set(unsentEntries.map((entry) => entry.input.id));
     return [
       ...messages.filter(({ id }) => !unsentIds.has(id)),

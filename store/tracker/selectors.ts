@@ -1,6 +1,11 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { compareStrings } from '@traklin/domain/core/compare';
-import { ORDER_STAGES, sortOrders, type OrderStage } from '@traklin/domain/items/orders';
+import {
+  isItemLate,
+  ORDER_STAGES,
+  sortOrders,
+  type OrderStage,
+} from '@traklin/domain/items/orders';
 import type { Item } from '@traklin/domain/items/records';
 
 import { selectRecords } from '@/store/records/selectors';
@@ -20,6 +25,18 @@ const buildOrderGroup = weakMapMemoize((items: readonly Item[], key: OrderStage)
 export function selectOrdersByStage(state: RootState): OrderGroup[] {
   return ORDER_STAGES.map((status) =>
     buildOrderGroup(selectRecords(state, 'items', { status }), status),
+  );
+}
+
+// The cache is keyed by one stage's array, so an edit recounts only the stages that it changed.
+const countLateItems = weakMapMemoize(
+  (items: readonly Item[], today: string) => items.filter((item) => isItemLate(item, today)).length,
+);
+
+export function selectLateOrderCount(state: RootState, today: string): number {
+  return selectOrdersByStage(state).reduce(
+    (lateCount, group) => lateCount + countLateItems(group.items, today),
+    0,
   );
 }
 
