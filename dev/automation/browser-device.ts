@@ -1,4 +1,4 @@
-import type { BrowserContext, BrowserContextOptions } from '@playwright/test';
+import { expect, type BrowserContext, type BrowserContextOptions } from '@playwright/test';
 import type { Language } from '@traklin/domain/account/session';
 
 import { getTranslator } from '@/lib/i18n/instances';
@@ -7,6 +7,8 @@ import type { Credentials } from '../sample/api-user';
 import { monitorPage } from './page-monitor';
 import { createSystemControls } from './system-controls';
 import { startTcpProxy } from './tcp-proxy';
+
+const REPLICA_SAVE_TIMEOUT_MS = 30_000;
 
 export const MEDIA_PERMISSIONS = ['camera', 'microphone'];
 
@@ -62,6 +64,12 @@ export async function openBrowserDevice(context: BrowserContext, options: Browse
         await passwordInput.fill(password);
         await passwordInput.press('Enter');
         await page.getByRole('tab').first().waitFor();
+        // The first sync is on screen before it is on disk, and an offline reload needs the latter.
+        await expect
+          .poll(() => page.evaluate(() => window.automation.isReplicaStored()), {
+            timeout: REPLICA_SAVE_TIMEOUT_MS,
+          })
+          .toBe(true);
       } catch (cause) {
         const consoleText = monitor.consoleErrors.join('\n');
         const pageText = await page.locator('#root').innerText();

@@ -18,19 +18,20 @@ import { mountSystemStyles } from './system-styles';
 
 const { apiUrl, printServerUrl, deviceName } = readPageSettings();
 const files = createLocalFiles(deviceName);
+const keyValueStorage = createKeyValueStorage(deviceName);
 
 const sharedText = takeQueryParameter('share');
 if (sharedText) receiveSharedText(sharedText);
 
 mountSystemStyles();
 mountDevicePanel(deviceName);
-exposeAutomation();
+exposeAutomation(keyValueStorage);
 
 startApp({
   apiUrl,
   system: createSystem(deviceName),
   tokenStorage: createTokenStorage(deviceName),
-  keyValueStorage: createKeyValueStorage(deviceName),
+  keyValueStorage,
   files,
   printer: createPrinter(printServerUrl, files),
   DocumentPreview,
