@@ -48,16 +48,14 @@ export async function startSession(
   deviceName = '',
 ): Promise<SessionGrant> {
   const id = randomUUID();
-  await db
-    .insert(sessions)
-    .values({
-      id,
-      userId,
-      deviceName,
-      createdAt: sql`now()`,
-      lastUsedAt: sql`now()`,
-      databaseId: CURRENT_DATABASE_ID,
-    });
+  await db.insert(sessions).values({
+    id,
+    userId,
+    deviceName,
+    createdAt: sql`now()`,
+    lastUsedAt: sql`now()`,
+    databaseId: CURRENT_DATABASE_ID,
+  });
   return issueGrant(services, db, id, null);
 }
 

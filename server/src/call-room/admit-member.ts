@@ -50,15 +50,13 @@ export async function admitMember(
   }
 
   const peerId = randomUUID();
-  await db
-    .insert(callMembers)
-    .values({
-      ...connection,
-      userId: actor.id,
-      studioId: studio.id,
-      callId: call.id,
-      roomId,
-      peerId,
-    });
+  await db.insert(callMembers).values({
+    ...connection,
+    userId: actor.id,
+    studioId: studio.id,
+    callId: call.id,
+    roomId,
+    peerId,
+  });
   return { call, peerId, replacedMember: member };
 }
