@@ -85,7 +85,11 @@ test('the sheet remembers format and language, but not the audience', async ({
   const { projectId } = await createLoft(studio);
   const device = await openDevice(studio.admin);
   const sheet = await openScheduleSheet(device, projectId);
-  for (const name of ['Studio', 'CSV', 'עברית']) await sheet.getByRole('tab', { name }).click();
+  // The row of omitted items comes and goes with the debounced preview, and moves the controls below.
+  await expect(sheet.getByText('1 draft item')).toBeVisible();
+  await sheet.getByRole('tab', { name: 'Studio' }).click();
+  await expect(sheet.getByText('1 draft item')).toBeHidden();
+  for (const name of ['עברית', 'CSV']) await sheet.getByRole('tab', { name }).click();
   await device.pressButton('Close');
 
   await device.pressButton('Export');
